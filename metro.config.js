@@ -1,11 +1,29 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const fs = require('node:fs');
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const escapeRegExp = require('lodash/escapeRegExp');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  // Metro reads only files below these directories, after resolving symlinks.
+  watchFolders: [fs.realpathSync(path.join(__dirname, 'node_modules'))],
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      ...['server', '.cache', 'test-results'].map(
+        directory =>
+          new RegExp(`^${escapeRegExp(path.join(__dirname, directory, '/'))}`),
+      ),
+    ].flat(),
+  },
+  transformer: {
+    // A module is evaluated on first use, which shortens the app's start.
+    getTransformOptions: async () => ({
+      transform: {experimentalImportSupport: false, inlineRequires: true},
+    }),
+  },
+};
+
+module.exports = mergeConfig(defaultConfig, config);
