@@ -1,0 +1,167 @@
+import {sumBy} from 'lodash-es';
+import {buildRecordSet, mapCollections} from '../../domain/records';
+import type {KeyValueStorage} from '../../services/types';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type RecordBatch,
+  type RecordOf,
+  type RecordSet,
+  type StoredRecord,
+} from '../../types/records';
+import {ChunkedCollection, type RejectedRecord} from './ChunkedCollection';
+import {createEmptyStoredData, type StoredData} from './readStoredData';
+import {
+  type Chunk,
+  encodeChunk,
+  getChunkKey,
+  getFormatVersion,
+  MANIFEST_KEY,
+  type Manifest,
+  PREFERENCES_KEY,
+  type SyncCheckpoint,
+} from './storageFormat';
+import {type WriteListeners, WriteQueue} from './WriteQueue';
+
+export interface RecordChange {
+  previous: StoredRecord | undefined;
+  next: StoredRecord;
+}
+
+export type RecordChanges = Record<CollectionName, RecordChange[]>;
+
+/**
+ * Every record by id, with its sync state. Changes apply in memory at once and
+ * reach storage through the write queue. Nothing is written before `open`.
+ */
+export class RecordDatabase {
+  readonly writeQueue: WriteQueue;
+  private data = createEmptyStoredData();
+  private collections = this.createCollections();
+  private isOpen = false;
+
+  constructor(storage: KeyValueStorage, listeners: WriteListeners) {
+    this.writeQueue = new WriteQueue(storage, listeners);
+  }
+
+  open(data: StoredData): void {
+    this.data = data;
+    this.collections = this.createCollections();
+    this.isOpen = true;
+  }
+
+  /** Refuses further writes, and drops the ones that are not stored yet. */
+  async close(): Promise<void> {
+    this.isOpen = false;
+    await this.writeQueue.discard();
+  }
+
+  getRecord<Name extends CollectionName>(
+    name: Name,
+    id: string,
+  ): RecordOf<Name> | undefined {
+    return this.collections[name].getRecord(id);
+  }
+
+  /** Deleted records included. */
+  listRecords(): RecordSet {
+    return buildRecordSet(name => this.collections[name].listRecords());
+  }
+
+  putRecords(batch: RecordBatch, options: {isPending: boolean}): RecordChanges {
+    this.assertOpen();
+    return mapCollections(name =>
+      (batch[name] ?? []).map(next => ({
+        previous: this.collections[name].putRecord(next, options.isPending),
+        next,
+      })),
+    );
+  }
+
+  countPending(): number {
+    return sumBy(COLLECTION_NAMES, name =>
+      this.collections[name].countPending(),
+    );
+  }
+
+  listPending(maxCount: number): RecordSet {
+    let remainingCount = maxCount;
+    return buildRecordSet(name => {
+      const records = this.collections[name].listPending(remainingCount);
+      remainingCount -= records.length;
+      return records;
+    });
+  }
+
+  listRejected(name: CollectionName): RejectedRecord[] {
+    return this.collections[name].listRejected();
+  }
+
+  clearPending(
+    name: CollectionName,
+    sentRecord: StoredRecord,
+    rejectionReason?: string,
+  ): void {
+    this.collections[name].clearPending(sentRecord, rejectionReason);
+  }
+
+  markAllPending(): void {
+    COLLECTION_NAMES.forEach(name => this.collections[name].markAllPending());
+  }
+
+  getCheckpoint(): SyncCheckpoint {
+    return this.data.checkpoint;
+  }
+
+  updateCheckpoint(fields: Partial<SyncCheckpoint>): void {
+    this.enqueueManifest();
+    this.data.checkpoint = {...this.data.checkpoint, ...fields};
+  }
+
+  getPreferences(): string | null {
+    return this.data.preferences;
+  }
+
+  /** Ignored while closed, because redux-persist writes from a timer. */
+  putPreferences(preferences: string): void {
+    if (this.isOpen && preferences !== this.data.preferences) {
+      this.data.preferences = preferences;
+      this.writeQueue.enqueue(PREFERENCES_KEY, () => preferences);
+      this.enqueueManifest();
+    }
+  }
+
+  private assertOpen(): void {
+    if (!this.isOpen) {
+      throw new Error('RecordDatabase was written to while it is not open');
+    }
+  }
+
+  private createCollections(): Record<CollectionName, ChunkedCollection> {
+    return mapCollections(
+      name =>
+        new ChunkedCollection(this.data.chunks[name], (chunkIndex, chunk) =>
+          this.enqueueChunk(getChunkKey(name, chunkIndex), chunk),
+        ),
+    );
+  }
+
+  private enqueueChunk(key: string, chunk: Chunk): void {
+    this.enqueueManifest();
+    this.writeQueue.enqueue(key, () => encodeChunk(chunk));
+  }
+
+  private enqueueManifest(): void {
+    this.assertOpen();
+    this.writeQueue.enqueue(MANIFEST_KEY, this.encodeManifest);
+  }
+
+  private readonly encodeManifest = (): string => {
+    const manifest: Manifest = {
+      formatVersion: getFormatVersion(),
+      chunkCounts: mapCollections(name => this.collections[name].chunkCount),
+      checkpoint: this.data.checkpoint,
+    };
+    return JSON.stringify(manifest);
+  };
+}

@@ -1,0 +1,70 @@
+import {findBuiltInRecord} from '../../domain/builtInRecords';
+import {countRecords, getNextUpdatedAt, mapBatch} from '../../domain/records';
+import type {RecordBatch} from '../../types/records';
+import type {AppThunk} from '../types';
+import {recordsChanged} from './recordsReducer';
+
+/** The batch that reverses a write when passed to `saveRecords`. */
+export type UndoBatch = RecordBatch;
+
+function putRecords(batch: RecordBatch, isLocal: boolean): AppThunk {
+  return (dispatch, _getState, {database}) => {
+    if (countRecords(batch) > 0) {
+      const changes = database.putRecords(batch, {isPending: isLocal});
+      dispatch(recordsChanged({changes, isLocal}));
+    }
+  };
+}
+
+/** Writes the user's changes as one atomic batch, with a new `updatedAt`. */
+export function saveRecords(batch: RecordBatch): AppThunk<UndoBatch> {
+  return (dispatch, _getState, {database, services}) => {
+    const nowMs = services.clock.now();
+    const undoBatch = mapBatch(batch, (records, name) =>
+      records.map(
+        record =>
+          database.getRecord(name, record.id) ??
+          findBuiltInRecord(name, record.id) ?? {...record, deleted: true},
+      ),
+    );
+    const stampedBatch = mapBatch(batch, (records, name) =>
+      records.map(record => ({
+        ...record,
+        updatedAt: getNextUpdatedAt(database.getRecord(name, record.id), nowMs),
+      })),
+    );
+    dispatch(putRecords(stampedBatch, true));
+    return undoBatch;
+  };
+}
+
+/**
+ * Writes the records that are absent or strictly later, keeping their
+ * `updatedAt`, and returns how many those were. For backup files and for
+ * records stamped with the epoch.
+ */
+export function mergeLocalRecords(batch: RecordBatch): AppThunk<number> {
+  return (dispatch, _getState, {database}) => {
+    const laterRecords = mapBatch(batch, (records, name) =>
+      records.filter(record => {
+        const stored = database.getRecord(name, record.id);
+        return !stored || record.updatedAt > stored.updatedAt;
+      }),
+    );
+    dispatch(putRecords(laterRecords, true));
+    return countRecords(laterRecords);
+  };
+}
+
+/** The server's version also wins a tie, so that all phones converge on it. */
+export function mergeServerRecords(batch: RecordBatch): AppThunk {
+  return (dispatch, _getState, {database}) => {
+    const winningRecords = mapBatch(batch, (records, name) =>
+      records.filter(record => {
+        const stored = database.getRecord(name, record.id);
+        return !stored || record.updatedAt >= stored.updatedAt;
+      }),
+    );
+    dispatch(putRecords(winningRecords, false));
+  };
+}

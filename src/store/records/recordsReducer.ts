@@ -1,0 +1,102 @@
+import {createAction, type UnknownAction} from '@reduxjs/toolkit';
+import {groupBy} from 'lodash-es';
+import {getMonth} from '../../domain/dates';
+import {indexById} from '../../domain/catalog';
+import {mapCollections} from '../../domain/records';
+import type {
+  CollectionName,
+  RecordOf,
+  RecordSet,
+  StoredRecord,
+} from '../../types/records';
+import type {RecordChange, RecordChanges} from '../persistence/RecordDatabase';
+
+/*
+ * Each collection is split into partitions, and a write copies only the ones
+ * that it touches. Selectors memoised on a partition's array therefore cost the
+ * same with ten years of history as with one. Immer is not used, because its
+ * proxies and freezing would visit every record.
+ */
+
+export type Partitions<T> = Readonly<Record<string, readonly T[]>>;
+export type RecordsState = {
+  readonly [Name in CollectionName]: Partitions<RecordOf<Name>>;
+};
+
+/** The key of the only partition of a small collection. */
+export const SINGLE_PARTITION = 'all';
+
+type PartitionKeyGetter<T> = (record: T) => string;
+
+const PARTITION_KEY_GETTERS: {
+  [Name in CollectionName]?: PartitionKeyGetter<RecordOf<Name>>;
+} = {
+  entries: entry => getMonth(entry.occurredAt),
+  planSlots: slot => slot.planId,
+  debtPayments: payment => payment.debtId,
+};
+
+function getPartitionKeyGetter(
+  name: CollectionName,
+): PartitionKeyGetter<StoredRecord> {
+  return (PARTITION_KEY_GETTERS[name] ??
+    (() => SINGLE_PARTITION)) as PartitionKeyGetter<StoredRecord>;
+}
+
+export const recordsLoaded = createAction<RecordSet>('records/loaded');
+export const recordsChanged = createAction<{
+  changes: RecordChanges;
+  /** False for records that came from the server. */
+  isLocal: boolean;
+}>('records/changed');
+
+function applyChanges(
+  partitions: Partitions<StoredRecord>,
+  changes: RecordChange[],
+  getKey: PartitionKeyGetter<StoredRecord>,
+): Partitions<StoredRecord> {
+  if (changes.length === 0) {
+    return partitions;
+  }
+  const drafts = new Map<string, Map<string, StoredRecord>>();
+  const getDraft = (key: string): Map<string, StoredRecord> => {
+    const draft = drafts.get(key) ?? indexById(partitions[key] ?? []);
+    drafts.set(key, draft);
+    return draft;
+  };
+  for (const {previous, next} of changes) {
+    const key = getKey(next);
+    if (previous && getKey(previous) !== key) {
+      getDraft(getKey(previous)).delete(previous.id);
+    }
+    getDraft(key).set(next.id, next);
+  }
+  const nextPartitions = {...partitions};
+  drafts.forEach((draft, key) => {
+    nextPartitions[key] = Array.from(draft.values());
+  });
+  return nextPartitions;
+}
+
+const INITIAL_STATE: RecordsState = mapCollections(() => ({}));
+
+export function recordsReducer(
+  state: RecordsState = INITIAL_STATE,
+  action: UnknownAction,
+): RecordsState {
+  if (recordsLoaded.match(action)) {
+    return mapCollections(name =>
+      groupBy<StoredRecord>(action.payload[name], getPartitionKeyGetter(name)),
+    ) as RecordsState;
+  }
+  if (recordsChanged.match(action)) {
+    return mapCollections(name =>
+      applyChanges(
+        state[name],
+        action.payload.changes[name],
+        getPartitionKeyGetter(name),
+      ),
+    ) as RecordsState;
+  }
+  return state;
+}
