@@ -3,6 +3,11 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
+    // The release build's settings, which index.js reads.
+    [
+      'transform-inline-environment-variables',
+      {include: ['TALLYJAR_API_URL', 'TALLYJAR_SENTRY_DSN']},
+    ],
     // Must be the last plugin.
     'react-native-worklets/plugin',
   ],
