@@ -12,6 +12,9 @@ from tallyjar.schemas import RequestModel, ResponseModel
 def normalize_email(email: str) -> str:
     """Returns the lowercase ASCII form that identifies an account, or raises `ValueError`."""
     address = validate_email(email.strip(), allow_smtputf8=False, check_deliverability=False)
+    # Mail software would decode an RFC 2047 encoded word into different recipients or headers.
+    if "=?" in address.local_part:
+        raise ValueError('The part before the @-sign must not contain "=?"')
     return f"{address.ascii_local_part}@{address.ascii_domain}".lower()
 
 

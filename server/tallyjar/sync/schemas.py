@@ -1,9 +1,9 @@
 """Bodies of the sync routes and messages of the WebSocket."""
 
-from typing import Annotated, Literal, TypeVar
+from typing import Annotated, Literal, Self, TypeVar
 from uuid import UUID
 
-from pydantic import Field, WrapValidator
+from pydantic import Field, WrapValidator, model_validator
 from typing_extensions import TypeAliasType
 
 from tallyjar.auth.schemas import Token
@@ -74,6 +74,13 @@ class PartialRecordSet(RequestModel):
     auto_rules: UnvalidatedList[AutoRule]
     settings: UnvalidatedList[Settings]
 
+    @model_validator(mode="after")
+    def _limit_record_count(self) -> Self:
+        record_count = sum(len(records) for _name, records in self)
+        if record_count > MAX_PUSH_RECORD_COUNT:
+            raise ValueError(f"{record_count} records exceed the limit of {MAX_PUSH_RECORD_COUNT}")
+        return self
+
 
 class PushRequest(RequestModel):
     records: PartialRecordSet = Field(
@@ -102,11 +109,14 @@ class PushResponse(ResponseModel):
     )
 
 
-class PullResponse(ResponseModel):
+class PullPage(ResponseModel):
     sync_generation: UUID
     cursor: int = Field(description="The `since` of the next pull.")
     has_more: bool = Field(description="Can be true on a page with few or no records.")
     remaining_count: int = Field(description="Upper bound of the records after this page.")
+
+
+class PullResponse(PullPage):
     records: RecordSet
 
 
