@@ -12,6 +12,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   '@rneui',
+  '@sentry',
   '@shopify',
   'd3-',
   'get-port',

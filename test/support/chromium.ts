@@ -1,0 +1,28 @@
+import type {LaunchOptions} from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map(name => which.sync(name, {nothrow: true})).find(
+      Boolean,
+    );
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    // Only loopback resolves, so no request leaves this machine.
+    args: [
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    ],
+  };
+}
