@@ -4,6 +4,7 @@ import {createPreferencesPersistor} from './persistence/preferencesPersistence';
 import {RecordDatabase} from './persistence/RecordDatabase';
 import {createRootReducer} from './rootReducer';
 import {writeFailureChanged} from './storageSlice';
+import {createSyncMiddleware} from './sync/syncMiddleware';
 import type {AppDispatch, RootState, ThunkContext} from './types';
 
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
@@ -21,6 +22,10 @@ export function createAppStore(services: Services): AppStore {
     database,
     preferencesPersistor: createPreferencesPersistor(() => store),
     loadPromise: null,
+    subscribe: listener => store.subscribe(listener),
+    session: null,
+    lastSync: Promise.resolve(),
+    queuedSync: null,
   };
   const store: AppStore = configureStore({
     reducer: createRootReducer(database),
@@ -31,7 +36,7 @@ export function createAppStore(services: Services): AppStore {
         // Both checks walk every record on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(createSyncMiddleware(context)),
   });
   return store;
 }

@@ -1,14 +1,28 @@
+import {reloadAccountEntitlement} from './auth/entitlementThunks';
 import {refreshClock} from './clockSlice';
 import {loadStoredData, waitUntilSaved} from './storageThunks';
+import {selectSignedInUser, selectSyncStatus} from './sync/syncSelectors';
+import {synchronize} from './sync/syncThunks';
 import type {AppThunk} from './types';
 
-/** Runs when the system grants background time, possibly without any UI. */
+/** Runs on launch, on foreground, and in background time, possibly without any UI. */
 export function runBackgroundWork(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(loadStoredData());
-    if (getState().storage.status === 'ready') {
-      dispatch(refreshClock());
-      await dispatch(waitUntilSaved());
+    if (selectSignedInUser(getState())) {
+      // Another phone may have changed a rule, or renewed the premium that rules need.
+      await Promise.all([
+        dispatch(reloadAccountEntitlement()),
+        dispatch(synchronize()),
+      ]);
     }
+    if (getState().storage.status !== 'ready') {
+      return;
+    }
+    dispatch(refreshClock());
+    if (selectSyncStatus(getState()) === 'pending') {
+      await dispatch(synchronize());
+    }
+    await dispatch(waitUntilSaved());
   };
 }

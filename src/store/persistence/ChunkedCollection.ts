@@ -1,3 +1,4 @@
+import {sumBy} from 'lodash-es';
 import type {StoredRecord} from '../../types/records';
 import {
   type Chunk,
@@ -5,7 +6,7 @@ import {
   createEmptyChunk,
 } from './storageFormat';
 
-export interface RejectedRecord {
+export interface Rejection {
   record: StoredRecord;
   reason: string;
 }
@@ -68,10 +69,7 @@ export class ChunkedCollection {
   }
 
   countPending(): number {
-    return this.chunks.reduce(
-      (count, chunk) => count + chunk.pendingOffsets.size,
-      0,
-    );
+    return sumBy(this.chunks, chunk => chunk.pendingOffsets.size);
   }
 
   listPending(maxCount: number): StoredRecord[] {
@@ -88,7 +86,11 @@ export class ChunkedCollection {
     return records.slice(0, maxCount);
   }
 
-  listRejected(): RejectedRecord[] {
+  countRejected(): number {
+    return sumBy(this.chunks, chunk => chunk.rejections.size);
+  }
+
+  listRejected(): Rejection[] {
     return this.chunks.flatMap(chunk =>
       [...chunk.rejections].flatMap(([offset, reason]) => {
         const record = chunk.records[offset];
@@ -109,6 +111,10 @@ export class ChunkedCollection {
       chunk.rejections.set(offset, rejectionReason);
     }
     this.onChunkChanged(chunkIndex, chunk);
+  }
+
+  requeueRejected(): void {
+    this.listRejected().forEach(({record}) => this.putRecord(record, true));
   }
 
   markAllPending(): void {

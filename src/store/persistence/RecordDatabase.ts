@@ -9,7 +9,7 @@ import {
   type RecordSet,
   type StoredRecord,
 } from '../../types/records';
-import {ChunkedCollection, type RejectedRecord} from './ChunkedCollection';
+import {ChunkedCollection, type Rejection} from './ChunkedCollection';
 import {createEmptyStoredData, type StoredData} from './readStoredData';
 import {
   type Chunk,
@@ -26,6 +26,10 @@ import {type WriteListeners, WriteQueue} from './WriteQueue';
 export interface RecordChange {
   previous: StoredRecord | undefined;
   next: StoredRecord;
+}
+
+export interface RejectedRecord extends Rejection {
+  collection: CollectionName;
 }
 
 export type RecordChanges = Record<CollectionName, RecordChange[]>;
@@ -93,8 +97,22 @@ export class RecordDatabase {
     });
   }
 
-  listRejected(name: CollectionName): RejectedRecord[] {
-    return this.collections[name].listRejected();
+  countRejected(): number {
+    return sumBy(COLLECTION_NAMES, name =>
+      this.collections[name].countRejected(),
+    );
+  }
+
+  listRejected(): RejectedRecord[] {
+    return COLLECTION_NAMES.flatMap(collection =>
+      this.collections[collection]
+        .listRejected()
+        .map(rejection => ({...rejection, collection})),
+    );
+  }
+
+  requeueRejected(): void {
+    COLLECTION_NAMES.forEach(name => this.collections[name].requeueRejected());
   }
 
   clearPending(
@@ -105,7 +123,9 @@ export class RecordDatabase {
     this.collections[name].clearPending(sentRecord, rejectionReason);
   }
 
-  markAllPending(): void {
+  /** Makes the next sync download and upload every record. */
+  resetSyncState(syncGeneration: string | null): void {
+    this.updateCheckpoint({cursor: 0, syncGeneration});
     COLLECTION_NAMES.forEach(name => this.collections[name].markAllPending());
   }
 

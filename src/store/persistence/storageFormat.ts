@@ -20,16 +20,22 @@ export function getFormatVersion(
   return migrations.length + 1;
 }
 
+/** `expired` prompts the user to sign in again. */
+export type SessionStatus = 'signedOut' | 'signedIn' | 'expired';
+
 /** Stored in the same batch as the records that it describes. */
 export interface SyncCheckpoint {
   /** The account that the records belong to. */
   owner: {id: string; email: string} | null;
+  sessionStatus: SessionStatus;
+  /** The server revision up to which every change is stored here. */
   cursor: number;
   syncGeneration: string | null;
 }
 
 export const EMPTY_CHECKPOINT: SyncCheckpoint = {
   owner: null,
+  sessionStatus: 'signedOut',
   cursor: 0,
   syncGeneration: null,
 };
