@@ -1,0 +1,19 @@
+import {parseReleaseApiUrl} from './buildSettings';
+
+test('removes the trailing slash of an https URL', () => {
+  expect(parseReleaseApiUrl('https://api.example.com/v1/')).toBe(
+    'https://api.example.com/v1',
+  );
+});
+
+test.each([
+  undefined,
+  '',
+  'http://api.example.com',
+  'api.example.com',
+  'https://',
+])('refuses the API URL %p', apiUrl => {
+  expect(() => parseReleaseApiUrl(apiUrl)).toThrow(
+    'TALLYJAR_API_URL must be an https URL',
+  );
+});
