@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#121212</color>
+</resources>
