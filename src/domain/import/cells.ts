@@ -1,0 +1,50 @@
+import type {TableRow} from './types';
+
+// Banks write ="0012" so that spreadsheets keep the leading zeros.
+const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
+const PLACEHOLDER_PATTERN = /^(\/|[-–—]+)$/;
+
+/** Empty for an unmapped column or a row that ends before it. */
+export function getCell(
+  row: TableRow,
+  columnIndex: number | undefined,
+): string {
+  if (columnIndex === undefined) {
+    return '';
+  }
+  const text = row.cells[columnIndex]?.trim() ?? '';
+  return text[0] === '=' ? text.replace(TEXT_FORMULA_PATTERN, '$1') : text;
+}
+
+/** Like `getCell`, but a placeholder such as "/" or "--" is empty too. */
+export function getValue(
+  row: TableRow,
+  columnIndex: number | undefined,
+): string {
+  const text = getCell(row, columnIndex);
+  return text.length <= 3 && PLACEHOLDER_PATTERN.test(text) ? '' : text;
+}
+
+/** The non-empty values of one column. */
+export function listValues(
+  rows: readonly TableRow[],
+  columnIndex: number | undefined,
+): string[] {
+  return rows.map(row => getValue(row, columnIndex)).filter(Boolean);
+}
+
+/** At most `maxRowCount` rows, spread evenly over the file. */
+export function sampleRows(
+  rows: readonly TableRow[],
+  maxRowCount = 500,
+): TableRow[] {
+  const step = Math.ceil(rows.length / maxRowCount);
+  return rows.filter((_, rowIndex) => rowIndex % step === 0);
+}
+
+export function countMatches<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => unknown,
+): number {
+  return items.filter(item => predicate(item)).length;
+}

@@ -1,0 +1,83 @@
+import {maxBy} from 'lodash-es';
+import Papa, {type ParseResult, type Parser} from 'papaparse';
+
+import {ImportError} from '../errors';
+import type {ProgressListener} from '../progress';
+import type {TableRow} from '../types';
+import {assertRowCount, scoreRows} from './findTable';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const CHUNK_LENGTH = 64 * 1024;
+const SCORED_ROW_COUNT = 100;
+
+/**
+ * The delimiter that reveals a statement. Papa Parse's own guess reads only the
+ * first ten lines, which in a bank's file are often all preamble.
+ */
+function selectDelimiter(text: string): string | undefined {
+  const head = text.slice(0, CHUNK_LENGTH);
+  return maxBy(DELIMITERS, delimiter => {
+    const {data} = Papa.parse<string[]>(head, {
+      delimiter,
+      preview: SCORED_ROW_COUNT,
+      skipEmptyLines: 'greedy',
+    });
+    return scoreRows(data);
+  });
+}
+
+/** Appends the chunk's non-blank rows, and returns the number of the next line. */
+function appendRows(
+  rows: TableRow[],
+  {data, errors}: ParseResult<string[]>,
+  firstLineNumber: number,
+): number {
+  const errorCodes = new Map(errors.map(error => [error.row, error.code]));
+  let lineNumber = firstLineNumber;
+  data.forEach((cells, rowIndex) => {
+    const content = cells.join('');
+    const lineCount = content.includes('\n') ? content.split('\n').length : 1;
+    const errorCode = errorCodes.get(rowIndex);
+    // A stray quote pulls the following rows into one cell, which would hide them.
+    if (errorCode === 'MissingQuotes' || (errorCode && lineCount > 1)) {
+      throw new ImportError('unclosedQuote', lineNumber);
+    }
+    if (content.trim() !== '') {
+      rows.push({lineNumber, cells});
+    }
+    lineNumber += lineCount;
+  });
+  assertRowCount(rows.length);
+  return lineNumber;
+}
+
+export function readDelimitedText(
+  fileText: string,
+  onProgress: ProgressListener,
+): Promise<TableRow[]> {
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const rows: TableRow[] = [];
+  let lineNumber = 1;
+
+  async function readChunk(
+    chunk: ParseResult<string[]>,
+    parser: Parser,
+  ): Promise<void> {
+    parser.pause();
+    lineNumber = appendRows(rows, chunk, lineNumber);
+    await onProgress(chunk.meta.cursor / text.length);
+    parser.resume();
+  }
+
+  return new Promise((resolve, reject) => {
+    Papa.parse<string[]>(text, {
+      delimiter: selectDelimiter(text),
+      newline: '\n',
+      chunkSize: CHUNK_LENGTH,
+      chunk: (chunk: ParseResult<string[]>, parser: Parser) => {
+        readChunk(chunk, parser).catch(reject);
+      },
+      complete: () => resolve(rows),
+    });
+  });
+}

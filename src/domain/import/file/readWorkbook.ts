@@ -1,0 +1,83 @@
+import './installTextDecoder';
+
+import {unzipSync, zipSync} from 'fflate';
+import readXlsxFile, {type Sheet} from 'read-excel-file/universal';
+
+import {
+  BYTES_PER_MEGABYTE,
+  ImportError,
+  MAX_UNPACKED_BYTE_COUNT,
+} from '../errors';
+import type {TableRow} from '../types';
+
+export interface Worksheet {
+  name: string;
+  rows: TableRow[];
+}
+
+type Cell = Sheet['data'][number][number];
+
+/** Reads the archive's directory only, so an oversized workbook is never unpacked. */
+function assertWorkbook(bytes: Uint8Array): void {
+  let unpackedByteCount = 0;
+  let hasWorkbookPart = false;
+  unzipSync(bytes, {
+    filter: ({name, originalSize}) => {
+      unpackedByteCount += originalSize;
+      hasWorkbookPart ||= name === 'xl/workbook.xml';
+      return false;
+    },
+  });
+  if (!hasWorkbookPart) {
+    throw new ImportError('zip');
+  }
+  if (unpackedByteCount > MAX_UNPACKED_BYTE_COUNT) {
+    throw new ImportError(
+      'workbookTooLarge',
+      MAX_UNPACKED_BYTE_COUNT / BYTES_PER_MEGABYTE,
+    );
+  }
+}
+
+function formatDateCell(cell: Date): string {
+  // The UTC fields are the cell's wall-clock time, stored as a rounded fraction of a day.
+  const dateTime = new Date(
+    Math.round(cell.getTime() / 1000) * 1000,
+  ).toISOString();
+  const isTimeOnly = cell.getUTCFullYear() < 1905;
+  return isTimeOnly
+    ? dateTime.slice(11, 19)
+    : dateTime.slice(0, 19).replace('T00:00:00', '');
+}
+
+function formatCell(cell: Cell): string {
+  if (cell instanceof Date) {
+    return formatDateCell(cell);
+  }
+  const text = String(cell ?? '');
+  // A fourth decimal keeps the number 1.234 from reading as a thousand.
+  return typeof cell === 'number' && /\.\d{3}$/.test(text) ? `${text}0` : text;
+}
+
+function toWorksheet({sheet, data}: Sheet): Worksheet {
+  const rows = data
+    .map((cells, rowIndex) => ({
+      lineNumber: rowIndex + 1,
+      cells: cells.map(formatCell),
+    }))
+    .filter(({cells}) => cells.some(Boolean));
+  return {name: sheet, rows};
+}
+
+export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
+  try {
+    assertWorkbook(bytes);
+    // read-excel-file inflates large parts in a Web Worker, which Hermes lacks.
+    const uncompressedArchive = zipSync(unzipSync(bytes), {level: 0});
+    return (await readXlsxFile(uncompressedArchive)).map(toWorksheet);
+  } catch (error) {
+    throw error instanceof ImportError
+      ? error
+      : new ImportError('damagedWorkbook');
+  }
+}

@@ -1,0 +1,122 @@
+import {countMatches, getCell, getValue} from '../cells';
+import type {
+  ColumnIndexes,
+  DecimalSeparator,
+  SignConvention,
+  Table,
+  TableRow,
+} from '../types';
+import {parseAmountText, type AmountValue} from '../values/amounts';
+import {createDirectionParser, type Direction} from '../values/directions';
+import {CARD_STATEMENT_HEADER} from '../vocabulary/headers';
+import {INCOME_TEXT} from '../vocabulary/phrases';
+import {normalizeTerm} from '../vocabulary/terms';
+
+interface SignEvidence extends AmountValue {
+  row: TableRow;
+  direction: Direction | null;
+}
+
+export interface SignContext {
+  header: Table['header'];
+  rows: TableRow[];
+  columns: ColumnIndexes;
+  decimalSeparator: DecimalSeparator;
+  hasBalance: boolean;
+}
+
+// On a bank account, income rows rarely outnumber expense rows by this much.
+const UNLIKELY_INCOME_RATIO = 3;
+
+/** Positive when most amounts are positive, negative when most are negative. */
+function getPositiveLead(evidence: SignEvidence[]): number {
+  return evidence.length - 2 * countMatches(evidence, ({cents}) => cents < 0);
+}
+
+function inferFromDirections(evidence: SignEvidence[]): SignConvention | null {
+  const [expenses = [], incomes = [], others = []] = [
+    'expense',
+    'income',
+    null,
+  ].map(kind => evidence.filter(({direction}) => direction === kind));
+  const areExpensesNegative = getPositiveLead(expenses) < 0;
+  const areIncomesNegative = getPositiveLead(incomes) < 0;
+  if (areExpensesNegative !== areIncomesNegative) {
+    return areExpensesNegative ? 'positiveIsIncome' : 'positiveIsExpense';
+  }
+  const hasUnexplainedSigns = others.some(({cents}) => cents < 0);
+  return others.length === evidence.length || hasUnexplainedSigns
+    ? null
+    : 'byDirection';
+}
+
+function inferFromAmounts(
+  evidence: SignEvidence[],
+  {header, columns, hasBalance}: SignContext,
+): SignConvention | null {
+  const negativeCount = countMatches(evidence, ({cents}) => cents < 0);
+  const positiveCount = evidence.length - negativeCount;
+  const hasMarker = (kind: AmountValue['marker']): boolean =>
+    evidence.some(({marker}) => marker === kind);
+  const isCardStatement = header?.some(name =>
+    CARD_STATEMENT_HEADER.test(normalizeTerm(name)),
+  );
+
+  if (hasMarker('debit')) {
+    return 'positiveIsIncome';
+  }
+  if (negativeCount === 0) {
+    if (hasMarker('plus')) {
+      return hasMarker(null) ? 'positiveIsExpense' : 'positiveIsIncome';
+    }
+    return hasMarker('credit') || isCardStatement ? 'positiveIsExpense' : null;
+  }
+  if (negativeCount > positiveCount) {
+    return 'positiveIsIncome';
+  }
+  const incomeLead = getPositiveLead(
+    evidence.filter(({row}) =>
+      [columns.note, columns.merchant, columns.category].some(columnIndex =>
+        INCOME_TEXT.test(normalizeTerm(getValue(row, columnIndex))),
+      ),
+    ),
+  );
+  if (incomeLead > 0) {
+    return 'positiveIsIncome';
+  }
+  if (isCardStatement) {
+    return 'positiveIsExpense';
+  }
+  if (incomeLead < 0) {
+    // An employer's account pays salaries and refunds, and looks the same as a card.
+    return hasBalance || positiveCount === negativeCount
+      ? null
+      : 'positiveIsExpense';
+  }
+  return hasBalance ||
+    hasMarker('plus') ||
+    positiveCount < negativeCount * UNLIKELY_INCOME_RATIO
+    ? 'positiveIsIncome'
+    : null;
+}
+
+/** The convention of the amount column, or null when the file does not show it. */
+export function inferSign(context: SignContext): SignConvention | null {
+  const {header, rows, columns, decimalSeparator} = context;
+  const parseDirection = createDirectionParser(
+    header?.[columns.direction ?? -1] ?? '',
+    rows.map(row => getCell(row, columns.direction)),
+  );
+  const evidence = rows.flatMap(row => {
+    const value = parseAmountText(
+      getValue(row, columns.amount),
+      decimalSeparator,
+    );
+    const direction = parseDirection(getCell(row, columns.direction));
+    return value?.cents ? [{...value, row, direction}] : [];
+  });
+  if (evidence.length === 0) {
+    return 'positiveIsIncome';
+  }
+  return inferFromDirections(evidence) ?? inferFromAmounts(evidence, context);
+}

@@ -1,0 +1,101 @@
+import {isUndefined, omitBy} from 'lodash-es';
+
+import {listValues, sampleRows} from '../cells';
+import type {
+  AmbiguousField,
+  ColumnIndexes,
+  MappingProposal,
+  Table,
+  TableRow,
+} from '../types';
+import {inferDecimalSeparator} from '../values/amounts';
+import {inferDateOrder} from './inferDateOrder';
+import {inferSign} from './inferSign';
+import {profileColumns} from './profileColumns';
+import {selectColumns} from './selectColumns';
+import {selectMoneyColumns, type MoneyColumns} from './selectMoneyColumns';
+
+const CONSECUTIVE_ROW_COUNT = 200;
+
+/** Leaves out titles and footers, which would dilute a short file's columns. */
+function filterDataRows(rows: TableRow[]): TableRow[] {
+  return rows.filter(({cells}) => cells.filter(cell => cell.trim()).length > 1);
+}
+
+/** Decides the formats of `columns`, which the user may have chosen. */
+export function proposeFormats(
+  table: Table,
+  columns: ColumnIndexes,
+  {hasBalance, isPairAmbiguous}: Omit<MoneyColumns, 'columns'> = {
+    hasBalance: false,
+    isPairAmbiguous: false,
+  },
+): MappingProposal {
+  const rows = filterDataRows(sampleRows(table.rows));
+  const {dateOrder, isAmbiguous} = inferDateOrder(
+    listValues(rows, columns.date),
+  );
+  const decimalSeparator =
+    inferDecimalSeparator(
+      [columns.amount, columns.debit, columns.credit, columns.fee].flatMap(
+        columnIndex => listValues(rows, columnIndex),
+      ),
+    ) ?? '.';
+  const pairSign = isPairAmbiguous ? null : 'positiveIsExpense';
+  const sign =
+    columns.amount === undefined
+      ? pairSign
+      : inferSign({
+          header: table.header,
+          rows,
+          columns,
+          decimalSeparator,
+          hasBalance,
+        });
+
+  const ambiguousFields: AmbiguousField[] = [];
+  if (isAmbiguous) {
+    ambiguousFields.push('dateOrder');
+  }
+  if (sign === null) {
+    ambiguousFields.push('sign');
+  }
+  return {
+    mapping: {
+      columns,
+      dateOrder,
+      decimalSeparator,
+      sign: sign ?? 'positiveIsExpense',
+    },
+    ambiguousFields,
+  };
+}
+
+export function proposeMapping(table: Table): MappingProposal {
+  const profiles = profileColumns(
+    table,
+    filterDataRows(sampleRows(table.rows)),
+  );
+  const money = selectMoneyColumns(
+    profiles,
+    filterDataRows(table.rows.slice(0, CONSECUTIVE_ROW_COUNT)),
+  );
+  const {amount, debit, credit, fee} = money.columns;
+  const columns = omitBy(
+    {...selectColumns(profiles), amount, debit, credit, fee},
+    isUndefined,
+  );
+  return proposeFormats(table, columns, money);
+}
+
+/** The column that a mapping needs before any row can be read. */
+export function findMissingColumn(
+  columns: ColumnIndexes,
+): 'noDateColumn' | 'noAmountColumn' | null {
+  if (columns.date === undefined) {
+    return 'noDateColumn';
+  }
+  return (columns.amount ?? columns.debit ?? columns.credit) === undefined
+    ? 'noAmountColumn'
+    : null;
+}

@@ -1,0 +1,61 @@
+import {isEqual} from 'lodash-es';
+
+import type {Encoding} from '../encodings';
+import type {Mapping, MappingProposal, Table} from '../types';
+import {normalizeTerm} from '../vocabulary/terms';
+import {proposeFormats} from './proposeMapping';
+
+/** What was proposed for the last file with a header, and what the user made of it. */
+export interface RememberedMapping {
+  proposed: Mapping;
+  chosen: Mapping;
+  /** Set only when the user overrode the detected encoding. */
+  encoding?: Encoding;
+}
+
+/** Null without a header, because nothing else identifies a layout. */
+export function getHeaderSignature({header}: Table): string | null {
+  return header ? header.map(normalizeTerm).join('|') : null;
+}
+
+/**
+ * Unrelated banks share headers such as "Date,Description,Amount", so a
+ * remembered format yields to a file that shows a different one.
+ */
+export function applyRememberedMapping(
+  table: Table,
+  proposal: MappingProposal,
+  {proposed, chosen}: RememberedMapping,
+): MappingProposal {
+  const hasChosenColumns = !isEqual(chosen.columns, proposed.columns);
+  const {mapping, ambiguousFields} = hasChosenColumns
+    ? proposeFormats(table, chosen.columns)
+    : proposal;
+
+  function selectFormat<Field extends keyof Mapping>(
+    field: Field,
+  ): Mapping[Field] {
+    const isUndecided = ambiguousFields.some(
+      ambiguousField => ambiguousField === field,
+    );
+    return isUndecided || proposal.mapping[field] === proposed[field]
+      ? chosen[field]
+      : mapping[field];
+  }
+
+  return {
+    mapping: {
+      columns: mapping.columns,
+      dateOrder: selectFormat('dateOrder'),
+      decimalSeparator: selectFormat('decimalSeparator'),
+      sign: selectFormat('sign'),
+    },
+    // A year-first file says nothing about the order of day and month.
+    ambiguousFields: ambiguousFields.filter(
+      field =>
+        field === 'dateOrder' &&
+        chosen.dateOrder === 'YMD' &&
+        mapping.dateOrder !== 'YMD',
+    ),
+  };
+}

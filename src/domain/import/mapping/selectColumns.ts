@@ -1,0 +1,79 @@
+import {maxBy, sortBy, sumBy} from 'lodash-es';
+
+import {COLUMN_ROLES, type ColumnIndexes} from '../types';
+import {
+  PREFERRED_HEADERS,
+  SECONDARY_HEADERS,
+  type HeaderKind,
+} from '../vocabulary/headers';
+import type {ColumnProfile} from './profileColumns';
+
+/** The columns of one kind, the best first. Ties keep the file's order. */
+export function rankColumns(
+  profiles: ColumnProfile[],
+  kind: HeaderKind,
+): ColumnProfile[] {
+  const candidates = profiles.filter(profile => profile.kind === kind);
+  const maxValueCount = Math.max(
+    ...candidates.map(({values}) => values.length),
+  );
+  const minValueCount =
+    maxValueCount * (kind === 'date' || kind === 'amount' ? 0.8 : 0.3);
+  return sortBy(candidates, [
+    ({values}) => values.length < minValueCount,
+    ({term}) => !PREFERRED_HEADERS[kind]?.test(term),
+    ({term}) => Boolean(SECONDARY_HEADERS[kind]?.test(term)),
+    ({term}) => term === '',
+  ]);
+}
+
+/** The unnamed text column with the most varied content. */
+function findDescriptionColumn(
+  profiles: ColumnProfile[],
+): ColumnProfile | undefined {
+  return maxBy(
+    profiles.filter(
+      ({kind, isNumeric, values}) => !kind && !isNumeric && values.length > 0,
+    ),
+    ({values}) =>
+      sumBy([...new Set(values)], value => value.replace(/[\d\s]/g, '').length),
+  );
+}
+
+/** Assigns each role its best column. The money columns are refined by `selectMoneyColumns`. */
+export function selectColumns(profiles: ColumnProfile[]): ColumnIndexes {
+  const columns: ColumnIndexes = {};
+  for (const role of COLUMN_ROLES) {
+    columns[role] = rankColumns(profiles, role)[0]?.index;
+  }
+
+  const balanceIndex = rankColumns(profiles, 'balance')[0]?.index ?? Infinity;
+  // A Dr/Cr column right after the balance belongs to the balance.
+  const directions = rankColumns(profiles, 'direction').filter(
+    ({index, term}) =>
+      index !== balanceIndex + 1 ||
+      !/^(dr|cr) ?(dr|cr)$/.test(term) ||
+      index < (columns.amount ?? 0),
+  );
+  columns.direction = directions[0]?.index;
+
+  const [firstNote, secondNote] = rankColumns(profiles, 'note');
+  const [memo] = rankColumns(profiles, 'memo');
+  if (firstNote) {
+    const isMemoEmpty = !memo?.values.length;
+    const isNoteSparse =
+      firstNote.values.length < (secondNote?.values.length ?? 0);
+    columns.memo =
+      isMemoEmpty && isNoteSparse ? secondNote?.index : memo?.index;
+  } else if (
+    columns.merchant !== undefined ||
+    memo?.values.length ||
+    columns.ledger !== undefined
+  ) {
+    columns.note = memo?.index;
+    columns.memo = undefined;
+  } else {
+    columns.note = findDescriptionColumn(profiles)?.index;
+  }
+  return columns;
+}
