@@ -2,6 +2,8 @@ import {readFileSync} from 'node:fs';
 
 import {chromium} from '@playwright/test';
 
+import {getLaunchOptions} from '../test/support/chromium';
+
 interface Icon {
   path: string;
   /** Width and height in pixels. */
@@ -67,9 +69,7 @@ const ICONS: Icon[] = [
 ];
 
 const jarSvg = readFileSync('assets/jar.svg', 'utf8');
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH,
-});
+const browser = await chromium.launch(getLaunchOptions());
 const page = await browser.newPage();
 for (const {path, size, jarScale, backgroundStyle = ''} of ICONS) {
   await page.setViewportSize({width: size, height: size});

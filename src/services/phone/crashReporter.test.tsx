@@ -65,6 +65,10 @@ beforeAll(() => {
   Object.assign(globalThis, {__DEV__: false});
 });
 
+afterAll(() => {
+  jest.useRealTimers();
+});
+
 beforeEach(() => {
   jest.clearAllMocks();
 });
