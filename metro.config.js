@@ -7,6 +7,8 @@ const defaultConfig = getDefaultConfig(__dirname);
 
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
+  // Babel inlines these variables, and Metro's cache key does not cover them.
+  cacheVersion: `${process.env.TALLYJAR_API_URL} ${process.env.TALLYJAR_SENTRY_DSN}`,
   // Metro reads only files below these directories, after resolving symlinks.
   watchFolders: [fs.realpathSync(path.join(__dirname, 'node_modules'))],
   resolver: {

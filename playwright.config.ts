@@ -32,5 +32,10 @@ export default defineConfig({
       testMatch: 'capture.spec.ts',
       use: {deviceScaleFactor: 2},
     },
+    {
+      name: 'accessibility',
+      testDir: 'test/screenshots',
+      testMatch: 'accessibility.spec.ts',
+    },
   ],
 });

@@ -12,6 +12,7 @@ import {waitUntilSaved} from '../../src/store/storageThunks';
 import {completeOnboarding} from '../../src/store/syncedSettings';
 import type {RecordBatch} from '../../src/types/records';
 import {loadSampleData} from '../sampleData/loadSampleData';
+import {findControlViolations} from './controlViolations';
 import {setAppState} from './emulation/appState';
 import type {PreviewServices} from './services/createPreviewServices';
 
@@ -28,6 +29,7 @@ export interface PreviewApi {
   /** Leaves the app, advances the clock, and returns to the app. */
   resumeAfter(durationMs: number): void;
   waitUntilSaved(): Promise<void>;
+  findControlViolations(): string[];
 }
 
 declare global {
@@ -69,6 +71,7 @@ export function createPreviewApi(services: PreviewServices): PreviewApi {
       setAppState('active');
     },
     waitUntilSaved: () => store.dispatch(waitUntilSaved()),
+    findControlViolations,
   };
   return api;
 }

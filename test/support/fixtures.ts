@@ -30,7 +30,6 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
   server: [
     // Playwright reads a fixture's dependencies from this pattern.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const server = await startServer();
       await provide(server);

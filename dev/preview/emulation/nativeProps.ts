@@ -1,7 +1,7 @@
 import type {PressableProps, TextProps} from 'react-native';
 
 /** Props that affect a phone, and that react-native-web discards. */
-export type NativeProps = Pick<PressableProps, 'hitSlop'> &
+export type NativeProps = Pick<PressableProps, 'accessible' | 'hitSlop'> &
   Pick<
     TextProps,
     | 'adjustsFontSizeToFit'

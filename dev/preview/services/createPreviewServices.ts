@@ -25,11 +25,16 @@ export interface PreviewServices extends Omit<
 
 const PURCHASES_KEY = 'fakePurchases';
 
+/** `npm run dev` serves the API on the preview's host. Without it the app is offline. */
+function getDevApiUrl(): string | null {
+  const port = import.meta.env.VITE_API_PORT;
+  return port ? `http://${location.hostname}:${port}` : null;
+}
+
 export function createPreviewServices(
   options: PreviewOptions,
 ): PreviewServices {
-  const apiUrl: string | undefined =
-    options.apiUrl ?? import.meta.env.VITE_API_URL;
+  const apiUrl = options.apiUrl ?? getDevApiUrl();
   const clock = options.now
     ? createFakeClock(options.now)
     : createRunningClock();
