@@ -54,6 +54,10 @@ export class InMemoryServer implements Network {
     return this.getUser(email).recordLog.listRecords();
   }
 
+  skipRevisions(email: string, revisionCount: number): void {
+    this.getUser(email).recordLog.skipRevisions(revisionCount);
+  }
+
   createBackup(email: string): RecordLog {
     return this.getUser(email).recordLog.clone();
   }

@@ -79,6 +79,11 @@ export class RecordLog {
     );
   }
 
+  /** The Python server also leaves gaps, which make pull pages short. */
+  skipRevisions(revisionCount: number): void {
+    this.revision += revisionCount;
+  }
+
   /** Returns the stored version if `record` does not replace it. */
   private putRecord(
     name: CollectionName,
