@@ -19,6 +19,15 @@ const config = {
           new RegExp(`^${escapeRegExp(path.join(__dirname, directory, '/'))}`),
       ),
     ].flat(),
+    // jschardet's default build imports node:zlib.
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        moduleName === 'jschardet'
+          ? {...context, unstable_conditionNames: ['browser']}
+          : context,
+        moduleName,
+        platform,
+      ),
   },
   transformer: {
     // A module is evaluated on first use, which shortens the app's start.

@@ -19,7 +19,8 @@ export const DETECTOR_NAMES_BY_ENCODING = {
   'windows-1258': ['cp1258'],
   'windows-874': ['cp874'],
   'iso-8859-2': ['iso8859-2'],
-  macintosh: ['mac-roman'],
+  // Offered but not detected: the detector prefers it for any Western file with CR line ends.
+  macintosh: [],
 } as const;
 
 export type Encoding = keyof typeof DETECTOR_NAMES_BY_ENCODING;

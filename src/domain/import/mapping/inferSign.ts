@@ -27,6 +27,7 @@ export interface SignContext {
 
 // On a bank account, income rows rarely outnumber expense rows by this much.
 const UNLIKELY_INCOME_RATIO = 3;
+const MIN_AGREEMENT_SHARE = 0.8;
 
 /** Positive when most amounts are positive, negative when most are negative. */
 function getPositiveLead(evidence: SignEvidence[]): number {
@@ -34,20 +35,43 @@ function getPositiveLead(evidence: SignEvidence[]): number {
 }
 
 function inferFromDirections(evidence: SignEvidence[]): SignConvention | null {
-  const [expenses = [], incomes = [], others = []] = [
-    'expense',
-    'income',
-    null,
-  ].map(kind => evidence.filter(({direction}) => direction === kind));
-  const areExpensesNegative = getPositiveLead(expenses) < 0;
-  const areIncomesNegative = getPositiveLead(incomes) < 0;
-  if (areExpensesNegative !== areIncomesNegative) {
-    return areExpensesNegative ? 'positiveIsIncome' : 'positiveIsExpense';
+  const directed = evidence.filter(
+    ({direction}) => direction === 'expense' || direction === 'income',
+  );
+  const negatives = evidence.filter(({cents}) => cents < 0);
+  const directedNegativeCount = countMatches(directed, ({cents}) => cents < 0);
+  if (negatives.length === 0 || negatives.length === evidence.length) {
+    const hasBothSides =
+      new Set(directed.map(({direction}) => direction)).size === 2;
+    const isUnsigned = negatives.length === 0 || hasBothSides;
+    return isUnsigned && evidence.some(({direction}) => direction)
+      ? 'byDirection'
+      : null;
   }
-  const hasUnexplainedSigns = others.some(({cents}) => cents < 0);
-  return others.length === evidence.length || hasUnexplainedSigns
-    ? null
-    : 'byDirection';
+  if (
+    directedNegativeCount === 0 ||
+    evidence.some(({marker}) => marker === 'plus')
+  ) {
+    return negatives.every(({direction}) => direction) &&
+      directedNegativeCount === 0
+      ? 'byDirection'
+      : null;
+  }
+  const agreementShare =
+    countMatches(
+      directed,
+      ({cents, direction}) => cents < 0 === (direction === 'expense'),
+    ) / directed.length;
+  if (agreementShare >= MIN_AGREEMENT_SHARE) {
+    return 'positiveIsIncome';
+  }
+  if (1 - agreementShare >= MIN_AGREEMENT_SHARE) {
+    return 'positiveIsExpense';
+  }
+  // A few negative amounts among unsigned ones are reversals.
+  return negatives.length * UNLIKELY_INCOME_RATIO <= evidence.length
+    ? 'byDirection'
+    : null;
 }
 
 function inferFromAmounts(
@@ -71,7 +95,7 @@ function inferFromAmounts(
     }
     return hasMarker('credit') || isCardStatement ? 'positiveIsExpense' : null;
   }
-  if (negativeCount > positiveCount) {
+  if (negativeCount > positiveCount || hasMarker('plus')) {
     return 'positiveIsIncome';
   }
   const incomeLead = getPositiveLead(
@@ -93,9 +117,7 @@ function inferFromAmounts(
       ? null
       : 'positiveIsExpense';
   }
-  return hasBalance ||
-    hasMarker('plus') ||
-    positiveCount < negativeCount * UNLIKELY_INCOME_RATIO
+  return hasBalance || positiveCount < negativeCount * UNLIKELY_INCOME_RATIO
     ? 'positiveIsIncome'
     : null;
 }

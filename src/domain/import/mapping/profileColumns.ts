@@ -22,6 +22,10 @@ export interface ColumnProfile {
 
 const MAX_TESTED_VALUE_COUNT = 40;
 
+function hasLetters(text: string): boolean {
+  return /[^\d\s.,+*/-]/.test(text);
+}
+
 function getShare(
   values: string[],
   predicate: (value: string) => unknown,
@@ -43,7 +47,10 @@ function profileColumn(
   const parseDirection = createDirectionParser(header, texts.slice(0, 100));
   const directionShare = getShare(texts, parseDirection);
   // A column of "/" or "-" alone is a column of placeholders.
-  const hasDirections = values.length > 0 && directionShare >= 0.5;
+  const hasDirections =
+    values.length > 0 && directionShare >= (isNumeric ? 1 : 0.5);
+  const hasOnlyDirections =
+    directionShare === 1 && new Set(texts.map(parseDirection)).size > 1;
 
   function fitsValues(kind: HeaderKind): boolean {
     switch (kind) {
@@ -61,9 +68,16 @@ function profileColumn(
       case 'balance':
         return isNumeric || values.length === 0;
       case 'merchant':
+        return (
+          !isNumeric &&
+          (values.length === 0 || getShare(values, hasLetters) >= 0.5)
+        );
+
       case 'category':
       case 'subcategory':
-        return !isNumeric;
+      case 'note':
+      case 'memo':
+        return !hasOnlyDirections;
       default:
         return true;
     }

@@ -47,15 +47,12 @@ export function selectColumns(profiles: ColumnProfile[]): ColumnIndexes {
     columns[role] = rankColumns(profiles, role)[0]?.index;
   }
 
-  const balanceIndex = rankColumns(profiles, 'balance')[0]?.index ?? Infinity;
-  // A Dr/Cr column right after the balance belongs to the balance.
-  const directions = rankColumns(profiles, 'direction').filter(
-    ({index, term}) =>
-      index !== balanceIndex + 1 ||
-      !/^(dr|cr) ?(dr|cr)$/.test(term) ||
-      index < (columns.amount ?? 0),
-  );
-  columns.direction = directions[0]?.index;
+  // A balance can have a Dr/Cr column of its own, which rarely varies and lies farther from the amount.
+  columns.direction = sortBy(rankColumns(profiles, 'direction'), [
+    ({values}) => new Set(values).size < 2,
+    ({index}) => Math.abs(index - (columns.amount ?? 0)),
+    ({index}) => -index,
+  ])[0]?.index;
 
   const [firstNote, secondNote] = rankColumns(profiles, 'note');
   const [memo] = rankColumns(profiles, 'memo');

@@ -1,7 +1,7 @@
 import {countMatches, getValue} from '../cells';
 import type {ColumnIndexes, DecimalSeparator, TableRow} from '../types';
 import {inferDecimalSeparator, parseAmountText} from '../values/amounts';
-import {NET_AMOUNT_HEADER} from '../vocabulary/headers';
+import {NET_AMOUNT_HEADER, PAYMENTS_HEADER} from '../vocabulary/headers';
 import type {ColumnProfile} from './profileColumns';
 import {rankColumns} from './selectColumns';
 
@@ -14,6 +14,8 @@ export interface MoneyColumns {
 
 /** One value per row; 0 for a blank cell. */
 type CentsColumn = number[];
+
+const MIN_BALANCE_SHARE = 0.9;
 
 function readCents(rows: TableRow[], profile: ColumnProfile): CentsColumn {
   const separator: DecimalSeparator =
@@ -95,11 +97,20 @@ function selectUnnamedColumns(
         profile.isNumeric && !profile.kind && !isIdentifierColumn(profile),
     )
     .map(profile => ({...profile, cents: readCents(rows, profile)}));
-  const balances = [...candidates, ...rankColumns(profiles, 'balance')].map(
-    profile => readCents(rows, profile),
+  const namedBalances = rankColumns(profiles, 'balance').map(profile =>
+    readCents(rows, profile),
   );
+  const balances = candidates
+    .map(({cents}) => cents)
+    .filter(
+      cents => countMatches(cents, Boolean) >= rows.length * MIN_BALANCE_SHARE,
+    )
+    .concat(namedBalances);
   const countMatchedRows = (changes: CentsColumn): number =>
-    Math.max(...balances.map(balance => countBalanceMatches(balance, changes)));
+    Math.max(
+      0,
+      ...balances.map(balance => countBalanceMatches(balance, changes)),
+    );
 
   for (const [position, first] of candidates.entries()) {
     const second = candidates[position + 1];
@@ -138,14 +149,30 @@ function selectUnnamedColumns(
   };
 }
 
+/** The debit and credit columns. Beside a card's charges, its payments are the credits. */
+function selectSideColumns(
+  profiles: ColumnProfile[],
+): (ColumnProfile | undefined)[] {
+  const debits = rankColumns(profiles, 'debit');
+  const [credit] = rankColumns(profiles, 'credit');
+  const payments = debits.find(({term}) => PAYMENTS_HEADER.test(term));
+  return !credit && payments && debits.length > 1
+    ? [debits.find(profile => profile !== payments), payments]
+    : [debits[0], credit];
+}
+
 /** `rows` must be consecutive, so that their balances can be compared. */
 export function selectMoneyColumns(
   profiles: ColumnProfile[],
   rows: TableRow[],
 ): MoneyColumns {
-  const [amount] = rankColumns(profiles, 'amount');
-  const [debit] = rankColumns(profiles, 'debit');
-  const [credit] = rankColumns(profiles, 'credit');
+  const [debit, credit] = selectSideColumns(profiles);
+  const isCreditSigned =
+    !debit && credit?.values.some(value => value.includes('-'));
+  const [amount = isCreditSigned ? credit : undefined] = rankColumns(
+    profiles,
+    'amount',
+  );
   const [fee] = rankColumns(profiles, 'fee');
   const [balance] = rankColumns(profiles, 'balance');
   const evidence = {hasBalance: balance !== undefined, isPairAmbiguous: false};

@@ -54,7 +54,9 @@ export function createRowReader(
       readText(source, columns.note),
       readText(source, columns.memo),
     ]);
-    return isBookkeepingExport ? note : note.replace(/\s{2,}/g, ' ');
+    return isBookkeepingExport
+      ? note
+      : note.replace(/\s{2,}|\u00a0/g, ' ').normalize();
   }
 
   function isRefund(source: TableRow): boolean {

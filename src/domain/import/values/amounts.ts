@@ -9,6 +9,8 @@ export interface AmountValue {
 
 const MAX_AMOUNT_TEXT_LENGTH = 48;
 const NON_ASCII = /[^ -~]/;
+// Up to nine integer digits; a spreadsheet writes long reference numbers this way too.
+const EXPONENT_NOTATION = /^[-+]?\d(\.\d+)?e[-+]?0?[0-8]$/i;
 const AMOUNT_PARTS = /^(\D*?)((?:\d[\d.,'’ ]*)?[.,]?\d)(\D*)$/;
 const CURRENCY = new RegExp(
   [
@@ -39,6 +41,9 @@ interface AmountParts {
 function splitAmountText(text: string): AmountParts | null {
   if (text.length > MAX_AMOUNT_TEXT_LENGTH) {
     return null;
+  }
+  if (EXPONENT_NOTATION.test(text)) {
+    return splitAmountText(Number(text).toFixed(4));
   }
   const plainText = NON_ASCII.test(text)
     ? text

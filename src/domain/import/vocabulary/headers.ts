@@ -31,11 +31,11 @@ const TERMS_BY_KIND: Record<HeaderKind, string> = {
     retiro*, egreso*, saída*, despesa*, addebit*, uscit*, dare, af, debet, uit, uitgaven, uttag, ut, hævet, obciążeni*,
     wydatki, výdaj*, terhelés, borç, keluar, pengeluaran, ghi nợ, расход*, списани*, дебет, χρέωση, חובה, مدين, ถอน,
     支出, 借方, 支取, 转出金额, 提款, 提出, 出金, 支払, 引出, 払戻, 利用金額, 消费金额, 消費金額, 출금, 찾으신, 지출, 이용금액`,
-  credit: `credit*, cr, deposit*, *inflow*, in, incoming*, income, received, receipts, lodgement*, haben, *eingang, eingänge,
+  credit: `credit*, cr, deposit*, *inflow*, =in, money in, paid in, =amount in, incoming*, income, received, receipts, lodgement*, haben, *eingang, eingänge,
     einnahme*, gutschrift*, recette*, entrée*, dépôt*, abono*, haber, ingreso*, entrada*, receita*, accredit*, entrate, avere,
     bij, inkomsten, insättning*, inn, innskudd, indsat, uznani*, wpływy, příjem, jóváírás, alacak, kredit, masuk, pemasukan,
     ghi có, приход*, доход*, поступлени*, зачислени*, кредит, πίστωση, זכות, دائن, ฝาก, 收入, 贷方, 貸方, 存入, 存款,
-    转入金额, 入金, 預かり, 預り, 預入, 預け入れ, 収入, 입금, 맡기신, 수입`,
+    转入金额, 入金, 入出金, 預かり, 預り, 預入, 預け入れ, 収入, 입금, 맡기신, 수입`,
   amount: `*amount*, amt, sum, total, value, price, net, gross, cad, usd, eur, gbp, *betrag*, umsatz, netto, brutto, montant*,
     somme, importe, monto, cantidad, valor, montante, quantia, importo, *bedrag, belopp, *beløb, *beløp, määrä, summa, kwota,
     částka, objem, suma, összeg, tutar*, jumlah, nominal, mutasi, số tiền, сумма, сума, ποσό, סכום, *مبلغ, จำนวนเงิน,
@@ -76,9 +76,13 @@ const KIND_PATTERNS = Object.entries(TERMS_BY_KIND).map(([kind, terms]) => ({
 
 export function listHeaderKinds(header: string): HeaderKind[] {
   const term = normalizeTerm(header);
-  return KIND_PATTERNS.filter(({pattern}) => pattern.test(term)).map(
+  const kinds = KIND_PATTERNS.filter(({pattern}) => pattern.test(term)).map(
     ({kind}) => kind,
   );
+  // Numbers under "Debit/Credit" are signed amounts.
+  return kinds.includes('debit') && kinds.includes('credit')
+    ? kinds.map(kind => (kind === 'debit' ? 'amount' : kind))
+    : kinds;
 }
 
 /** Among several columns of one kind, these come first. */
@@ -104,6 +108,7 @@ export const SECONDARY_HEADERS: Partial<Record<HeaderKind, RegExp>> = {
 };
 
 export const NET_AMOUNT_HEADER = compileTerms('net, netto');
+export const PAYMENTS_HEADER = compileTerms('=payment, =payments');
 export const INCOME_FLAG_HEADER = compileTerms('=income, =is income');
 export const EXPENSE_FLAG_HEADER = compileTerms('=expense, =is expense');
 
