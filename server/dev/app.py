@@ -11,14 +11,13 @@ from tallyjar.app import create_app
 from tallyjar.auth.schemas import Email
 from tallyjar.errors import ApiError, ErrorCode
 from tallyjar.logs import configure_logging
-from tallyjar.settings import ServerSettings
+from tallyjar.settings import EnvironmentSettings, ServerSettings
 
 # The browser preview, on this computer or opened by IP address from another.
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|\[::1\]|\d+\.\d+\.\d+\.\d+)(:\d+)?"
 
 
 class DevSettings(ServerSettings):
-    mailbox_directory: DirectoryPath
     # Constant, so that a restart does not sign the developer out.
     secret_key: SecretStr = SecretStr("tallyjar-local-development-signing-key")
     codes_per_address_per_hour: int = 100_000
@@ -27,11 +26,14 @@ class DevSettings(ServerSettings):
     purchase_proofs_per_user_per_hour: int = 100_000
 
 
+class MailboxSettings(EnvironmentSettings):
+    mailbox_directory: DirectoryPath
+
+
 def create_dev_app() -> FastAPI:
     configure_logging(logging.WARNING)
-    settings = DevSettings()
-    mailer = FakeMailer(settings.mailbox_directory)
-    app = create_app(settings, mailer, FakePurchaseVerifier())
+    mailer = FakeMailer(MailboxSettings().mailbox_directory)
+    app = create_app(DevSettings(), mailer, FakePurchaseVerifier())
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,

@@ -48,6 +48,7 @@ def create_app(
         scheduler.start()
         listener = asyncio.create_task(context.notification_hub.listen(database_url))
         try:
+            await context.notification_hub.started.wait()
             yield
         finally:
             scheduler.shutdown()

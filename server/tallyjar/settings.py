@@ -1,8 +1,9 @@
 """Settings, read from environment variables named after the fields."""
 
-from typing import Literal
+import os
+from typing import Literal, TypeVar
 
-from pydantic import EmailStr, FilePath, PositiveInt, SecretStr, field_validator
+from pydantic import EmailStr, FilePath, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -72,3 +73,24 @@ class AppStoreSettings(EnvironmentSettings):
 
 class PlayStoreSettings(EnvironmentSettings):
     play_store_service_account_file: FilePath
+
+
+SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
+
+
+class SettingsError(Exception):
+    """Names each missing or invalid environment variable, without its value."""
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        raise SettingsError("; ".join(problems)) from None
+
+
+def load_optional_settings(settings_class: type[SettingsT]) -> SettingsT | None:
+    """None if none of the class's variables is set. An incomplete set is an error."""
+    is_configured = any(os.environ.get(name.upper()) for name in settings_class.model_fields)
+    return load_settings(settings_class) if is_configured else None

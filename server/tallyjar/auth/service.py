@@ -22,7 +22,7 @@ from tallyjar.context import AppContext
 from tallyjar.sync.notifications import publish_user_deleted
 
 
-async def get_or_create_user_id(connection: AsyncConnection, email: str) -> UUID:
+async def _get_or_create_user_id(connection: AsyncConnection, email: str) -> UUID:
     result = await connection.execute(
         insert(UserRow)
         .values(email=email)
@@ -36,7 +36,7 @@ async def get_or_create_user_id(connection: AsyncConnection, email: str) -> UUID
 async def sign_in(context: AppContext, email: str, code: str) -> SignInResponse:
     await consume_code(context, email, code)
     async with context.engine.begin() as connection:
-        user_id = await get_or_create_user_id(connection, email)
+        user_id = await _get_or_create_user_id(connection, email)
         result = await connection.execute(
             insert(SessionRow)
             .values(user_id=user_id, rotation_count=0, expires_at=func.now() + SESSION_LIFETIME)

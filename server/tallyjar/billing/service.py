@@ -38,9 +38,12 @@ async def link_purchase(context: AppContext, user_id: UUID, proof: PurchaseProof
 
 
 async def set_grant(
-    connection: AsyncConnection, user_id: UUID, *, lifetime: bool, expires_at: datetime | None
-) -> None:
-    """Replaces the operator's grant to the user. Store purchases are not affected."""
+    connection: AsyncConnection, email: str, *, lifetime: bool, expires_at: datetime | None
+) -> bool:
+    """Replaces the operator's grant to a user. Returns False if `email` has no account."""
+    user_id = await connection.scalar(select(UserRow.id).where(UserRow.email == email))
+    if user_id is None:
+        return False
     await _save_purchase(
         connection,
         user_id,
@@ -49,6 +52,7 @@ async def set_grant(
         lifetime=lifetime,
         expires_at=expires_at,
     )
+    return True
 
 
 async def _verify_proof(context: AppContext, user_id: UUID, proof: PurchaseProof) -> Purchase:

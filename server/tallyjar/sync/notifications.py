@@ -75,6 +75,8 @@ class NotificationHub:
 
     def __init__(self) -> None:
         self._subscriptions_by_user: dict[UUID, set[Subscription]] = {}
+        # Set once the first connection attempt has succeeded or failed.
+        self.started = asyncio.Event()
 
     def count_subscriptions(self, user_id: UUID) -> int:
         return len(self._subscriptions_by_user.get(user_id, ()))
@@ -98,6 +100,7 @@ class NotificationHub:
                 await self._relay_notifications(database_url)
             except psycopg.Error as error:
                 logger.warning("listener_disconnected", error_type=type(error).__name__)
+            self.started.set()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _relay_notifications(self, database_url: str) -> None:
@@ -105,6 +108,7 @@ class NotificationHub:
             database_url, autocommit=True, **CONNECTION_PARAMETERS
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
+            self.started.set()
             self._announce_missed_changes()
             async for notify in connection.notifies():
                 notification = Notification.model_validate_json(notify.payload)
