@@ -38,7 +38,8 @@ def test_verifies_a_lifetime_purchase(store, client, environment):
 def test_signs_api_requests_with_the_configured_key(store, client, http_server):
     verify_proof(client, store.set_lifetime_purchase())
     token = http_server.authorization_by_path[TRANSACTION_PATH].removeprefix("Bearer ")
-    claims = jwt.decode(token, store.api_key.public_key(), ["ES256"], audience="appstoreconnect-v1")
+    key = jwt.Key.load(store.api_key.public_key(), "ES256")
+    claims = jwt.decode(token, key, ["ES256"], audience="appstoreconnect-v1")
     assert (claims["iss"], claims["bid"]) == ("issuer", "app.tallyjar")
 
 

@@ -66,7 +66,10 @@ def test_access_and_refresh_tokens_are_not_interchangeable(api, device):
     assert replace(device, access_token=device.refresh_token).send_pull().status_code == 401
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("0123456789abcdef" * 4, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"),
+    [(jwt.Key.from_secret("0123456789abcdef" * 4, "HS256"), "HS256"), (None, "none")],
+)
 def test_refuses_a_token_that_the_server_did_not_sign(device, key, algorithm):
     payload = jwt.decode(device.access_token, options={"verify_signature": False})
     response = replace(device, access_token=jwt.encode(payload, key, algorithm)).send_pull()

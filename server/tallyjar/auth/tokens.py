@@ -42,7 +42,7 @@ class UserDeletedError(UnauthorizedError):
 
 def create_tokens(settings: ServerSettings, user_id: UUID, session: RefreshClaims) -> Tokens:
     now = datetime.now(UTC)
-    key = settings.secret_key.get_secret_value()
+    key = _load_key(settings)
     access_payload = {
         "aud": ACCESS_AUDIENCE,
         "sub": str(user_id),
@@ -70,11 +70,15 @@ def decode_refresh_token(settings: ServerSettings, token: str) -> RefreshClaims:
     return RefreshClaims(UUID(payload["sub"]), payload["rotation"])
 
 
+def _load_key(settings: ServerSettings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def _decode_token(settings: ServerSettings, token: str, audience: str) -> dict[str, Any]:
     try:
         return jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            _load_key(settings),
             algorithms=[ALGORITHM],
             audience=audience,
             options={"require": ["exp", "sub"]},

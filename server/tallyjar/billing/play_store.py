@@ -89,7 +89,8 @@ class PlayStoreClient:
         expires_at = expiry_by_product[purchase.product_id]
         if expires_at is None or subscription.subscription_state in STATES_WITH_ACCESS:
             return expires_at
-        return min(expires_at, datetime.now(UTC))
+        # Access ended when this was first seen, so a later refresh reports no change.
+        return min(expires_at, purchase.expires_at or expires_at, datetime.now(UTC))
 
     def _fetch_resource(self, path: str, resource_type: type[ResourceT]) -> ResourceT:
         try:

@@ -97,7 +97,9 @@ class FakeAppStore:
             "originalTransactionId": "1000",
             **fields,
         }
-        return jwt.encode(payload, self.leaf.key, "ES256", headers={"x5c": self.chain})
+        return jwt.encode(
+            payload, jwt.Key.load(self.leaf.key, "ES256"), "ES256", headers={"x5c": self.chain}
+        )
 
     def set_lifetime_purchase(self, **fields):
         """Returns the signed transaction, which the API reports from now on."""
