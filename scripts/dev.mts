@@ -1,7 +1,7 @@
 import {spawnSync} from 'node:child_process';
 import {parseArgs} from 'node:util';
 
-import concurrently from 'concurrently';
+import {createConcurrently, Logger, LogOutput} from 'concurrently';
 
 const {values: options} = parseArgs({
   options: {
@@ -62,14 +62,25 @@ if (!commands.some(({name}) => name === 'server')) {
   );
 }
 
-// A command that fails leaves the others running; Ctrl-C stops them all.
-const {result} = concurrently(
+// A command that fails leaves the others running.
+const logger = new Logger({});
+const {commands: processes, result} = createConcurrently(
   commands.map(({port, command, ...rest}) => ({
     ...rest,
     command: `${command} --host ${host} --port ${port}`,
   })),
-  {prefixColors: 'auto'},
+  {
+    logger,
+    controllers: [new LogOutput({logger})],
+    outputStream: process.stdout,
+    prefixColors: 'auto',
+  },
 );
 result.catch(() => {
   process.exitCode = 1;
 });
+
+// Ctrl-C reaches the server directly, and a second SIGINT would abort its shutdown.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => processes.forEach(child => child.kill('SIGTERM')));
+}

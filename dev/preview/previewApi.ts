@@ -12,6 +12,7 @@ import {waitUntilSaved} from '../../src/store/storageThunks';
 import {completeOnboarding} from '../../src/store/syncedSettings';
 import type {RecordBatch} from '../../src/types/records';
 import {loadSampleData} from '../sampleData/loadSampleData';
+import {InMemoryServer} from '../server/InMemoryServer';
 import {findControlViolations} from './controlViolations';
 import {setAppState} from './emulation/appState';
 import type {PreviewServices} from './services/createPreviewServices';
@@ -24,6 +25,10 @@ export interface PreviewApi {
   navigate(routeName: string, params?: object): void;
   saveRecords(batch: RecordBatch): void;
   setPreferences(preferences: Partial<Preferences>): void;
+  /** Sends all later requests to a new, empty server inside the page. */
+  connectInMemoryServer(
+    onCodeSent?: (email: string, code: string) => void,
+  ): InMemoryServer;
   skipOnboarding(): void;
   loadSampleData(): Promise<void>;
   /** Leaves the app, advances the clock, and returns to the app. */
@@ -55,6 +60,11 @@ export function createPreviewApi(services: PreviewServices): PreviewApi {
     },
     setPreferences(preferences) {
       store.dispatch(preferencesChanged(preferences));
+    },
+    connectInMemoryServer(onCodeSent) {
+      const server = new InMemoryServer(services.clock, onCodeSent);
+      services.network.backend = server;
+      return server;
     },
     skipOnboarding() {
       if (!store.getState().preferences.isOnboarded) {

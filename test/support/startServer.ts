@@ -17,6 +17,8 @@ interface ServerOptions {
 
 export interface RunningServer {
   url: string;
+  /** The parent of the worker processes. */
+  pid: number;
   /** The latest sign-in code that the server sent to `email`. */
   getSignInCode(email: string): Promise<string>;
   /** Stops the server and drops its database. */
@@ -71,5 +73,5 @@ export async function startServer({
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  return {url, getSignInCode, stop};
+  return {url, pid: child.pid!, getSignInCode, stop};
 }

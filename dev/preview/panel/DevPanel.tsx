@@ -16,10 +16,18 @@ const CLOCK_STEPS_MS = {
 
 export function DevPanel({getApi}: {getApi(): PreviewApi}): ReactElement {
   const [clockText, setClockText] = useState('');
+  const [serverText, setServerText] = useState('');
 
   function resumeAfter(durationMs: number): void {
     getApi().resumeAfter(durationMs);
     setClockText(new Date(getApi().services.clock.now()).toLocaleString());
+  }
+
+  function connectInMemoryServer(): void {
+    getApi().connectInMemoryServer((email, code) =>
+      setServerText(`Code for ${email}: ${code}`),
+    );
+    setServerText('Connected until the page reloads.');
   }
 
   return (
@@ -64,6 +72,11 @@ export function DevPanel({getApi}: {getApi(): PreviewApi}): ReactElement {
           }}>
           Refund
         </button>
+      </fieldset>
+      <fieldset>
+        <legend>Sync without Python or PostgreSQL</legend>
+        <button onClick={connectInMemoryServer}>Use an in-memory server</button>
+        <output>{serverText}</output>
       </fieldset>
       <fieldset>
         <legend>Phone</legend>
