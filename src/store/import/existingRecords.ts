@@ -17,7 +17,7 @@ import {getPartition} from '../records/partitionSelectors';
 import type {RootState} from '../types';
 
 // Category suggestions come from about this many entries, however long the history is.
-const RECENT_ENTRY_COUNT = 10_000;
+const RECENT_ENTRY_COUNT = 5_000;
 
 function listRecentEntries(state: RootState): Entry[] {
   const partitions: (readonly Entry[])[] = [];

@@ -20,7 +20,6 @@ export function detectEncoding(bytes: Uint8Array): Encoding {
   const result = chardet.detect(bytes, {
     compatNames: false,
     includeEncodings: Object.values(DETECTOR_NAMES_BY_ENCODING).flat(),
-    maxBytes: bytes.length,
   });
   const encoding = ENCODINGS_BY_DETECTOR_NAME.get(result.encoding);
   if (!encoding) {

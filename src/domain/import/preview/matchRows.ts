@@ -1,5 +1,7 @@
+import {memoize} from 'lodash-es';
+
 import type {Entry} from '../../../types/records';
-import {addDays, countDaysBetween, getDate, type DateRange} from '../../dates';
+import {addDays, countDaysBetween, getDate, MIN_DATE, type DateRange, type LocalDate} from '../../dates';
 import {getSignedAmount} from '../../entries';
 import {negateAmount} from '../../money';
 import {
@@ -19,7 +21,7 @@ import type {EntryReferences, ExistingRecords, PreviewRow} from './types';
 const SIMILAR_DAY_COUNT = 3;
 // Nearest first.
 const SIMILAR_DAY_OFFSETS = [0, -1, 1, -2, 2, -3, 3];
-const REFERENCE_DATE = '2000-01-01';
+
 
 type EntryIndex = Map<string, Entry[]>;
 
@@ -29,8 +31,10 @@ function addToIndex(index: EntryIndex, key: string, entry: Entry): void {
   index.set(key, entries);
 }
 
+const getDayNumberOfDate = memoize((date: LocalDate) => countDaysBetween(MIN_DATE, date));
+
 function getDayNumber({occurredAt}: {occurredAt: string}): number {
-  return countDaysBetween(REFERENCE_DATE, getDate(occurredAt));
+  return getDayNumberOfDate(getDate(occurredAt));
 }
 
 function getSearchRange(rows: PreviewRow[]): DateRange {
@@ -57,6 +61,20 @@ function listPaymentKeys(entry: Entry): string[] {
     : [`${entry.accountId} ${getSignedAmount(entry)}`];
 }
 
+/** The entries that have a row's amount and are close to its day. */
+function listCandidates(rows: PreviewRow[], existing: ExistingRecords): Entry[] {
+  const daysByAmount = new Map<string, Set<number>>();
+  for (const {row} of rows) {
+    const days = daysByAmount.get(row.amount) ?? new Set();
+    daysByAmount.set(row.amount, days.add(getDayNumber(row)));
+  }
+  return existing.listEntries(getSearchRange(rows)).filter(entry => {
+    const days = daysByAmount.get(entry.amount);
+    const dayNumber = days ? getDayNumber(entry) : 0;
+    return days && SIMILAR_DAY_OFFSETS.some(offset => days.has(dayNumber + offset));
+  });
+}
+
 /**
  * Compares the rows that no earlier import holds with the other entries of
  * their days. Each entry accounts for one row at most.
@@ -67,10 +85,10 @@ async function matchByContent(
   matchedIds: Set<string>,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const amounts = new Set(newRows.map(({row}) => row.amount));
-  const candidates = existing
-    .listEntries(getSearchRange(newRows))
-    .filter(entry => amounts.has(entry.amount) && !matchedIds.has(entry.id));
+  const candidates = listCandidates(newRows, existing).filter(({id}) => !matchedIds.has(id));
+  if (candidates.length === 0) {
+    return;
+  }
   const entriesByContent: EntryIndex = new Map();
   const entriesByPaymentDay: EntryIndex = new Map();
   const paymentKeys = new Set<string>();
