@@ -1,0 +1,40 @@
+import {createContext, type ReactNode} from 'react';
+import {useRequiredContext} from './useRequiredContext';
+
+export interface SheetOptions {
+  title: string;
+  /** Captured when the sheet opens, so the content keeps its own state and reads the store itself. */
+  renderContent(close: () => void): ReactNode;
+  /** False for content that scrolls by itself. */
+  isScrollable?: boolean;
+}
+
+export interface DialogOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** Null leaves only the confirm button. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+}
+
+export interface ToastOptions {
+  message: string;
+  action?: {label: string; onPress(): void};
+  /** A toast waits until the changes are stored, unless it reports an error. */
+  isError?: boolean;
+}
+
+export interface Overlays {
+  showSheet(options: SheetOptions): void;
+  /** Resolves true when the user confirms. */
+  showDialog(options: DialogOptions): Promise<boolean>;
+  showToast(options: ToastOptions): void;
+  closeSheets(): void;
+}
+
+export const OverlayContext = createContext<Overlays | null>(null);
+
+export function useOverlays(): Overlays {
+  return useRequiredContext(OverlayContext, 'OverlayContext');
+}

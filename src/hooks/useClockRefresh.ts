@@ -1,0 +1,17 @@
+import {useCallback, useEffect} from 'react';
+import {getMsUntilMidnight} from '../domain/dates';
+import {refreshClock} from '../store/clockSlice';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {useForegroundEffect} from './useForegroundEffect';
+
+/** Moves "today" on at midnight and on resume. */
+export function useClockRefresh(): void {
+  const dispatch = useAppDispatch();
+  const clock = useAppSelector(state => state.clock);
+  const refresh = useCallback(() => dispatch(refreshClock()), [dispatch]);
+  useForegroundEffect(refresh);
+  useEffect(() => {
+    const timer = setTimeout(refresh, getMsUntilMidnight(clock.nowMs));
+    return () => clearTimeout(timer);
+  }, [clock, refresh]);
+}

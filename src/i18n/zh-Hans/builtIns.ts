@@ -1,0 +1,45 @@
+import type {Translations} from '../en';
+
+export const builtIns: Translations['builtIns'] = {
+  ledger: {
+    daily: '日常',
+    family: '家庭',
+    travel: '旅行',
+    work: '工作',
+    business: '生意',
+    renovation: '装修',
+    gifts: '人情',
+    baby: '宝宝',
+    study: '学习',
+  },
+  category: {
+    expense: {
+      food: '餐饮',
+      groceries: '买菜',
+      transport: '交通',
+      shopping: '购物',
+      housing: '住房',
+      utilities: '水电',
+      phone: '通讯',
+      health: '医疗',
+      education: '教育',
+      fun: '娱乐',
+      travel: '旅行',
+      gifts: '礼物',
+      children: '孩子',
+      pets: '宠物',
+      fees: '手续费',
+      other: '其他',
+    },
+    income: {
+      salary: '工资',
+      bonus: '奖金',
+      sideIncome: '副业',
+      investment: '理财',
+      gifts: '礼金',
+      reimbursement: '报销',
+      refund: '退款',
+      other: '其他',
+    },
+  },
+};

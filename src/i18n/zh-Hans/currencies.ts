@@ -1,0 +1,26 @@
+import type {Translations} from '../en';
+
+export const currencies: Translations['currencies'] = {
+  CNY: '人民币',
+  USD: '美元',
+  EUR: '欧元',
+  GBP: '英镑',
+  JPY: '日元',
+  KRW: '韩元',
+  HKD: '港元',
+  TWD: '新台币',
+  MOP: '澳门元',
+  SGD: '新加坡元',
+  MYR: '马来西亚林吉特',
+  THB: '泰铢',
+  VND: '越南盾',
+  IDR: '印尼盾',
+  PHP: '菲律宾比索',
+  INR: '印度卢比',
+  AUD: '澳元',
+  NZD: '新西兰元',
+  CAD: '加元',
+  CHF: '瑞士法郎',
+  BRL: '巴西雷亚尔',
+  MXN: '墨西哥比索',
+};
