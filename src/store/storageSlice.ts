@@ -6,9 +6,14 @@ interface StorageState {
   status: 'loading' | 'ready' | ReadFailure;
   /** True while changes exist only in memory and are being retried. */
   hasWriteFailed: boolean;
+  hasEraseFailed: boolean;
 }
 
-const INITIAL_STATE: StorageState = {status: 'loading', hasWriteFailed: false};
+const INITIAL_STATE: StorageState = {
+  status: 'loading',
+  hasWriteFailed: false,
+  hasEraseFailed: false,
+};
 
 /** Every slice with user data returns to its initial state on this action. */
 export const dataErased = createAction('storage/dataErased');
@@ -20,10 +25,14 @@ export const storageSlice = createSlice({
     storageStatusChanged(state, action: PayloadAction<StorageState['status']>) {
       state.status = action.payload;
     },
+    eraseFailureChanged(state, action: PayloadAction<boolean>) {
+      state.hasEraseFailed = action.payload;
+    },
     writeFailureChanged(state, action: PayloadAction<boolean>) {
       state.hasWriteFailed = action.payload;
     },
   },
 });
 
-export const {storageStatusChanged, writeFailureChanged} = storageSlice.actions;
+export const {storageStatusChanged, eraseFailureChanged, writeFailureChanged} =
+  storageSlice.actions;

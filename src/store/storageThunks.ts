@@ -10,6 +10,7 @@ import {
 import {recordsLoaded} from './records/recordsReducer';
 import {
   dataErased,
+  eraseFailureChanged,
   type ReadFailure,
   storageStatusChanged,
 } from './storageSlice';
@@ -83,14 +84,17 @@ export function retryWrite(): AppThunk {
 export function eraseLocalData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {services, database}) => {
     dispatch(storageStatusChanged('loading'));
+    dispatch(eraseFailureChanged(false));
     await database.close();
     try {
       // The PIN goes last, so an interruption never leaves the data unlocked.
       await services.storage.clear();
       await dispatch(clearSecureStorage());
     } catch (error) {
+      services.crashReporter.captureError(error);
+      dispatch(eraseFailureChanged(true));
       await dispatch(loadStoredData());
-      throw error;
+      return;
     }
     dispatch(dataErased());
     await dispatch(openDatabase(createEmptyStoredData()));

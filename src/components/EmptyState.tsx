@@ -1,0 +1,57 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {layout} from '../theme/layout';
+import {SPACING} from '../theme/tokens';
+import {Button} from './Button';
+import type {IconName} from './Icon';
+import {JarIllustration} from './JarIllustration';
+import {Text} from './Text';
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  icon?: IconName;
+  action?: {label: string; onPress(): void};
+  /** Smaller, for use below other content. */
+  isCompact?: boolean;
+}
+
+export function EmptyState({
+  title,
+  message,
+  icon,
+  action,
+  isCompact = false,
+  children,
+}: PropsWithChildren<EmptyStateProps>): ReactElement {
+  return (
+    <View style={[layout.centered, styles.container]}>
+      <JarIllustration size={isCompact ? 104 : 160} icon={icon} />
+      <Text
+        role="heading"
+        variant={isCompact ? 'heading' : 'title'}
+        align="center"
+        style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          {...action}
+          size={isCompact ? 'compact' : 'regular'}
+          style={styles.action}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg},
+  title: {marginTop: SPACING.md},
+  message: {maxWidth: 300, lineHeight: 21},
+  action: {marginTop: SPACING.md, minWidth: 190},
+});

@@ -1,0 +1,84 @@
+import type {ReactElement} from 'react';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {layout} from '../theme/layout';
+import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../theme/tokens';
+import {createStyles} from '../theme/useTheme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  /** Replaces the label on screen. */
+  icon?: IconName;
+}
+
+interface SegmentedControlProps<Value> {
+  segments: Segment<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>({
+  segments,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" style={[styles.track, style]}>
+      {segments.map(segment => {
+        const isSelected = segment.value === value;
+        const color = isSelected ? 'onPrimary' : 'textSecondary';
+        return (
+          <Touchable
+            key={segment.value}
+            role="radio"
+            aria-label={segment.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(segment.value)}
+            style={styles.segment}>
+            <View
+              style={[
+                layout.centered,
+                styles.pill,
+                isSelected && styles.selectedPill,
+              ]}>
+              {segment.icon ? (
+                <Icon name={segment.icon} size={20} color={color} />
+              ) : (
+                <Text shrinksToFit variant="captionStrong" color={color}>
+                  {segment.label}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: RADIUS.capsule,
+    backgroundColor: colors.surfaceVariant,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    padding: 3,
+  },
+  pill: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.capsule,
+  },
+  selectedPill: {backgroundColor: colors.primary},
+}));

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '../theme/tokens';
+import {useTheme} from '../theme/useTheme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Keeps the text on one line by making it smaller. */
+  shrinksToFit?: boolean;
+}
+
+const SHRINK_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  minimumFontScale: 0.5,
+};
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  shrinksToFit = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...(shrinksToFit && SHRINK_PROPS)}
+      {...textProps}
+      style={[
+        TYPOGRAPHY[variant],
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
+    />
+  );
+}

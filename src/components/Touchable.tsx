@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button that shows when it is pressed or disabled. */
+export function Touchable({
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({pressed}) => [
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: 0.6},
+  disabled: {opacity: 0.4},
+});

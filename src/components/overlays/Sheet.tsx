@@ -1,0 +1,133 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {scheduleOnRN} from 'react-native-worklets';
+import {layout} from '../../theme/layout';
+import {RADIUS, SPACING} from '../../theme/tokens';
+import {createStyles} from '../../theme/useTheme';
+import {IconButton} from '../IconButton';
+import {Text} from '../Text';
+import {OVERLAY_ANIMATION_MS, Scrim} from './Scrim';
+
+const DISMISS_DISTANCE = 80;
+
+interface SheetProps {
+  title: string;
+  isScrollable?: boolean;
+  onClose(): void;
+}
+
+export function Sheet({
+  title,
+  isScrollable = true,
+  onClose,
+  children,
+}: PropsWithChildren<SheetProps>): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dragDistance = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: dragDistance.get()}],
+  }));
+  const dragGesture = usePanGesture({
+    activeOffsetY: 10,
+    onUpdate: event => {
+      dragDistance.set(Math.max(0, event.translationY));
+    },
+    onDeactivate: () => {
+      if (dragDistance.get() > DISMISS_DISTANCE) {
+        scheduleOnRN(onClose);
+      } else {
+        dragDistance.set(withTiming(0));
+      }
+    },
+  });
+  const contentStyle = [
+    styles.content,
+    {paddingBottom: insets.bottom + SPACING.lg},
+  ];
+
+  return (
+    <>
+      <Scrim onDismiss={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          StyleSheet.absoluteFill,
+          styles.container,
+          {paddingTop: insets.top + SPACING.xl},
+        ]}>
+        <Animated.View
+          entering={SlideInDown.duration(OVERLAY_ANIMATION_MS)}
+          exiting={SlideOutDown.duration(OVERLAY_ANIMATION_MS)}
+          style={layout.shrink}>
+          <Animated.View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, dragStyle]}>
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false}>
+                <View style={styles.handle} />
+                <View style={[layout.row, styles.header]}>
+                  <Text role="heading" variant="heading" style={layout.fill}>
+                    {title}
+                  </Text>
+                  <IconButton
+                    icon="close"
+                    color="textSecondary"
+                    label={t('common.actions.close')}
+                    onPress={onClose}
+                  />
+                </View>
+              </View>
+            </GestureDetector>
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={contentStyle}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[contentStyle, layout.shrink]}>{children}</View>
+            )}
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  container: {justifyContent: 'flex-end', pointerEvents: 'box-none'},
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACING.sm,
+    borderRadius: 2,
+    backgroundColor: colors.outline,
+  },
+  header: {
+    paddingLeft: SPACING.lg + SPACING.xs,
+    paddingRight: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  content: {gap: SPACING.md, paddingHorizontal: SPACING.lg},
+}));
