@@ -1,0 +1,78 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from '../components/Icon';
+import {Text} from '../components/Text';
+import {Touchable} from '../components/Touchable';
+import {layout} from '../theme/layout';
+import {createStyles} from '../theme/useTheme';
+import type {TabParamList} from './types';
+
+const TAB_ICONS: Record<
+  keyof TabParamList,
+  {selected: IconName; unselected: IconName}
+> = {
+  Savings: {selected: 'piggy-bank', unselected: 'piggy-bank-outline'},
+  Bookkeeping: {selected: 'notebook', unselected: 'notebook-outline'},
+  Statistics: {selected: 'chart-box', unselected: 'chart-box-outline'},
+  Assets: {selected: 'wallet', unselected: 'wallet-outline'},
+  Settings: {selected: 'cog', unselected: 'cog-outline'},
+};
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParamList;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accentText' : 'textSecondary';
+        const selectTab = (): void => {
+          navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
+          navigation.navigate(name);
+        };
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={t(`common.tabs.${name}`)}
+            aria-selected={isSelected}
+            onPress={selectTab}
+            style={[layout.centered, styles.tab]}>
+            <Icon
+              name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']}
+              color={color}
+            />
+            <Text
+              shrinksToFit
+              maxFontSizeMultiplier={1.1}
+              variant={isSelected ? 'smallStrong' : 'small'}
+              color={color}>
+              {t(`common.tabs.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  tab: {flexGrow: 1, minWidth: 56, height: 56, gap: 2},
+}));

@@ -1,0 +1,11 @@
+import type {ScreenLoaders} from '../../navigation/screenLoaders';
+import {EntryEditorScreen} from './EntryEditorScreen';
+
+export type BookkeepingParamList = {
+  EntryEditor:
+    {entryId?: string; date?: string; accountId?: string} | undefined;
+};
+
+export const BOOKKEEPING_SCREENS: ScreenLoaders<BookkeepingParamList> = {
+  EntryEditor: () => EntryEditorScreen,
+};

@@ -1,0 +1,5 @@
+import type {ScreenLoaders} from '../../navigation/screenLoaders';
+
+export type StatisticsParamList = {};
+
+export const STATISTICS_SCREENS: ScreenLoaders<StatisticsParamList> = {};
