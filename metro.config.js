@@ -10,7 +10,9 @@ const config = {
   // Babel inlines these variables, and Metro's cache key does not cover them.
   cacheVersion: `${process.env.TALLYJAR_API_URL} ${process.env.TALLYJAR_SENTRY_DSN}`,
   // Metro reads only files below these directories, after resolving symlinks.
-  watchFolders: [fs.realpathSync(path.join(__dirname, 'node_modules'))],
+  watchFolders: [
+    path.dirname(fs.realpathSync(path.join(__dirname, 'node_modules'))),
+  ],
   resolver: {
     blockList: [
       defaultConfig.resolver.blockList,
