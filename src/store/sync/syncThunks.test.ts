@@ -191,6 +191,25 @@ describe('restore', () => {
     expect(listEntries(tablet)).toHaveLength(5000);
   });
 
+  it('skips no revision that is stored between two concurrent pages', async () => {
+    const tablet = await openSignedInStore(server);
+    server.skipRevisions(EMAIL, 4500);
+    interceptRequests(
+      phone.services.network,
+      'since=2001',
+      async (_config, forward) => {
+        // The last page, since=4001, is served during this sync.
+        await syncInOrder(tablet);
+        saveEntry(tablet, {id: 'late'});
+        await syncInOrder(tablet);
+        server.skipRevisions(EMAIL, 4000);
+        return forward();
+      },
+    );
+    await syncInOrder(phone, phone);
+    expect(listEntries(phone).map(({id}) => id)).toContain('late');
+  });
+
   it('continues past an empty page', async () => {
     server.skipRevisions(EMAIL, 9000);
     saveEntry(phone);
