@@ -1,6 +1,12 @@
 const TEST_FILES = ['*.test.ts', '*.test.tsx', 'test/**'];
 
-const UI_DIRECTORIES = ['screens', 'components', 'navigation', 'context'];
+const UI_DIRECTORIES = [
+  'screens',
+  'components',
+  'navigation',
+  'context',
+  'hooks',
+];
 
 // For each directory of src/, the directories that it may not import.
 const FORBIDDEN_DIRECTORIES = {
@@ -11,6 +17,7 @@ const FORBIDDEN_DIRECTORIES = {
   store: [...UI_DIRECTORIES, 'theme'],
   theme: ['screens', 'navigation'],
   context: ['screens'],
+  hooks: ['screens'],
   components: ['screens'],
 };
 
