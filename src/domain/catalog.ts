@@ -93,3 +93,32 @@ export function mapCanonicalLabels(
   }
   return labelsById;
 }
+
+/**
+ * Moves the record at `index` one step, and returns only the records whose
+ * `sortIndex` changes: rewriting the others could undo another phone's edits.
+ */
+export function moveRecord<T extends {sortIndex: number}>(
+  sortedRecords: readonly T[],
+  index: number,
+  step: number,
+): T[] {
+  const reordered = [...sortedRecords];
+  reordered.splice(Math.max(0, index + step), 0, ...reordered.splice(index, 1));
+  let previousSortIndex = -Infinity;
+  return reordered.flatMap((record, position) => {
+    const sortIndex = Math.max(
+      sortedRecords[position]?.sortIndex ?? 0,
+      previousSortIndex + 1,
+    );
+    previousSortIndex = sortIndex;
+    return sortIndex === record.sortIndex ? [] : [{...record, sortIndex}];
+  });
+}
+
+export class LastVisibleRecordError extends Error {
+  constructor(id: string) {
+    super(`Cannot hide id=${id}: it is the last visible record of its kind`);
+    this.name = 'LastVisibleRecordError';
+  }
+}

@@ -15,7 +15,10 @@ export interface Preferences {
   depositReminderTime: LocalTime | null;
   entryReminderTime: LocalTime | null;
   isBiometricUnlockEnabled: boolean;
-  isAutoRecordingEnabled: boolean;
+  /** Null until the user sets the switch. */
+  isAutoRecordingEnabled: boolean | null;
+  /** Automatic entries that the user has not been told about. */
+  unseenAutoEntryCount: number;
   /** From this phone's app store. */
   storeEntitlement: Entitlement;
   /** From the signed-in account. */
@@ -41,7 +44,8 @@ const INITIAL_PREFERENCES: Preferences = {
   depositReminderTime: null,
   entryReminderTime: null,
   isBiometricUnlockEnabled: false,
-  isAutoRecordingEnabled: false,
+  isAutoRecordingEnabled: null,
+  unseenAutoEntryCount: 0,
   storeEntitlement: NO_ENTITLEMENT,
   accountEntitlement: NO_ENTITLEMENT,
   lastSyncAt: null,
