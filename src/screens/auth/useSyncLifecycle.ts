@@ -1,1 +1,57 @@
-export function useSyncLifecycle(): void {}
+import {useCallback, useEffect, useRef} from 'react';
+import {AppState, type AppStateStatus} from 'react-native';
+import {useForegroundEffect} from '../../hooks/useForegroundEffect';
+import {navigationRef} from '../../navigation/navigationRef';
+import {runBackgroundWork} from '../../store/backgroundWork';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {startAutomaticSync} from '../../store/sync/AutomaticSync';
+import {selectSignedInUser} from '../../store/sync/syncSelectors';
+import {useSyncPrompts} from './useSyncPrompts';
+
+function useAutomaticSync(isSignedIn: boolean): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (!isSignedIn) {
+      return undefined;
+    }
+    let stop: (() => void) | null = null;
+    const followAppState = (appState: AppStateStatus): void => {
+      if (appState === 'background') {
+        stop?.();
+        stop = null;
+      } else {
+        stop ??= dispatch(startAutomaticSync());
+      }
+    };
+    followAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', followAppState);
+    return () => {
+      subscription.remove();
+      stop?.();
+    };
+  }, [dispatch, isSignedIn]);
+}
+
+/** The end of onboarding replaces the whole stack, so the Sign-in screen cannot do this. */
+function useSyncScreenAfterOnboarding(isSignedIn: boolean): void {
+  const isOnboarded = useAppSelector(state => state.preferences.isOnboarded);
+  const wasOnboardedRef = useRef(isOnboarded);
+  useEffect(() => {
+    if (isOnboarded && !wasOnboardedRef.current && isSignedIn) {
+      navigationRef.navigate('Sync');
+    }
+    wasOnboardedRef.current = isOnboarded;
+  }, [isOnboarded, isSignedIn]);
+}
+
+/** Runs sync and the automatic rules for as long as the app is open. */
+export function useSyncLifecycle(): void {
+  const dispatch = useAppDispatch();
+  const isSignedIn = useAppSelector(selectSignedInUser) !== null;
+  useForegroundEffect(
+    useCallback(() => dispatch(runBackgroundWork()), [dispatch]),
+  );
+  useAutomaticSync(isSignedIn);
+  useSyncScreenAfterOnboarding(isSignedIn);
+  useSyncPrompts();
+}

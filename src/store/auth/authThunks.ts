@@ -91,9 +91,7 @@ export function eraseAndSignIn(
 }
 
 /** Never rejects: an unrevoked token that nobody holds expires by itself. */
-export function revokeRefreshToken(
-  refreshToken: string,
-): AppThunk<Promise<void>> {
+function revokeRefreshToken(refreshToken: string): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, {services}) => {
     const client = createApiClient(services);
     await api.signOut({client, body: {refreshToken}, throwOnError: false});

@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {useOverlays} from '../../context/OverlayContext';
+import {eraseAndSignIn} from '../../store/auth/authThunks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectDataOwner} from '../../store/sync/syncSelectors';
+import type {SignInResponse} from '../../types/api/types.gen';
+import {StatusHeading} from './StatusHeading';
+import {useRequest} from './useRequest';
+
+/** The choice between keeping the owner's data and signing in with `credentials`. */
+export function OtherOwnerStep({
+  credentials,
+}: {
+  credentials: SignInResponse;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const {showDialog} = useOverlays();
+  const owner = useAppSelector(selectDataOwner);
+  const pendingCount = useAppSelector(state => state.sync.pendingCount);
+  const request = useRequest();
+
+  async function confirmErase(): Promise<void> {
+    const isConfirmed = await showDialog({
+      title: t('recovery.resetTitle'),
+      message: t('recovery.resetMessage'),
+      confirmLabel: t('recovery.resetConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await request.run(() => dispatch(eraseAndSignIn(credentials)));
+    }
+  }
+
+  return (
+    <>
+      <StatusHeading
+        tile={{icon: 'account-switch-outline', color: 'orange'}}
+        title={t('sync.otherOwner.title')}
+        message={t('sync.otherOwner.message', {
+          ownerEmail: owner?.email,
+          email: credentials.user.email,
+        })}
+      />
+      {pendingCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('sync.otherOwner.pending', {count: pendingCount})}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon="export-variant"
+        label={t('sync.otherOwner.export')}
+        onPress={() => navigation.navigate('Export')}
+      />
+      <Button
+        variant="danger"
+        label={t('sync.otherOwner.erase')}
+        onPress={confirmErase}
+      />
+      <Button
+        variant="text"
+        label={t('common.actions.cancel')}
+        onPress={navigation.goBack}
+      />
+    </>
+  );
+}
