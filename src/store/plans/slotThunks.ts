@@ -1,0 +1,167 @@
+import {maxBy} from 'lodash-es';
+import {
+  getDate,
+  type LocalDate,
+  type LocalDateTime,
+  toLocalDateTime,
+} from '../../domain/dates';
+import {
+  addAmounts,
+  type Amount,
+  isAmountInRange,
+  MAX_AMOUNT,
+  MIN_AMOUNT,
+  subtractAmounts,
+} from '../../domain/money';
+import {PlanError} from '../../domain/plans/errors';
+import {isScheduledMode} from '../../domain/plans/modes';
+import type {PlanProgress} from '../../domain/plans/progress';
+import {isDeposit} from '../../domain/plans/slots';
+import {createRecordBase} from '../../domain/records';
+import type {PlanSlot} from '../../types/records';
+import {saveRecords, type UndoBatch} from '../records/recordThunks';
+import type {AppThunk, RootState, ThunkContext} from '../types';
+import {requireWritablePlan} from './planGuards';
+
+type PlanKind = 'scheduled' | 'adHoc';
+
+export interface DepositDraft {
+  amount: Amount;
+  /** Defaults to today for a new deposit, and is otherwise kept. */
+  date?: LocalDate;
+  note?: string | null;
+}
+
+function requirePlanOfKind(
+  state: RootState,
+  planId: string,
+  kind: PlanKind,
+): PlanProgress {
+  const progress = requireWritablePlan(state, planId);
+  const {mode} = progress.plan;
+  if (isScheduledMode(mode) !== (kind === 'scheduled')) {
+    throw new PlanError(
+      'wrongMode',
+      `planId=${planId} has mode=${mode}, expected kind=${kind}`,
+    );
+  }
+  return progress;
+}
+
+function requireSlot({database}: ThunkContext, slotId: string): PlanSlot {
+  const slot = database.getRecord('planSlots', slotId);
+  if (!slot || slot.deleted) {
+    throw new PlanError('notFound', `slotId=${slotId} is unknown or deleted`);
+  }
+  return slot;
+}
+
+function saveSlotsAsDone(slots: readonly PlanSlot[]): AppThunk<UndoBatch> {
+  return (dispatch, _getState, {services}) => {
+    const doneAt = toLocalDateTime(services.clock.now());
+    return dispatch(
+      saveRecords({
+        planSlots: slots.map(slot => ({...slot, done: true, doneAt})),
+      }),
+    );
+  };
+}
+
+/** A slot that is already done keeps its `doneAt`. */
+export function markSlotDone(slotId: string): AppThunk<UndoBatch> {
+  return (dispatch, getState, context) => {
+    const slot = requireSlot(context, slotId);
+    requirePlanOfKind(getState(), slot.planId, 'scheduled');
+    return dispatch(saveSlotsAsDone(isDeposit(slot) ? [] : [slot]));
+  };
+}
+
+export function markSlotUndone(slotId: string): AppThunk<UndoBatch> {
+  return (dispatch, getState, context) => {
+    const slot = requireSlot(context, slotId);
+    requirePlanOfKind(getState(), slot.planId, 'scheduled');
+    return dispatch(
+      saveRecords({planSlots: [{...slot, done: false, doneAt: null}]}),
+    );
+  };
+}
+
+export function markOverdueSlotsDone(planId: string): AppThunk<UndoBatch> {
+  return (dispatch, getState) => {
+    const {overdueSlots} = requirePlanOfKind(getState(), planId, 'scheduled');
+    return dispatch(saveSlotsAsDone(overdueSlots));
+  };
+}
+
+/** `otherSavedAmount` is what the plan holds without this deposit. */
+function assertDepositFits(amount: Amount, otherSavedAmount: Amount): void {
+  if (
+    !isAmountInRange(amount) ||
+    !isAmountInRange(addAmounts(otherSavedAmount, amount))
+  ) {
+    throw new PlanError(
+      'invalidAmount',
+      `amount must be at least ${MIN_AMOUNT} and keep the plan's total within ${MAX_AMOUNT}`,
+    );
+  }
+}
+
+function replaceDate(
+  dateTime: LocalDateTime,
+  date: LocalDate = getDate(dateTime),
+): LocalDateTime {
+  return date + dateTime.slice(date.length);
+}
+
+export function addDeposit(
+  planId: string,
+  {amount, date, note = null}: DepositDraft,
+): AppThunk<UndoBatch> {
+  return (dispatch, getState, {services}) => {
+    const {deposits, savedAmount} = requirePlanOfKind(
+      getState(),
+      planId,
+      'adHoc',
+    );
+    assertDepositFits(amount, savedAmount);
+    const doneAt = replaceDate(toLocalDateTime(services.clock.now()), date);
+    const deposit: PlanSlot = {
+      ...createRecordBase(),
+      planId,
+      index: (maxBy(deposits, 'index')?.index ?? -1) + 1,
+      dueDate: getDate(doneAt),
+      amount,
+      done: true,
+      doneAt,
+      note,
+    };
+    return dispatch(saveRecords({planSlots: [deposit]}));
+  };
+}
+
+export function updateDeposit(
+  slotId: string,
+  {amount, date, note}: DepositDraft,
+): AppThunk<UndoBatch> {
+  return (dispatch, getState, context) => {
+    const slot = requireSlot(context, slotId);
+    const {savedAmount} = requirePlanOfKind(getState(), slot.planId, 'adHoc');
+    assertDepositFits(amount, subtractAmounts(savedAmount, slot.amount));
+    const deposit: PlanSlot = {
+      ...slot,
+      amount,
+      dueDate: date ?? slot.dueDate,
+      doneAt: slot.doneAt && replaceDate(slot.doneAt, date),
+      note: note === undefined ? slot.note : note,
+    };
+    return dispatch(saveRecords({planSlots: [deposit]}));
+  };
+}
+
+export function deleteDeposit(slotId: string): AppThunk<UndoBatch> {
+  return (dispatch, getState, context) => {
+    const slot = requireSlot(context, slotId);
+    requirePlanOfKind(getState(), slot.planId, 'adHoc');
+    return dispatch(saveRecords({planSlots: [{...slot, deleted: true}]}));
+  };
+}
