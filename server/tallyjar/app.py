@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -49,6 +50,8 @@ def create_app(
         listener = asyncio.create_task(context.notification_hub.listen(database_url))
         try:
             await context.notification_hub.started.wait()
+            # Otherwise every few large pushes trigger a 60 ms collection of the imported modules.
+            gc.freeze()
             yield
         finally:
             scheduler.shutdown()

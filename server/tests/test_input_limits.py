@@ -1,5 +1,6 @@
 import json
-import socket
+from contextlib import closing
+from http.client import HTTPConnection
 
 import pytest
 
@@ -7,6 +8,14 @@ from tests.support.api import get_error
 from tests.support.factories import create_entry, create_record
 
 JSON_HEADERS = {"Content-Type": "application/json"}
+
+
+def post_without_body(api, path, declared_size, access_token):
+    headers = {"Content-Length": declared_size, "Authorization": f"Bearer {access_token}"}
+    with closing(HTTPConnection("127.0.0.1", api.http.base_url.port, timeout=20)) as connection:
+        connection.request("POST", path, headers=headers)
+        response = connection.getresponse()
+        return response.status, json.load(response)["code"]
 
 
 @pytest.mark.parametrize(
@@ -117,15 +126,12 @@ def test_malformed_body_gives_400(device, path, content):
 
 
 @pytest.mark.parametrize(("path", "size"), [("/sync/push", 4 * 2**20), ("/auth/code", 32 * 2**10)])
-def test_refuses_a_declared_size_above_the_limit_without_reading_the_body(api, path, size):
-    with socket.create_connection(("127.0.0.1", api.http.base_url.port), timeout=20) as connection:
-        connection.sendall(
-            f"POST {path} HTTP/1.1\r\nHost: 127.0.0.1\r\nConnection: close\r\n"
-            f"Content-Length: {size + 1}\r\n\r\n".encode()
-        )
-        head, body = connection.makefile("rb").read().split(b"\r\n\r\n")
-    assert head.startswith(b"HTTP/1.1 413")
-    assert json.loads(body)["code"] == "payloadTooLarge"
+def test_refuses_a_declared_size_above_the_limit_without_reading_the_body(api, device, path, size):
+    assert post_without_body(api, path, size + 1, device.access_token) == (413, "payloadTooLarge")
+
+
+def test_refuses_an_unauthenticated_push_without_reading_the_body(api):
+    assert post_without_body(api, "/sync/push", 2**20, "invalid") == (401, "unauthorized")
 
 
 def test_refuses_a_chunked_body_above_the_limit(device):

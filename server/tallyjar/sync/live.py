@@ -83,10 +83,12 @@ async def _serve_connection(
         finally:
             for task in tasks:
                 task.cancel()
+            # Both tasks can fail on one disconnect, and asyncio logs each unretrieved exception.
+            await asyncio.gather(*tasks, return_exceptions=True)
     if not finished:
         raise UnauthorizedError("The token has expired")
     # Raises the exception, if any, that ended the task.
-    await asyncio.gather(*finished)
+    finished.pop().result()
 
 
 async def _wait_for_disconnect(websocket: WebSocket) -> None:

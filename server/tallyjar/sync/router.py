@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Header, Query, Response
 
-from tallyjar.auth.dependencies import CurrentUserId
+from tallyjar.auth.dependencies import CurrentUserId, EarlyAuthenticationRoute
 from tallyjar.context import Context
 from tallyjar.errors import ApiError, ErrorCode, describe_errors
 from tallyjar.schemas import MAX_SAFE_INTEGER
@@ -28,6 +28,7 @@ async def check_record_format(
 
 router = APIRouter(
     tags=["sync"],
+    route_class=EarlyAuthenticationRoute,
     dependencies=[Depends(check_record_format)],
     responses=describe_errors(
         ErrorCode.UNSUPPORTED_RECORD_FORMAT,
