@@ -100,7 +100,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['i18next', 'import'],
-  ignorePatterns: ['android', 'coverage', 'ios', 'server', 'src/types/api'],
+  ignorePatterns: ['android', 'coverage', 'ios', '/server', 'src/types/api'],
   reportUnusedDisableDirectives: true,
   settings: {
     'import/resolver': {node: {extensions: ['.js', '.ts', '.tsx']}},

@@ -57,7 +57,13 @@ export class RecordLog {
       }),
     );
     const {syncGeneration, revision} = this;
-    return {syncGeneration, previousRevision, revision, rejections, keptRecords};
+    return {
+      syncGeneration,
+      previousRevision,
+      revision,
+      rejections,
+      keptRecords,
+    };
   }
 
   pull(since: number, limit: number): PullResponse {

@@ -38,12 +38,18 @@ function getUser({users}: ServerContext, accessToken: string): ServerUser {
   return user;
 }
 
-function authenticate(context: ServerContext, request: RouteRequest): ServerUser {
+function authenticate(
+  context: ServerContext,
+  request: RouteRequest,
+): ServerUser {
   const header = request.getHeader('Authorization');
   return getUser(context, header.replace(/^Bearer /, ''));
 }
 
-function authorizeSync(context: ServerContext, request: RouteRequest): ServerUser {
+function authorizeSync(
+  context: ServerContext,
+  request: RouteRequest,
+): ServerUser {
   const version = Number(request.getHeader('X-Record-Format-Version'));
   const message = `X-Record-Format-Version must be ${RECORD_FORMAT_VERSION}`;
   if (version !== RECORD_FORMAT_VERSION) {
@@ -93,7 +99,10 @@ export function createRoutes(context: ServerContext): Routes {
     'POST /billing/purchases': request => {
       const user = authenticate(context, request);
       const previousEntitlement = user.entitlement;
-      users.linkPurchase(user, parseRequest(schemas.zPurchaseProof, request.body));
+      users.linkPurchase(
+        user,
+        parseRequest(schemas.zPurchaseProof, request.body),
+      );
       if (!isEqual(user.entitlement, previousEntitlement)) {
         sockets.publish(user, {type: 'entitlementChanged'});
       }

@@ -2,9 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {useOverlays} from '../context/OverlayContext';
 import {useAppDispatch} from '../store/hooks';
 import {eraseLocalData} from '../store/storageThunks';
+import type {AppThunk} from '../store/types';
 
 /** Returns a function that asks, and then erases this phone's data. */
-export function useEraseConfirmation(): () => Promise<void> {
+export function useEraseConfirmation(
+  erase: () => AppThunk<Promise<void>> = eraseLocalData,
+): () => Promise<void> {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {showDialog} = useOverlays();
@@ -16,7 +19,7 @@ export function useEraseConfirmation(): () => Promise<void> {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dispatch(eraseLocalData());
+      await dispatch(erase());
     }
   };
 }

@@ -3,6 +3,7 @@ import {sortBy} from 'lodash-es';
 import {createFakeClock} from '../../dev/fakes/clock';
 import type {RecordLog} from '../../dev/server/RecordLog';
 import {buildRecordSet} from '../../src/domain/records';
+import {selectBalances} from '../../src/store/assets/balanceSelectors';
 import {selectSignedInUser} from '../../src/store/sync/syncSelectors';
 import {waitUntilSaved} from '../../src/store/storageThunks';
 import type {RecordSet, StoredRecord} from '../../src/types/records';
@@ -96,6 +97,9 @@ export class Simulation {
     const expectedRecords = buildRecordSet(name =>
       sortBy<StoredRecord>(serverRecords[name], 'id'),
     );
+    const balances = this.phones.map(({store}) =>
+      selectBalances(store.getState()),
+    );
     for (const phone of this.phones) {
       assert.equal(getSyncStatus(phone), 'synced');
       assert.deepEqual(phone.fakes.crashReporter.errors, []);
@@ -103,6 +107,10 @@ export class Simulation {
       await phone.store.dispatch(waitUntilSaved());
       await phone.restart();
       assert.deepEqual(listStateRecords(phone), expectedRecords);
+      const restartedBalances = selectBalances(phone.store.getState());
+      balances.forEach(phoneBalances =>
+        assert.deepEqual(phoneBalances, restartedBalances),
+      );
     }
     this.versionLog.assertLatest(serverRecords);
   }

@@ -1,6 +1,7 @@
 import {isAxiosError} from 'axios';
 import {DAY_MS, MINUTE_MS} from '../../src/domain/dates';
 import {parseBackup, serializeBackup} from '../../src/domain/export/backup';
+import {selectBalances} from '../../src/store/assets/balanceSelectors';
 import {signOut} from '../../src/store/auth/authThunks';
 import {runBackgroundWork} from '../../src/store/backgroundWork';
 import {selectImportBatches} from '../../src/store/import/importSelectors';
@@ -80,6 +81,11 @@ export const ACTIONS = {
         phone.store.dispatch(saveRecords({entries: [edited]}));
       }
     },
+  },
+  /** Fills the memoised sums, which a later sync must invalidate. */
+  readBalances: {
+    weight: 3,
+    run: ({phone}) => selectBalances(phone.store.getState()),
   },
   synchronize: {
     weight: 16,

@@ -27,6 +27,7 @@ export const sync = {
     syncing: 'Syncing',
     pending: 'Waiting to sync',
     synced: 'Up to date',
+    partlySynced: 'Partly backed up',
     offline: 'No connection',
     serverError: 'Sync is unavailable',
     rateLimited: 'Sync is delayed',
@@ -37,16 +38,17 @@ export const sync = {
   },
   statusDetail: {
     sessionExpired:
-      'You have been signed out. Your changes are safe on this phone, and will upload when you sign in.',
+      'You were signed out. Your changes are safe, and will upload when you sign in.',
     restoring:
       'You can use the app meanwhile. If the restore is interrupted, it picks up where it stopped.',
     syncing: 'Sending your changes and fetching the latest.',
     pending: 'Your latest changes will upload in a moment.',
     synced: 'Changes are backed up as you make them.',
+    partlySynced: 'Everything is backed up, except the records below.',
     offline:
       'Your changes are safe on this phone, and will upload when you are back online.',
     serverError:
-      'Something went wrong on our side. Your changes are safe on this phone, and we will keep trying.',
+      'The problem is on our side. Your changes are safe on this phone while we keep trying.',
     rateLimited:
       'The server is busy. Your changes are safe on this phone, and sync will resume by itself.',
     storageError:

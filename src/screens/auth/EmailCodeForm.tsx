@@ -1,7 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
+import type {IconName, IconTileProps} from '../../components/Icon';
 import {useFormat} from '../../context/FormatContext';
 import {
   requestSignInCode,
@@ -16,6 +17,9 @@ import type {SignInResponse} from '../../types/api/types.gen';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 import {StatusHeading} from './StatusHeading';
+
+// In a shorter window, the tile would push the field under the keyboard.
+const MIN_HEIGHT_FOR_TILE = 700;
 
 interface EmailCodeFormProps {
   /** The only address that may sign in. */
@@ -33,11 +37,15 @@ export function EmailCodeForm({
 }: EmailCodeFormProps): ReactElement {
   const {t} = useTranslation();
   const {language} = useFormat();
+  const {height} = useWindowDimensions();
   const store = useAppStore();
   const [email, setEmail] = useState(
     fixedEmail ?? selectDataOwner(store.getState())?.email ?? '',
   );
   const [isCodeSent, setIsCodeSent] = useState(false);
+
+  const getTile = (icon: IconName): IconTileProps | undefined =>
+    height < MIN_HEIGHT_FOR_TILE ? undefined : {icon, color: 'blue'};
 
   async function sendCode(recipient: string): Promise<void> {
     await store.dispatch(requestSignInCode(recipient, language));
@@ -62,7 +70,7 @@ export function EmailCodeForm({
     return (
       <View style={layout.stack}>
         <StatusHeading
-          tile={{icon: 'email-outline', color: 'blue'}}
+          tile={getTile('email-outline')}
           title={t('sync.signIn.heading')}
           message={
             fixedEmail
@@ -81,7 +89,7 @@ export function EmailCodeForm({
   return (
     <View style={layout.stack}>
       <StatusHeading
-        tile={{icon: 'email-open-outline', color: 'blue'}}
+        tile={getTile('email-open-outline')}
         title={t('sync.signIn.codeHeading')}
         message={t('sync.signIn.codeMessage', {email})}
       />

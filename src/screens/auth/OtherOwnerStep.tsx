@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
-import {useOverlays} from '../../context/OverlayContext';
+import {useEraseConfirmation} from '../../hooks/useEraseConfirmation';
 import {eraseAndSignIn} from '../../store/auth/authThunks';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppSelector} from '../../store/hooks';
 import {selectDataOwner} from '../../store/sync/syncSelectors';
 import type {SignInResponse} from '../../types/api/types.gen';
 import {StatusHeading} from './StatusHeading';
@@ -19,23 +19,10 @@ export function OtherOwnerStep({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const {showDialog} = useOverlays();
   const owner = useAppSelector(selectDataOwner);
   const pendingCount = useAppSelector(state => state.sync.pendingCount);
   const request = useRequest();
-
-  async function confirmErase(): Promise<void> {
-    const isConfirmed = await showDialog({
-      title: t('recovery.resetTitle'),
-      message: t('recovery.resetMessage'),
-      confirmLabel: t('recovery.resetConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await request.run(() => dispatch(eraseAndSignIn(credentials)));
-    }
-  }
+  const confirmErase = useEraseConfirmation(() => eraseAndSignIn(credentials));
 
   return (
     <>
@@ -62,7 +49,7 @@ export function OtherOwnerStep({
       <Button
         variant="danger"
         label={t('sync.otherOwner.erase')}
-        onPress={confirmErase}
+        onPress={() => request.run(confirmErase)}
       />
       <Button
         variant="text"

@@ -6,7 +6,7 @@ import {layout} from '../../theme/layout';
 import {SPACING} from '../../theme/tokens';
 
 interface StatusHeadingProps {
-  tile: IconTileProps;
+  tile?: IconTileProps;
   title: string;
   message: string;
 }
@@ -18,7 +18,7 @@ export function StatusHeading({
 }: StatusHeadingProps): ReactElement {
   return (
     <View style={[layout.centered, styles.heading]}>
-      <IconTile {...tile} size={64} />
+      {tile && <IconTile {...tile} size={64} />}
       <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>

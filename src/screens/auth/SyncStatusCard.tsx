@@ -13,6 +13,7 @@ type AccountStatus = Exclude<SyncStatus, 'signedOut'>;
 
 const STATUS_TILES: Record<AccountStatus, IconTileProps> = {
   synced: {icon: 'cloud-check-outline', color: 'green'},
+  partlySynced: {icon: 'cloud-alert-outline', color: 'orange'},
   pending: {icon: 'cloud-upload-outline', color: 'blue'},
   syncing: {icon: 'cloud-sync-outline', color: 'blue'},
   restoring: {icon: 'cloud-download-outline', color: 'blue'},

@@ -40,7 +40,7 @@ export function useSyncPrompts(): void {
 
   useEffect(() => {
     const promptedStatuses = promptedStatusesRef.current;
-    if (status === 'synced') {
+    if (status === 'synced' || status === 'partlySynced') {
       promptedStatuses.clear();
     } else if (!promptedStatuses.has(status)) {
       promptedStatuses.add(status);

@@ -7,7 +7,7 @@ it('shortens the delay at random, by up to half', () => {
   expect(getBackoffDelayMs(2)).toBe(3000);
 });
 
-it('never exceeds five minutes', () => {
+it('never exceeds one minute', () => {
   jest.spyOn(Math, 'random').mockReturnValue(0);
-  expect(getBackoffDelayMs(5000)).toBe(300_000);
+  expect(getBackoffDelayMs(5000)).toBe(60_000);
 });

@@ -1,5 +1,6 @@
 const FIRST_DELAY_MS = 2000;
-const MAX_DELAY_MS = 300_000;
+// Also the longest time until the app notices that the network is back.
+const MAX_DELAY_MS = 60_000;
 
 /**
  * Doubles with each consecutive failure, from `failureCount` 1. The jitter, up

@@ -9,6 +9,7 @@ export type SyncStatus =
   | 'syncing'
   | 'pending'
   | 'synced'
+  | 'partlySynced'
   | SyncFailure;
 
 /** The account that this phone's data belongs to, also after signing out. */
@@ -27,5 +28,8 @@ export function selectSyncStatus({sync}: RootState): SyncStatus {
   if (sync.isRunning) {
     return sync.restoreProgress === null ? 'syncing' : 'restoring';
   }
-  return sync.failure ?? (sync.pendingCount > 0 ? 'pending' : 'synced');
+  if (sync.failure || sync.pendingCount > 0) {
+    return sync.failure ?? 'pending';
+  }
+  return sync.rejectedCount > 0 ? 'partlySynced' : 'synced';
 }

@@ -9,7 +9,8 @@ import {linkPurchases, setAccountEntitlement} from '../auth/entitlementThunks';
 import {getSession} from '../auth/session';
 import type {RejectedRecord} from '../persistence/RecordDatabase';
 import {preferencesChanged} from '../preferencesSlice';
-import type {AppThunk} from '../types';
+import {selectIsPremium} from '../premiumSelectors';
+import type {AppThunk, RootState} from '../types';
 import {exchangeRecords, WriteFailedError} from './exchangeRecords';
 import {createSummaryAction} from './syncMiddleware';
 import {
@@ -84,16 +85,24 @@ function exchangeWithPurchases(
   };
 }
 
+/** The size of the first download is unknown until its first page arrives. */
+function selectIsRestoreStarting(state: RootState): boolean {
+  return (
+    state.preferences.lastSyncAt === null &&
+    state.sync.restoreProgress === null &&
+    selectIsPremium(state)
+  );
+}
+
 function runSync(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {services}) => {
     const session = dispatch(getSession());
-    const {sync, preferences} = getState();
-    if (!session || services.clock.now() < sync.retryAtMs) {
+    if (!session || services.clock.now() < getState().sync.retryAtMs) {
       return;
     }
     try {
       dispatch(syncStarted());
-      if (preferences.lastSyncAt === null && sync.restoreProgress === null) {
+      if (selectIsRestoreStarting(getState())) {
         dispatch(restoreProgressed(0));
       }
       dispatch(requeueRejectedAfterUpdate());

@@ -83,7 +83,10 @@ async function signIn(
 ): Promise<void> {
   await openSignIn(page, app);
   await submitSignIn(app, email);
-  await page.getByText(app.t('sync.lastSync')).waitFor();
+  await page.waitForFunction(() => {
+    const {sync, preferences} = window.tallyjar.store.getState();
+    return !sync.isRunning && (preferences.lastSyncAt !== null || sync.failure);
+  });
 }
 
 function pressButton(page: Page, name: string): Promise<void> {
