@@ -9,20 +9,27 @@ export interface EntryTotals {
   balance: Amount;
 }
 
-export function sumEntries(entries: readonly Entry[], type: EntryType): Amount {
+type TypedAmount = Pick<Entry, 'type' | 'amount'>;
+
+export function sumEntries(
+  entries: readonly TypedAmount[],
+  type: EntryType,
+): Amount {
   return sumAmounts(
     entries.filter(entry => entry.type === type).map(entry => entry.amount),
   );
 }
 
 /** Transfers count in neither income nor expense. */
-export function calculateEntryTotals(entries: readonly Entry[]): EntryTotals {
+export function calculateEntryTotals(
+  entries: readonly TypedAmount[],
+): EntryTotals {
   const income = sumEntries(entries, 'income');
   const expense = sumEntries(entries, 'expense');
   return {income, expense, balance: subtractAmounts(income, expense)};
 }
 
-export function getSignedAmount(entry: Pick<Entry, 'type' | 'amount'>): Amount {
+export function getSignedAmount(entry: TypedAmount): Amount {
   return entry.type === 'expense' ? negateAmount(entry.amount) : entry.amount;
 }
 

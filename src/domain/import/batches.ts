@@ -1,9 +1,12 @@
+import {maxBy, minBy} from 'lodash-es';
+
 import type {
   Entry,
   RecordBatch,
   RecordSet,
   StoredRecord,
 } from '../../types/records';
+import {type DateRange, getDate} from '../dates';
 import {createId, omitDeleted} from '../records';
 
 export interface ImportBatchSummary {
@@ -34,6 +37,17 @@ export function summarizeBatches(
     importedAtMs: parseInt(batchId, TIMESTAMP_RADIX),
     entryCount,
   })).sort((left, right) => right.importedAtMs - left.importedAtMs);
+}
+
+/** From the first to the last day of `entries`; null without any. */
+export function getDateSpan(
+  entries: readonly Pick<Entry, 'occurredAt'>[],
+): DateRange | null {
+  const first = minBy(entries, ({occurredAt}) => occurredAt);
+  const last = maxBy(entries, ({occurredAt}) => occurredAt);
+  return first && last
+    ? {startDate: getDate(first.occurredAt), endDate: getDate(last.occurredAt)}
+    : null;
 }
 
 export function listReferencedIds(

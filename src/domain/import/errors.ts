@@ -32,3 +32,10 @@ export class ImportError extends Error {
     this.name = 'ImportError';
   }
 }
+
+export function createFileTooLargeError(): ImportError {
+  return new ImportError(
+    'fileTooLarge',
+    MAX_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE,
+  );
+}

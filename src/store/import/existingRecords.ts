@@ -1,6 +1,10 @@
+import {get} from 'lodash-es';
+
 import type {ExistingRecords} from '../../domain/import/preview/types';
 import {omitDeleted} from '../../domain/records';
-import type {Entry} from '../../types/records';
+import {builtIns as englishNames} from '../../i18n/en/builtIns';
+import {builtIns as chineseNames} from '../../i18n/zh-Hans/builtIns';
+import type {Category, Entry, Ledger} from '../../types/records';
 import type {RecordDatabase} from '../persistence/RecordDatabase';
 import {
   selectAccounts,
@@ -18,6 +22,13 @@ import type {RootState} from '../types';
 
 // Category suggestions come from about this many entries, however long the history is.
 const RECENT_ENTRY_COUNT = 5_000;
+
+/** A file may have been exported in another language than the app's current one. */
+function listNames({id, name}: Ledger | Category): string[] {
+  return name === null
+    ? [englishNames, chineseNames].map(names => get(names, id, ''))
+    : [name];
+}
 
 function listRecentEntries(state: RootState): Entry[] {
   const partitions: (readonly Entry[])[] = [];
@@ -44,7 +55,7 @@ export function getExistingRecords(
       accounts: selectAccounts(state),
       labels: selectLabels(state),
     },
-    listNames: record => [record.name ?? record.id.split('.').pop() ?? ''],
+    listNames,
     getEntry: id => database.getRecord('entries', id),
     listEntries: range => listEntriesInRange(state.records.entries, range),
     recentEntries: listRecentEntries(state),

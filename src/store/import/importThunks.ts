@@ -1,4 +1,5 @@
-import {createUndoBatch} from '../../domain/import/batches';
+import type {DateRange} from '../../domain/dates';
+import {createUndoBatch, getDateSpan} from '../../domain/import/batches';
 import {readStatement} from '../../domain/import/file/readStatement';
 import {proposeMapping} from '../../domain/import/mapping/proposeMapping';
 import {
@@ -30,7 +31,11 @@ import type {
 import {calculateEntryTotals, type EntryTotals} from '../../domain/entries';
 import {preferencesChanged} from '../preferencesSlice';
 import {assertRequestAllowed} from '../premiumSelectors';
-import {mergeLocalRecords, saveRecords} from '../records/recordThunks';
+import {
+  mergeLocalRecords,
+  saveRecords,
+  type UndoBatch,
+} from '../records/recordThunks';
 import {waitUntilSaved} from '../storageThunks';
 import type {AppThunk, RootState} from '../types';
 import {getExistingRecords} from './existingRecords';
@@ -46,6 +51,8 @@ export interface OpenedStatement extends MappingProposal {
 export interface ImportResult extends EntryTotals {
   batchId: string;
   entryCount: number;
+  /** Null when no entry was added. */
+  dateRange: DateRange | null;
 }
 
 const MAX_REMEMBERED_MAPPING_COUNT = 30;
@@ -161,14 +168,14 @@ export function importRows(
     return {
       batchId: request.preview.batchId,
       entryCount: batch.entries.length,
+      dateRange: getDateSpan(batch.entries),
       ...calculateEntryTotals(batch.entries),
     };
   };
 }
 
 /** Also allowed after premium has expired. */
-export function undoImport(batchId: string): AppThunk {
-  return (dispatch, _getState, {database}) => {
+export function undoImport(batchId: string): AppThunk<UndoBatch> {
+  return (dispatch, _getState, {database}) =>
     dispatch(saveRecords(createUndoBatch(database.listRecords(), batchId)));
-  };
 }

@@ -28,6 +28,11 @@ export function detectEncoding(bytes: Uint8Array): Encoding {
   return encoding;
 }
 
+/** The first detection unpacks the detector's model, which takes over a second on Hermes. */
+export function preloadEncodingDetector(): void {
+  detectEncoding(Uint8Array.of(0x63, 0x61, 0x66, 0xe9));
+}
+
 /** A byte order mark overrides `encoding`, and is removed. */
 export function decodeText(bytes: Uint8Array, encoding: Encoding): string {
   return legacyHookDecode(bytes, encoding);

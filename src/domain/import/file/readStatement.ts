@@ -1,5 +1,5 @@
 import {
-  BYTES_PER_MEGABYTE,
+  createFileTooLargeError,
   ImportError,
   MAX_FILE_BYTE_COUNT,
   type ImportErrorCode,
@@ -49,10 +49,7 @@ export async function readStatement(
     throw new ImportError('empty');
   }
   if (bytes.length > MAX_FILE_BYTE_COUNT) {
-    throw new ImportError(
-      'fileTooLarge',
-      MAX_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE,
-    );
+    throw createFileTooLargeError();
   }
   const leadingBytes = String.fromCharCode(...bytes.subarray(0, 8));
   const refusal = REFUSED_SIGNATURES.find(([signature]) =>

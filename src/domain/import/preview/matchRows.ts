@@ -1,9 +1,16 @@
 import {memoize} from 'lodash-es';
 
 import type {Entry} from '../../../types/records';
-import {addDays, countDaysBetween, getDate, MIN_DATE, type DateRange, type LocalDate} from '../../dates';
+import {
+  addDays,
+  countDaysBetween,
+  getDate,
+  MIN_DATE,
+  type LocalDate,
+} from '../../dates';
 import {getSignedAmount} from '../../entries';
 import {negateAmount} from '../../money';
+import {getDateSpan} from '../batches';
 import {
   forEachInBatches,
   scaleProgress,
@@ -22,7 +29,6 @@ const SIMILAR_DAY_COUNT = 3;
 // Nearest first.
 const SIMILAR_DAY_OFFSETS = [0, -1, 1, -2, 2, -3, 3];
 
-
 type EntryIndex = Map<string, Entry[]>;
 
 function addToIndex(index: EntryIndex, key: string, entry: Entry): void {
@@ -31,24 +37,12 @@ function addToIndex(index: EntryIndex, key: string, entry: Entry): void {
   index.set(key, entries);
 }
 
-const getDayNumberOfDate = memoize((date: LocalDate) => countDaysBetween(MIN_DATE, date));
+const getDayNumberOfDate = memoize((date: LocalDate) =>
+  countDaysBetween(MIN_DATE, date),
+);
 
 function getDayNumber({occurredAt}: {occurredAt: string}): number {
   return getDayNumberOfDate(getDate(occurredAt));
-}
-
-function getSearchRange(rows: PreviewRow[]): DateRange {
-  const dates = rows.map(({row}) => getDate(row.occurredAt));
-  return {
-    startDate: addDays(
-      dates.reduce((left, right) => (left < right ? left : right)),
-      -SIMILAR_DAY_COUNT,
-    ),
-    endDate: addDays(
-      dates.reduce((left, right) => (left > right ? left : right)),
-      SIMILAR_DAY_COUNT,
-    ),
-  };
 }
 
 /** A transfer appears under both its accounts, as each one's statement shows it. */
@@ -62,16 +56,29 @@ function listPaymentKeys(entry: Entry): string[] {
 }
 
 /** The entries that have a row's amount and are close to its day. */
-function listCandidates(rows: PreviewRow[], existing: ExistingRecords): Entry[] {
+function listCandidates(
+  rows: PreviewRow[],
+  existing: ExistingRecords,
+): Entry[] {
+  const span = getDateSpan(rows.map(({row}) => row));
+  if (!span) {
+    return [];
+  }
+  const range = {
+    startDate: addDays(span.startDate, -SIMILAR_DAY_COUNT),
+    endDate: addDays(span.endDate, SIMILAR_DAY_COUNT),
+  };
   const daysByAmount = new Map<string, Set<number>>();
   for (const {row} of rows) {
     const days = daysByAmount.get(row.amount) ?? new Set();
     daysByAmount.set(row.amount, days.add(getDayNumber(row)));
   }
-  return existing.listEntries(getSearchRange(rows)).filter(entry => {
+  return existing.listEntries(range).filter(entry => {
     const days = daysByAmount.get(entry.amount);
     const dayNumber = days ? getDayNumber(entry) : 0;
-    return days && SIMILAR_DAY_OFFSETS.some(offset => days.has(dayNumber + offset));
+    return (
+      days && SIMILAR_DAY_OFFSETS.some(offset => days.has(dayNumber + offset))
+    );
   });
 }
 
@@ -85,7 +92,9 @@ async function matchByContent(
   matchedIds: Set<string>,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const candidates = listCandidates(newRows, existing).filter(({id}) => !matchedIds.has(id));
+  const candidates = listCandidates(newRows, existing).filter(
+    ({id}) => !matchedIds.has(id),
+  );
   if (candidates.length === 0) {
     return;
   }
@@ -173,13 +182,11 @@ export async function matchRows(
   });
 
   const newRows = previewRows.filter(({status}) => status === 'new');
-  if (newRows.length > 0) {
-    await matchByContent(
-      newRows,
-      existing,
-      matchedIds,
-      scaleProgress(onProgress, 0.7, 1),
-    );
-  }
+  await matchByContent(
+    newRows,
+    existing,
+    matchedIds,
+    scaleProgress(onProgress, 0.7, 1),
+  );
   return previewRows;
 }

@@ -1,0 +1,121 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Icon} from '../../../components/Icon';
+import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {useFormat} from '../../../context/FormatContext';
+import {getDate} from '../../../domain/dates';
+import type {PreviewRow} from '../../../domain/import/preview/types';
+import type {SkippedRow} from '../../../domain/import/types';
+import {MAX_NOTE_LENGTH, sanitizeText} from '../../../domain/text';
+import {layout} from '../../../theme/layout';
+import {SPACING} from '../../../theme/tokens';
+import {RowAmount} from '../RowAmount';
+
+interface SelectableRowProps {
+  previewRow: PreviewRow;
+  isSelected: boolean;
+  getCategoryName(categoryId: string | null): string;
+  onToggle(): void;
+  onEditCategory(): void;
+}
+
+const CHECKBOX_WIDTH = 56;
+
+export function SelectableRow({
+  previewRow: {row, references, status, similarEntry},
+  isSelected,
+  getCategoryName,
+  onToggle,
+  onEditCategory,
+}: SelectableRowProps): ReactElement {
+  const {t} = useTranslation();
+  const {formatDate} = useFormat();
+  const categoryName = getCategoryName(references.categoryId);
+  const detail =
+    status === 'new' || isSelected
+      ? categoryName
+      : t(`importing.preview.${status}`);
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <Touchable
+          role="checkbox"
+          aria-checked={isSelected}
+          aria-label={t('importing.preview.includeRow', {
+            lineNumber: row.lineNumber,
+          })}
+          onPress={onToggle}
+          style={[layout.centered, styles.checkbox]}>
+          <Icon
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={isSelected ? 'accentText' : 'outline'}
+          />
+        </Touchable>
+        <Row
+          isSingleLine
+          title={row.note || categoryName}
+          subtitle={`${formatDate(getDate(row.occurredAt))} · ${detail}`}
+          trailing={<RowAmount row={row} />}
+          onPress={
+            isSelected && references.categoryId ? onEditCategory : onToggle
+          }
+          style={styles.content}
+        />
+      </View>
+      {similarEntry && (
+        <Text
+          variant="caption"
+          color="warningText"
+          numberOfLines={2}
+          style={styles.warning}>
+          {t('importing.preview.similar', {
+            title:
+              similarEntry.note || getCategoryName(similarEntry.categoryId),
+            date: formatDate(getDate(similarEntry.occurredAt)),
+          })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function SkippedRowView({row}: {row: SkippedRow}): ReactElement {
+  const {t} = useTranslation();
+  const content = row.cells
+    .map(cell => cell.trim())
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <View style={[layout.tightStack, styles.skipped]}>
+      <View style={layout.spacedRow}>
+        <Text variant="bodyStrong" style={layout.shrink}>
+          {t(`importing.skipReasons.${row.reason}`)}
+        </Text>
+        <Text variant="captionStrong" color="textSecondary">
+          {t('importing.preview.line', {lineNumber: row.lineNumber})}
+        </Text>
+      </View>
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        {sanitizeText(content, MAX_NOTE_LENGTH)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  checkbox: {width: CHECKBOX_WIDTH},
+  content: {flex: 1, paddingLeft: 0},
+  warning: {
+    marginTop: -SPACING.xs,
+    marginLeft: CHECKBOX_WIDTH,
+    marginRight: SPACING.lg,
+    marginBottom: SPACING.md,
+  },
+  skipped: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+});
