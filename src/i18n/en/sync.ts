@@ -83,9 +83,10 @@ export const sync = {
   },
   signIn: {
     title: 'Sign in',
-    heading: 'Sign in with your email',
+    heading: 'Enter your email',
     message:
-      'We will send you a code, so there is no password to remember. New here? This creates your account.',
+      'We will send you a code. If you are new, this creates your account.',
+    fixedEmailHeading: 'Confirm it is you',
     fixedEmailMessage: 'We will send a 6-digit code to {{email}}.',
     email: 'Email',
     emailPlaceholder: 'you@example.com',
@@ -123,7 +124,6 @@ export const sync = {
   signOut: {
     action: 'Sign out',
     detail: 'Your data stays on this phone.',
-    done: 'Signed out',
   },
   deleteAccount: {
     action: 'Delete account',

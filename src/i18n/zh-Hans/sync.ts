@@ -14,7 +14,7 @@ export const sync: Translations['sync'] = {
   restoredPercent: '已恢复 {{percent}}%',
   intro: {
     title: '让数据更安心',
-    message: '登录后即可备份本机数据，或恢复已有的备份。',
+    message: '登录后即可备份或恢复你的数据。',
     owner: '本机的数据属于 {{email}}。',
     backup: '自动备份',
     backupDetail: '每次修改都会保存到云端。',
@@ -40,7 +40,7 @@ export const sync: Translations['sync'] = {
   },
   statusDetail: {
     sessionExpired: '登录已失效。你的修改已保存在本机，重新登录后会自动上传。',
-    restoring: '期间可以照常使用。即使中途中断，也会从中断处继续。',
+    restoring: '期间可以照常使用。即使中断，也会接着恢复。',
     syncing: '正在上传你的修改，并获取最新数据。',
     pending: '最近的修改马上就会上传。',
     synced: '每次修改都会自动备份。',
@@ -50,8 +50,7 @@ export const sync: Translations['sync'] = {
     rateLimited: '服务器繁忙。你的修改已保存在本机，稍后会自动继续同步。',
     storageError: '本机未能保存最近的修改。清理存储空间后会自动上传。',
     premiumRequired: '本机的数据仍可照常使用。开通高级版后，修改会自动上传。',
-    purchaseOwnedByAnotherUser:
-      '这笔购买已绑定其他邮箱，请用该邮箱登录后同步。',
+    purchaseOwnedByAnotherUser: '这笔购买已绑定其他邮箱，请用该邮箱登录。',
     updateRequired:
       '当前版本过旧，无法同步。你的修改不会丢失，更新后会自动上传。',
   },
@@ -79,7 +78,8 @@ export const sync: Translations['sync'] = {
   signIn: {
     title: '登录',
     heading: '用邮箱登录',
-    message: '我们会发送验证码，无需记住密码。首次登录会自动创建账号。',
+    message: '无需密码，首次登录会自动创建账号。',
+    fixedEmailHeading: '验证你的身份',
     fixedEmailMessage: '我们会向 {{email}} 发送 6 位验证码。',
     email: '邮箱',
     emailPlaceholder: 'you@example.com',
@@ -116,7 +116,6 @@ export const sync: Translations['sync'] = {
   signOut: {
     action: '退出登录',
     detail: '数据会保留在本机。',
-    done: '已退出登录',
   },
   deleteAccount: {
     action: '注销账号',

@@ -24,11 +24,6 @@ export function AccountCard(): ReactElement {
   const isSignedIn = useAppSelector(selectSignedInUser) !== null;
   const deletion = useRequest();
 
-  async function signOutWithToast(): Promise<void> {
-    await dispatch(signOut());
-    showToast({message: t('sync.signOut.done')});
-  }
-
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await showDialog({
       title: t('sync.deleteAccount.title'),
@@ -57,7 +52,7 @@ export function AccountCard(): ReactElement {
           title={t('sync.signOut.action')}
           subtitle={t('sync.signOut.detail')}
           disabled={deletion.isRunning}
-          onPress={signOutWithToast}
+          onPress={() => dispatch(signOut())}
         />
         {isSignedIn && (
           <Row

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
 import {TextInput} from '../../components/TextInput';
 import {layout} from '../../theme/layout';
-import {RADIUS, SPACING} from '../../theme/tokens';
+import {applyOpacity, RADIUS, SPACING} from '../../theme/tokens';
 import {createStyles} from '../../theme/useTheme';
 
 export const CODE_LENGTH = 6;
@@ -76,7 +76,7 @@ const useStyles = createStyles(({colors}) => ({
   },
   activeCell: {borderWidth: 2.5, borderColor: colors.primary},
   invalidCell: {borderColor: colors.error},
-  // iOS sends no touches to a view with an opacity below 0.01. The tiny text
-  // makes every tap place the caret after the last digit.
-  input: {opacity: 0.02, fontSize: 1},
+  // The text is transparent because iOS sends no touches to a transparent view,
+  // and tiny so that every tap places the caret after the last digit.
+  input: {color: applyOpacity(colors.text, 0), fontSize: 1},
 }));

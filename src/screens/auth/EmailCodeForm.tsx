@@ -71,7 +71,11 @@ export function EmailCodeForm({
       <View style={layout.stack}>
         <StatusHeading
           tile={getTile('email-outline')}
-          title={t('sync.signIn.heading')}
+          title={t(
+            fixedEmail
+              ? 'sync.signIn.fixedEmailHeading'
+              : 'sync.signIn.heading',
+          )}
           message={
             fixedEmail
               ? t('sync.signIn.fixedEmailMessage', {email})

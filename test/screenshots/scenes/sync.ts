@@ -189,6 +189,18 @@ export const scenes: Scene[] = [
       await enterCode(app, '482');
     },
   },
+  {
+    name: 'code-resent',
+    async prepare(page, app) {
+      await openSignIn(page, app);
+      await requestCode(app, EMAIL);
+      await page.getByText(app.t('sync.signIn.codeHeading')).waitFor();
+      await page.evaluate(() => window.tallyjar.services.clock.advance(30_000));
+      await page
+        .getByRole('button', {name: app.t('sync.signIn.resend'), exact: true})
+        .click();
+    },
+  },
   createVerificationScene('code-checking', 'hang'),
   createVerificationScene('code-incorrect', {
     status: 400,
