@@ -1,11 +1,15 @@
 import {reloadAccountEntitlement} from './auth/entitlementThunks';
+import {runAutoRules} from './autoRules/autoRuleThunks';
 import {refreshClock} from './clockSlice';
 import {loadStoredData, waitUntilSaved} from './storageThunks';
 import {selectSignedInUser, selectSyncStatus} from './sync/syncSelectors';
 import {synchronize} from './sync/syncThunks';
 import type {AppThunk} from './types';
 
-/** Runs on launch, on foreground, and in background time, possibly without any UI. */
+/**
+ * Pulls, runs the automatic rules, and pushes their entries. Called on launch,
+ * on foreground, and in background time, possibly without any UI.
+ */
 export function runBackgroundWork(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(loadStoredData());
@@ -20,6 +24,7 @@ export function runBackgroundWork(): AppThunk<Promise<void>> {
       return;
     }
     dispatch(refreshClock());
+    dispatch(runAutoRules());
     if (selectSyncStatus(getState()) === 'pending') {
       await dispatch(synchronize());
     }

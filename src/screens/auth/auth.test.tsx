@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import type {InMemoryServer} from '../../../dev/server/InMemoryServer';
-import {createEntry} from '../../../test/factories';
+import {createAutoRule, createEntry} from '../../../test/factories';
 import type {TestDevice} from '../../../test/openStore';
 import {
   changeAppState,
@@ -19,6 +19,8 @@ import {
 } from '../../../test/support/interceptRequests';
 import {listEntries, saveEntry, syncInOrder} from '../../../test/syncHelpers';
 import {navigationRef} from '../../navigation/navigationRef';
+import {PRODUCT_IDS} from '../../services/types';
+import {preferencesChanged} from '../../store/preferencesSlice';
 import {selectSignedInUser} from '../../store/sync/syncSelectors';
 
 const OTHER_EMAIL = 'alex@example.com';
@@ -142,6 +144,17 @@ it('restores an account from onboarding', async () => {
     'Tabs',
     'Sync',
   ]);
+  expect(listEntries(phone)).toHaveLength(1);
+});
+
+it('runs the automatic rules when premium becomes active', async () => {
+  phone = await renderApp({records: {autoRules: [createAutoRule()]}});
+  const storeEntitlement = {premiumUntil: null, lifetime: true};
+  phone.services.billing.grantPurchase(PRODUCT_IDS.lifetime);
+  act(() => {
+    phone.store.dispatch(preferencesChanged({storeEntitlement}));
+  });
+  await flushUpdates();
   expect(listEntries(phone)).toHaveLength(1);
 });
 

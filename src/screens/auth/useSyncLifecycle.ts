@@ -1,12 +1,29 @@
-import {useCallback, useEffect, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {AppState, type AppStateStatus} from 'react-native';
-import {useForegroundEffect} from '../../hooks/useForegroundEffect';
 import {navigationRef} from '../../navigation/navigationRef';
 import {runBackgroundWork} from '../../store/backgroundWork';
+import {selectToday} from '../../store/clockSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectIsPremium} from '../../store/premiumSelectors';
 import {startAutomaticSync} from '../../store/sync/AutomaticSync';
 import {selectSignedInUser} from '../../store/sync/syncSelectors';
 import {useSyncPrompts} from './useSyncPrompts';
+
+/** A new day, new premium and a sign-in can each make automatic rules due. */
+function useBackgroundWork(isSignedIn: boolean): void {
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const isPremium = useAppSelector(selectIsPremium);
+  useEffect(() => {
+    dispatch(runBackgroundWork());
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        dispatch(runBackgroundWork());
+      }
+    });
+    return () => subscription.remove();
+  }, [dispatch, today, isPremium, isSignedIn]);
+}
 
 function useAutomaticSync(isSignedIn: boolean): void {
   const dispatch = useAppDispatch();
@@ -46,11 +63,8 @@ function useSyncScreenAfterOnboarding(isSignedIn: boolean): void {
 
 /** Runs sync and the automatic rules for as long as the app is open. */
 export function useSyncLifecycle(): void {
-  const dispatch = useAppDispatch();
   const isSignedIn = useAppSelector(selectSignedInUser) !== null;
-  useForegroundEffect(
-    useCallback(() => dispatch(runBackgroundWork()), [dispatch]),
-  );
+  useBackgroundWork(isSignedIn);
   useAutomaticSync(isSignedIn);
   useSyncScreenAfterOnboarding(isSignedIn);
   useSyncPrompts();

@@ -1,11 +1,14 @@
-import {isEntitlementActive, NO_ENTITLEMENT} from '../../domain/premium';
+import {isEntitlementActive} from '../../domain/premium';
 import {
   type ApiFailureCode,
   getFailureCode,
   getRetryAfterMs,
 } from '../../services/api/apiFailure';
 import type {ApiSession} from '../../services/api/ApiSession';
-import {linkPurchases, setAccountEntitlement} from '../auth/entitlementThunks';
+import {
+  linkPurchases,
+  reloadAccountEntitlement,
+} from '../auth/entitlementThunks';
 import {getSession} from '../auth/session';
 import type {RejectedRecord} from '../persistence/RecordDatabase';
 import {preferencesChanged} from '../preferencesSlice';
@@ -71,8 +74,7 @@ function exchangeWithPurchases(
         throw error;
       }
     }
-    session.assertOpen();
-    dispatch(setAccountEntitlement(NO_ENTITLEMENT));
+    await dispatch(reloadAccountEntitlement());
     const refusals = await dispatch(linkPurchases(session));
     const {accountEntitlement} = getState().preferences;
     if (isEntitlementActive(accountEntitlement, services.clock.now())) {
