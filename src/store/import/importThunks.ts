@@ -23,7 +23,6 @@ import {
 } from '../../domain/import/progress';
 import {parseRows} from '../../domain/import/rows/parseRows';
 import type {
-  Mapping,
   MappingProposal,
   ReadOptions,
   Statement,
@@ -43,8 +42,8 @@ import {getExistingRecords} from './existingRecords';
 export interface OpenedStatement extends MappingProposal {
   statement: Statement;
   options: ReadOptions;
-  /** The mapping that the file alone suggests, before a remembered one is applied. */
-  proposedMapping: Mapping;
+  /** What the file alone suggests, before a remembered one is applied. */
+  proposal: MappingProposal;
   isRemembered: boolean;
 }
 
@@ -90,7 +89,7 @@ export function openStatement(
         : proposal),
       statement,
       options,
-      proposedMapping: proposal.mapping,
+      proposal,
       isRemembered: remembered !== null,
     };
   };
@@ -98,12 +97,12 @@ export function openStatement(
 
 /** `detectedStatement` is the file as first read: a wrong encoding garbles its header. */
 export function rememberMapping(
-  {statement, options, proposedMapping, mapping}: OpenedStatement,
+  {statement, options, proposal, mapping}: OpenedStatement,
   detectedStatement: Statement = statement,
 ): AppThunk {
   return (dispatch, getState) => {
     const remembered: RememberedMapping = {
-      proposed: proposedMapping,
+      proposed: proposal,
       chosen: mapping,
       encoding: options.encoding,
     };

@@ -22,9 +22,7 @@ export interface ColumnProfile {
 
 const MAX_TESTED_VALUE_COUNT = 40;
 
-function hasLetters(text: string): boolean {
-  return /[^\d\s.,+*/-]/.test(text);
-}
+const ACCOUNT_NUMBER = /^[\d -]{8,}$/;
 
 function getShare(
   values: string[],
@@ -68,11 +66,7 @@ function profileColumn(
       case 'balance':
         return isNumeric || values.length === 0;
       case 'merchant':
-        return (
-          !isNumeric &&
-          (values.length === 0 || getShare(values, hasLetters) >= 0.5)
-        );
-
+        return getShare(values, value => ACCOUNT_NUMBER.test(value)) < 0.5;
       case 'category':
       case 'subcategory':
       case 'note':

@@ -7,7 +7,7 @@ import {proposeFormats} from './proposeMapping';
 
 /** What was proposed for the last file with a header, and what the user made of it. */
 export interface RememberedMapping {
-  proposed: Mapping;
+  proposed: MappingProposal;
   chosen: Mapping;
   /** Set only when the user overrode the detected encoding. */
   encoding?: Encoding;
@@ -27,7 +27,7 @@ export function applyRememberedMapping(
   proposal: MappingProposal,
   {proposed, chosen}: RememberedMapping,
 ): MappingProposal {
-  const hasChosenColumns = !isEqual(chosen.columns, proposed.columns);
+  const hasChosenColumns = !isEqual(chosen.columns, proposed.mapping.columns);
   const {mapping, ambiguousFields} = hasChosenColumns
     ? proposeFormats(table, chosen.columns)
     : proposal;
@@ -35,10 +35,11 @@ export function applyRememberedMapping(
   function selectFormat<Field extends keyof Mapping>(
     field: Field,
   ): Mapping[Field] {
-    const isUndecided = ambiguousFields.some(
-      ambiguousField => ambiguousField === field,
-    );
-    return isUndecided || proposal.mapping[field] === proposed[field]
+    const isUndecided = (fields: string[]): boolean => fields.includes(field);
+    const hasSameEvidence =
+      !isUndecided(proposed.ambiguousFields) &&
+      proposal.mapping[field] === proposed.mapping[field];
+    return isUndecided(ambiguousFields) || hasSameEvidence
       ? chosen[field]
       : mapping[field];
   }

@@ -1,0 +1,185 @@
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {strToU8, unzipSync, zipSync} from 'fflate';
+
+import {
+  MAX_FILE_BYTE_COUNT,
+  MAX_ROW_COUNT,
+  MAX_UNPACKED_BYTE_COUNT,
+} from './errors';
+import {inspectFile} from './inspectFile';
+
+const BILL =
+  'Date,Note,Amount\n2026-03-14,Rent,-1234.50\n2026-03-25,Pay,2000.00\n';
+const WORKBOOK = readFileSync(
+  path.join(
+    __dirname,
+    '../../../test/fixtures/import/wechat_pay_workbook.xlsx',
+  ),
+);
+
+const inspectText = text => inspectFile(Buffer.from(text));
+const listAmounts = ({entries}) =>
+  entries.map(({type, amount}) => (type === 'expense' ? '-' : '') + amount);
+
+describe('a file saved another way', () => {
+  test.each([
+    [
+      'semicolons and decimal commas',
+      BILL.replaceAll(',', ';').replaceAll('.', ','),
+    ],
+    ['tabs', BILL.replaceAll(',', '\t')],
+    ['mixed line ends', BILL.replace('\n', '\r').replace('\n', '\r\n')],
+    ['capitals', BILL.replace(/^.*/, header => header.toUpperCase())],
+    ['empty rows', BILL.replaceAll('\n', '\n,,\n\n')],
+    ['a title', `March, April, and May\n\n${BILL}`],
+    ['a total', `${BILL}Total,,765.50\n`],
+    [
+      'a repeated header',
+      BILL.replace('\n2026-03-25', '\nDate,Note,Amount\n2026-03-25'),
+    ],
+    ['text formulas', BILL.replace(/2026-03-\d\d/g, '="$&"')],
+    ['spaces after the separators', BILL.replaceAll(',', ', ')],
+  ])('gives the same result with %s', async (_, text) => {
+    const {entries, skippedRows} = await inspectText(text);
+
+    expect({entries, skippedRows}).toEqual({
+      entries: (await inspectText(BILL)).entries,
+      skippedRows: [],
+    });
+  });
+
+  test("takes the amount's Dr/Cr column when the balance's comes first", async () => {
+    const result = await inspectText(
+      'Dr/Cr,Balance,Dr/Cr,Amount,Date\nCR,90,DR,10,2026-03-14\nCR,95,CR,5,2026-03-15',
+    );
+
+    expect(listAmounts(result)).toEqual(['-10.00', '5.00']);
+  });
+});
+
+describe('rows', () => {
+  test('skips a row whose unquoted thousands separator adds a cell', async () => {
+    const {skippedRows} = await inspectText(`${BILL}2026-03-26,Sofa,-1,200.00`);
+
+    expect(skippedRows).toMatchObject([{lineNumber: 4, reason: 'extraCells'}]);
+  });
+
+  test('counts the lines inside quoted cells, across chunks', async () => {
+    const {skippedRows} = await inspectText(
+      `${BILL}${'2026-03-26,"Two\nlines",-1.00\n'.repeat(3000)}2026-03-27,Gym,x`,
+    );
+
+    expect(skippedRows).toMatchObject([{lineNumber: 6004}]);
+  });
+
+  test('reads a negative debit among positive ones as a reversal', async () => {
+    const result = await inspectText(
+      'Date,Debit,Credit\n2026-03-14,10,\n2026-03-15,20,\n2026-03-16,-10,',
+    );
+
+    expect(listAmounts(result)).toEqual(['-10.00', '-20.00', '10.00']);
+  });
+});
+
+describe('signs', () => {
+  const createBill = (...rows) =>
+    `Date,Description,Amount\n${rows.map(row => `2026-03-14,${row}`).join('\n')}`;
+
+  test("takes positive amounts as expenses when a card's repayment is negative", async () => {
+    const result = await inspectText(
+      createBill('Shop,5', 'Cafe,3', 'PAYMENT - THANK YOU,-8'),
+    );
+
+    expect(listAmounts(result)).toEqual(['-5.00', '-3.00', '8.00']);
+  });
+
+  test.each([
+    ['all amounts are unsigned', createBill('Shop,5', 'Cafe,3')],
+    [
+      'nearly all amounts are positive',
+      createBill('A,5', 'B,3', 'C,4', 'D,-8'),
+    ],
+    [
+      'two unnamed columns have no balance',
+      '2026-03-14,Shop,5.00,\n2026-03-15,Pay,,8.00',
+    ],
+  ])('asks when %s', async (_, text) => {
+    expect((await inspectText(text)).ambiguousFields).toEqual(['sign']);
+  });
+});
+
+describe('a closed order', () => {
+  const createBill =
+    refund => `交易时间,交易对方,商品说明,收/支,金额,交易状态,交易订单号
+2026-03-07 12:00:00,鞋铺,帆布鞋,支出,89.00,交易关闭,A1
+${refund}`;
+
+  test.each([
+    [
+      'its order number',
+      '2026-03-09 12:00:00,鞋铺客服,退款-帆布鞋,不计收支,89.00,退款成功,A1_R1',
+    ],
+    [
+      'its merchant and amount',
+      '2026-03-09 12:00:00,鞋铺,退款-帆布鞋,不计收支,89.00,退款成功,B7',
+    ],
+  ])('nets to zero with a full refund that has %s', async (_, refund) => {
+    expect(listAmounts(await inspectText(createBill(refund)))).toEqual([
+      '-89.00',
+      '89.00',
+    ]);
+  });
+
+  test('stays skipped when the refund belongs to another order', async () => {
+    const result = await inspectText(
+      createBill(`2026-03-08 12:00:00,鞋铺,帆布鞋,支出,89.00,交易成功,A2
+2026-03-09 12:00:00,鞋铺,退款-帆布鞋,不计收支,89.00,退款成功,A2_R1`),
+    );
+
+    expect(result.skippedRows).toMatchObject([
+      {lineNumber: 2, reason: 'closed'},
+    ]);
+  });
+});
+
+describe('refusals', () => {
+  function createOversizedWorkbook() {
+    const archive = Buffer.from(zipSync(unzipSync(WORKBOOK), {level: 0}));
+    // The uncompressed size in the first central directory header.
+    archive.writeUInt32LE(
+      MAX_UNPACKED_BYTE_COUNT,
+      archive.indexOf('PK\x01\x02') + 24,
+    );
+    return archive;
+  }
+
+  test.each([
+    ['empty', () => ''],
+    ['empty', () => '\r\n ,,\r\n'],
+    ['pdf', () => '%PDF-1.7\n'],
+    ['zip', () => zipSync({'bill.csv': strToU8(BILL)})],
+    ['legacyWorkbook', () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
+    ['damagedWorkbook', () => WORKBOOK.subarray(0, 3000)],
+    ['workbookTooLarge', createOversizedWorkbook],
+    ['notText', () => Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex')],
+    ['notTable', () => '<html><table><tr><td>1,2</td></tr></table>'],
+    ['noRows', () => 'Date,Note,Amount\n'],
+    ['noDateColumn', () => 'Note,Amount\nRent,-5'],
+    ['noAmountColumn', () => 'Date,Note\n2026-03-14,Rent'],
+    ['fileTooLarge', () => new Uint8Array(MAX_FILE_BYTE_COUNT + 1)],
+    ['tooManyRows', () => 'a,1\n'.repeat(MAX_ROW_COUNT + 1000)],
+    ['tooManyColumns', () => `2026-03-14${',1'.repeat(300)}`],
+  ])('%s', async (code, createContent) => {
+    await expect(
+      inspectFile(Buffer.from(createContent())),
+    ).rejects.toMatchObject({code});
+  });
+
+  test('names the line of a quote that would swallow the following rows', async () => {
+    await expect(
+      inspectText(BILL.replace('Rent', '"Rent')),
+    ).rejects.toMatchObject({code: 'unclosedQuote', value: 2});
+  });
+});

@@ -1,0 +1,163 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {createEntry} from '../../../test/factories';
+import {importFile} from '../../../test/importFile';
+import {openStore} from '../../../test/openStore';
+import {launchApp, navigate, press, renderApp} from '../../../test/renderApp';
+import {omitDeleted} from '../../domain/records';
+
+const HEADER = 'Date,Note,Amount\n';
+const RENT = '2027-03-01,Rent,-900.00\n';
+const BILL = `${HEADER}${RENT}2027-03-02,Fare 1,-2.90\n2027-03-03,Fare 2,-2.90\n`;
+
+const listEntries = ({store}) =>
+  omitDeleted(Object.values(store.getState().records.entries).flat());
+
+async function chooseFile({services}, content) {
+  await navigate('Import');
+  services.files.setNextPickedFile('bill.csv', content);
+  await press('Choose a file');
+}
+
+async function showPreview() {
+  await screen.findByText('Check the columns');
+  await press('Preview');
+  await screen.findByText('To import');
+}
+
+async function previewBill() {
+  const device = await renderApp({isPremium: true});
+  await chooseFile(device, BILL);
+  await showPreview();
+  return device;
+}
+
+async function confirmImport() {
+  await press(/^Import \d+ entr/);
+  await screen.findByText(/imported$/);
+}
+
+test('acceptance check 12: skips a row that was already imported as a duplicate', async () => {
+  const {store, services} = await openStore({
+    isPremium: true,
+    preferences: {isOnboarded: true},
+  });
+  await importFile(store, HEADER + RENT);
+  const device = await launchApp(services);
+
+  await chooseFile(device, BILL);
+  await showPreview();
+  await press('Duplicates 1', 'radio');
+  expect(
+    screen.getByRole('checkbox', {name: 'Import line 2'}),
+  ).not.toBeChecked();
+  await confirmImport();
+
+  expect(listEntries(device).map(({note}) => note)).toEqual([
+    'Rent',
+    'Fare 1',
+    'Fare 2',
+  ]);
+});
+
+test('waits for the date order, and imports the chosen reading', async () => {
+  const device = await renderApp({isPremium: true});
+  await chooseFile(device, `${HEADER}03/04/2027,Rent,-900`);
+  await screen.findByText('Which date is 03/04/2027?');
+  expect(screen.getByRole('button', {name: 'Preview'})).toBeDisabled();
+
+  await press(/4 Mar 2027/, 'radio');
+  await showPreview();
+  await confirmImport();
+
+  expect(listEntries(device)).toMatchObject([
+    {occurredAt: '2027-03-04T00:00:00'},
+  ]);
+});
+
+test('imports a column that the user adds', async () => {
+  const device = await renderApp({isPremium: true});
+  await chooseFile(
+    device,
+    'Date,Note,Amount,Extra\n2027-03-01,Cash,-200.00,4.00',
+  );
+  await screen.findByText('Check the columns');
+
+  await press('Add a column');
+  await press('Fee', 'radio');
+  await press(/Extra/, 'radio');
+  await showPreview();
+  await confirmImport();
+
+  expect(listEntries(device)).toMatchObject([{amount: '204.00'}]);
+});
+
+test("sets the category of a payee's rows together", async () => {
+  const device = await previewBill();
+
+  await press(/Fare 1/);
+  await press('Transport', 'radio');
+  await press('All 2 rows like it');
+  await confirmImport();
+
+  expect(
+    listEntries(device).map(({categoryId}) => categoryId.split('.')[2]),
+  ).toEqual(['other', 'transport', 'transport']);
+});
+
+test('returns to the preview, with nothing saved, when the import is cancelled', async () => {
+  const device = await previewBill();
+  jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']});
+
+  await press('Import 3 entries');
+  await press('Cancel');
+  await act(() => jest.runAllTimersAsync());
+  jest.useRealTimers();
+
+  expect(screen.getByText('To import')).toBeOnTheScreen();
+  expect(listEntries(device)).toEqual([]);
+});
+
+test('undoes the whole import from its summary', async () => {
+  const device = await previewBill();
+  await confirmImport();
+
+  await press('Undo this import');
+
+  expect(listEntries(device)).toEqual([]);
+});
+
+test('names the cause of a refusal', async () => {
+  await chooseFile(await renderApp({isPremium: true}), '%PDF-1.7');
+
+  expect(await screen.findByText(/This is a PDF/)).toBeOnTheScreen();
+});
+
+test('does not open the file picker without premium', async () => {
+  const device = await renderApp();
+
+  await chooseFile(device, BILL);
+
+  expect(device.services.files.nextPickedFile).not.toBeNull();
+});
+
+test('saves a backup and restores it on another phone, without premium', async () => {
+  const source = await renderApp({
+    records: {entries: [createEntry({note: 'Lunch'})]},
+  });
+  await navigate('Export');
+  await press(/Save a backup/);
+  await screen.findByText('Spreadsheet');
+  const [{name, content}] = source.services.files.sharedFiles;
+  screen.unmount();
+
+  const target = await renderApp();
+  await navigate('Export');
+  target.services.files.setNextPickedFile(name, content);
+  await press(/Restore from a backup/);
+  await screen.findByText('In this backup');
+  await press('Restore');
+  await screen.findByText('Restored 1 record');
+
+  expect(listEntries(target)).toMatchObject([{note: 'Lunch'}]);
+});
