@@ -48,3 +48,10 @@ export function countMatches<Item>(
 ): number {
   return items.filter(item => predicate(item)).length;
 }
+
+/** Whether two adjacent cells look like one number cut at a comma, as in 1,200.00 or 12,50. */
+export function hasSplitNumber(cells: readonly string[]): boolean {
+  return /(^|\0)[-+$€£]{0,2}\d{1,9}\0(\d\d|\d{3}\.\d\d)(\0|$)/.test(
+    cells.join('\0'),
+  );
+}

@@ -40,6 +40,11 @@ describe('a file saved another way', () => {
       BILL.replace('\n2026-03-25', '\nDate,Note,Amount\n2026-03-25'),
     ],
     ['text formulas', BILL.replace(/2026-03-\d\d/g, '="$&"')],
+    [
+      'spaces before quoted cells',
+      BILL.replace(/[^,\n]+/g, '"$&"').replaceAll(',', ', '),
+    ],
+    ['a qualified amount header', BILL.replace('Amount', 'Amount incl. fees')],
     ['spaces after the separators', BILL.replaceAll(',', ', ')],
   ])('gives the same result with %s', async (_, text) => {
     const {entries, skippedRows} = await inspectText(text);
@@ -64,6 +69,26 @@ describe('rows', () => {
     const {skippedRows} = await inspectText(`${BILL}2026-03-26,Sofa,-1,200.00`);
 
     expect(skippedRows).toMatchObject([{lineNumber: 4, reason: 'extraCells'}]);
+  });
+
+  test.each([
+    ['decimal commas', 'Date,Amount,Note\n2026-03-14,-12,50,Tea'],
+    [
+      'a thousands separator before a blank cell',
+      'Date,Amount,Note\n2026-03-13,-5.00,\n2026-03-14,-1,200.00,',
+    ],
+  ])('does not take part of a number cut by unquoted %s', async (_, text) => {
+    const {skippedRows} = await inspectText(text);
+
+    expect(skippedRows).toMatchObject([{reason: 'extraCells'}]);
+  });
+
+  test('follows a direction column beside a lone cost column', async () => {
+    const result = await inspectText(
+      'Date,Type,Cost\n2026-03-14,Expense,5\n2026-03-15,Income,8',
+    );
+
+    expect(listAmounts(result)).toEqual(['-5.00', '8.00']);
   });
 
   test('counts the lines inside quoted cells, across chunks', async () => {
@@ -97,10 +122,7 @@ describe('signs', () => {
 
   test.each([
     ['all amounts are unsigned', createBill('Shop,5', 'Cafe,3')],
-    [
-      'nearly all amounts are positive',
-      createBill('A,5', 'B,3', 'C,4', 'D,-8'),
-    ],
+    ['most amounts are positive', createBill('A,5', 'B,3', 'C,-8')],
     [
       'two unnamed columns have no balance',
       '2026-03-14,Shop,5.00,\n2026-03-15,Pay,,8.00',

@@ -24,7 +24,7 @@ export const importing = {
     finishing: 'Almost done…',
   },
   errors: {
-    title: 'This file can’t be imported',
+    title: 'Can’t import this file',
     empty: 'The file is empty. Download it again from your bank or app.',
     fileTooLarge:
       'The file is larger than {{value}} MB. Export a shorter period.',
@@ -162,7 +162,7 @@ export const importing = {
     selectAll: 'Tick all',
     selectNone: 'Untick all',
     includeRow: 'Import line {{lineNumber}}',
-    line: 'Line {{lineNumber}}',
+    skippedLine: 'Line {{lineNumber}}: {{reason}}',
     duplicate: 'Already in your books',
     deleted: 'You deleted this entry',
     similar: 'May be the same as “{{title}}” on {{date}}',
@@ -233,7 +233,7 @@ export const importing = {
   },
   restore: {
     recordCount: '{{recordCount, number}}',
-    savedAt: 'Saved {{time}}',
+    savedAt: 'Saved: {{time}}',
     contents: 'In this backup',
     mergeHint:
       'Where a record is both on this phone and in the backup, the later change wins. Everything else on this phone stays.',
@@ -249,7 +249,7 @@ export const importing = {
     done_other: 'Restored {{count, number}} records',
     unchanged: 'This phone already has everything in the backup',
     errors: {
-      title: 'This file can’t be restored',
+      title: 'Can’t restore this file',
       notBackup:
         'This is not a Tallyjar backup. Choose a file whose name starts with “tallyjar-backup”.',
       newerVersion:

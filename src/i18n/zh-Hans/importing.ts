@@ -156,7 +156,7 @@ export const importing: Translations['importing'] = {
     selectAll: '全选',
     selectNone: '全不选',
     includeRow: '导入第 {{lineNumber}} 行',
-    line: '第 {{lineNumber}} 行',
+    skippedLine: '第 {{lineNumber}} 行：{{reason}}',
     duplicate: '账本里已有',
     deleted: '你删除过这笔记录',
     similar: '可能与 {{date}} 的“{{title}}”是同一笔',

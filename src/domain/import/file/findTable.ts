@@ -1,6 +1,6 @@
 import {findLastIndex, maxBy} from 'lodash-es';
 
-import {countMatches, getCell, sampleRows} from '../cells';
+import {countMatches, getCell, hasSplitNumber, sampleRows} from '../cells';
 import {ImportError, MAX_COLUMN_COUNT, MAX_ROW_COUNT} from '../errors';
 import type {Table, TableRow} from '../types';
 import {isAmountText} from '../values/amounts';
@@ -113,9 +113,7 @@ function countColumns(header: string[] | null, rows: TableRow[]): number {
   const filledCount = getMedian(
     typicalRows.map(({cells}) => countFilledColumns(cells)),
   );
-  const hasSplitNumbers = typicalRows.some(row =>
-    /^\d{1,3}(\.\d\d)?$/.test(getCell(row, header.length)),
-  );
+  const hasSplitNumbers = typicalRows.some(({cells}) => hasSplitNumber(cells));
   return hasSplitNumbers ? header.length : Math.max(header.length, filledCount);
 }
 

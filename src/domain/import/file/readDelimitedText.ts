@@ -6,7 +6,7 @@ import type {ProgressListener} from '../progress';
 import type {TableRow} from '../types';
 import {assertRowCount, scoreRows} from './findTable';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
 const CHUNK_LENGTH = 64 * 1024;
 const SCORED_ROW_COUNT = 100;
 

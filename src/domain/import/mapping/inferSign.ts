@@ -25,8 +25,7 @@ export interface SignContext {
   hasBalance: boolean;
 }
 
-// On a bank account, income rows rarely outnumber expense rows by this much.
-const UNLIKELY_INCOME_RATIO = 3;
+const MAX_REVERSAL_SHARE = 1 / 3;
 const MIN_AGREEMENT_SHARE = 0.8;
 
 /** Positive when most amounts are positive, negative when most are negative. */
@@ -69,7 +68,7 @@ function inferFromDirections(evidence: SignEvidence[]): SignConvention | null {
     return 'positiveIsExpense';
   }
   // A few negative amounts among unsigned ones are reversals.
-  return negatives.length * UNLIKELY_INCOME_RATIO <= evidence.length
+  return negatives.length / evidence.length <= MAX_REVERSAL_SHARE
     ? 'byDirection'
     : null;
 }
@@ -117,7 +116,8 @@ function inferFromAmounts(
       ? null
       : 'positiveIsExpense';
   }
-  return hasBalance || positiveCount < negativeCount * UNLIKELY_INCOME_RATIO
+  // Most rows of any account are expenses, so mostly positive ones may be a card's.
+  return hasBalance || positiveCount === negativeCount
     ? 'positiveIsIncome'
     : null;
 }

@@ -1,4 +1,4 @@
-import {isEqual} from 'lodash-es';
+import {isEqual, omit, pick} from 'lodash-es';
 
 import type {Encoding} from '../encodings';
 import type {Mapping, MappingProposal, Table} from '../types';
@@ -12,6 +12,8 @@ export interface RememberedMapping {
   /** Set only when the user overrode the detected encoding. */
   encoding?: Encoding;
 }
+
+const NOTE_ROLES = ['merchant', 'note', 'memo'] as const;
 
 /** Null without a header, because nothing else identifies a layout. */
 export function getHeaderSignature({header}: Table): string | null {
@@ -46,7 +48,11 @@ export function applyRememberedMapping(
 
   return {
     mapping: {
-      columns: mapping.columns,
+      // The note is part of a row's hash, so overlapping files must compose it alike.
+      columns: {
+        ...omit(mapping.columns, NOTE_ROLES),
+        ...pick(chosen.columns, NOTE_ROLES),
+      },
       dateOrder: selectFormat('dateOrder'),
       decimalSeparator: selectFormat('decimalSeparator'),
       sign: selectFormat('sign'),

@@ -54,23 +54,14 @@ export function selectColumns(profiles: ColumnProfile[]): ColumnIndexes {
     ({index}) => -index,
   ])[0]?.index;
 
-  const [firstNote, secondNote] = rankColumns(profiles, 'note');
-  const [memo] = rankColumns(profiles, 'memo');
-  if (firstNote) {
-    const isMemoEmpty = !memo?.values.length;
-    const isNoteSparse =
-      firstNote.values.length < (secondNote?.values.length ?? 0);
-    columns.memo =
-      isMemoEmpty && isNoteSparse ? secondNote?.index : memo?.index;
-  } else if (
-    columns.merchant !== undefined ||
-    memo?.values.length ||
-    columns.ledger !== undefined
-  ) {
-    columns.note = memo?.index;
+  if (columns.note === undefined) {
+    const hasText = (columns.merchant ?? columns.ledger) !== undefined;
+    const [memo] = rankColumns(profiles, 'memo');
+    columns.note =
+      hasText || memo?.values.length
+        ? memo?.index
+        : findDescriptionColumn(profiles)?.index;
     columns.memo = undefined;
-  } else {
-    columns.note = findDescriptionColumn(profiles)?.index;
   }
   return columns;
 }

@@ -1,7 +1,11 @@
 import {countMatches, getValue} from '../cells';
 import type {ColumnIndexes, DecimalSeparator, TableRow} from '../types';
 import {inferDecimalSeparator, parseAmountText} from '../values/amounts';
-import {NET_AMOUNT_HEADER, PAYMENTS_HEADER} from '../vocabulary/headers';
+import {
+  listHeaderKinds,
+  NET_AMOUNT_HEADER,
+  PAYMENTS_HEADER,
+} from '../vocabulary/headers';
 import type {ColumnProfile} from './profileColumns';
 import {rankColumns} from './selectColumns';
 
@@ -161,30 +165,55 @@ function selectSideColumns(
     : [debits[0], credit];
 }
 
+function selectAmountColumn(
+  profiles: ColumnProfile[],
+  debit: ColumnProfile | undefined,
+  credit: ColumnProfile | undefined,
+): ColumnProfile | undefined {
+  const [amount] = rankColumns(profiles, 'amount');
+  if (amount || (debit && credit)) {
+    return amount;
+  }
+  const loneSide = debit ?? credit;
+  if (!loneSide) {
+    // Such as "Amount incl. fees".
+    return profiles.find(
+      ({term, kind, isNumeric}) =>
+        isNumeric &&
+        kind !== 'balance' &&
+        listHeaderKinds(term).includes('amount'),
+    );
+  }
+  const hasBothSides =
+    profiles.some(({kind}) => kind === 'direction') ||
+    credit?.values.some(value => value.includes('-'));
+  return hasBothSides ? loneSide : undefined;
+}
+
 /** `rows` must be consecutive, so that their balances can be compared. */
 export function selectMoneyColumns(
   profiles: ColumnProfile[],
   rows: TableRow[],
 ): MoneyColumns {
   const [debit, credit] = selectSideColumns(profiles);
-  const isCreditSigned =
-    !debit && credit?.values.some(value => value.includes('-'));
-  const [amount = isCreditSigned ? credit : undefined] = rankColumns(
-    profiles,
-    'amount',
-  );
+  const amount = selectAmountColumn(profiles, debit, credit);
   const [fee] = rankColumns(profiles, 'fee');
   const [balance] = rankColumns(profiles, 'balance');
   const evidence = {hasBalance: balance !== undefined, isPairAmbiguous: false};
-  const hasSideValues = Boolean(debit?.values.length || credit?.values.length);
+  const sideValueCount =
+    (debit?.values.length ?? 0) + (credit?.values.length ?? 0);
+  const coversAmounts =
+    debit && credit && sideValueCount >= (amount?.values.length ?? 0);
 
-  if (hasSideValues && ((debit && credit) || !amount)) {
+  if (sideValueCount > 0 && (coversAmounts || !amount)) {
     return {columns: {debit: debit?.index, credit: credit?.index}, ...evidence};
   }
   if (!amount) {
     return selectUnnamedColumns(profiles, rows);
   }
   const feeIndex =
-    fee && isFeeSeparate(rows, amount, fee, balance) ? fee.index : undefined;
+    fee && fee !== amount && isFeeSeparate(rows, amount, fee, balance)
+      ? fee.index
+      : undefined;
   return {columns: {amount: amount.index, fee: feeIndex}, ...evidence};
 }

@@ -1,8 +1,6 @@
 import {getValue} from '../cells';
 import type {ColumnIndexes, ParsedRow} from '../types';
-import {REFUND_TEXT} from '../vocabulary/phrases';
-import {normalizeTerm} from '../vocabulary/terms';
-import type {RowReading} from './readRow';
+import {isRefund, type RowReading} from './readRow';
 
 function getPurchaseKey(row: ParsedRow | undefined): string {
   return `${row?.amount} ${row?.merchantName}`;
@@ -31,13 +29,7 @@ export function findRefundedOrders(
 
   for (const reading of readings) {
     const {source, row, reason} = reading;
-    const isRefund =
-      !reason &&
-      row?.type === 'income' &&
-      REFUND_TEXT.test(
-        normalizeTerm(`${getValue(source, columns.status)} ${row.note}`),
-      );
-    if (!isRefund) {
+    if (reason || row?.type !== 'income' || !isRefund(source, columns)) {
       continue;
     }
     // A refund's reference is its order's, with a suffix.

@@ -3,8 +3,15 @@ import {memoize} from 'lodash-es';
 import {fromCents, MAX_AMOUNT, toCents} from '../../money';
 import {unescapeFormula} from '../../export/formulas';
 import {sanitizeText} from '../../text';
-import {getCell, getValue} from '../cells';
-import type {Mapping, ParsedRow, SkipReason, Table, TableRow} from '../types';
+import {getCell, getValue, hasSplitNumber} from '../cells';
+import type {
+  ColumnIndexes,
+  Mapping,
+  ParsedRow,
+  SkipReason,
+  Table,
+  TableRow,
+} from '../types';
 import {parseDateText, parseTimeText} from '../values/dates';
 import {parseStatusText} from '../values/statuses';
 import {BALANCE_TEXT, REFUND_TEXT} from '../vocabulary/phrases';
@@ -37,6 +44,20 @@ function joinNoteParts(parts: string[]): string {
   });
 }
 
+export function isRefund(source: TableRow, columns: ColumnIndexes): boolean {
+  return [columns.status, columns.category, columns.note].some(columnIndex =>
+    REFUND_TEXT.test(normalizeTerm(getValue(source, columnIndex))),
+  );
+}
+
+/** An unquoted delimiter, as in 1,200.00, shifts every later cell. */
+function hasShiftedCells({cells}: TableRow, columnCount: number): boolean {
+  return (
+    cells.length > columnCount &&
+    (cells.slice(columnCount).join('').trim() !== '' || hasSplitNumber(cells))
+  );
+}
+
 export function createRowReader(
   table: Table,
   mapping: Mapping,
@@ -59,12 +80,6 @@ export function createRowReader(
       : note.replace(/\s{2,}|\u00a0/g, ' ').normalize();
   }
 
-  function isRefund(source: TableRow): boolean {
-    return [columns.status, columns.category, columns.note].some(columnIndex =>
-      REFUND_TEXT.test(normalizeTerm(getValue(source, columnIndex))),
-    );
-  }
-
   function readRow(source: TableRow): RowReading {
     const dateText = getValue(source, columns.date);
     const dateValue = parseDate(dateText);
@@ -77,8 +92,7 @@ export function createRowReader(
     if (!dateValue) {
       return {source, reason: dateText ? 'invalidDate' : 'missingDate'};
     }
-    // An unquoted delimiter, as in 1,200.00, shifts every later cell.
-    if (source.cells.slice(table.columnCount).join('').trim() !== '') {
+    if (hasShiftedCells(source, table.columnCount)) {
       return {source, reason: 'extraCells'};
     }
     const merchantName = readText(source, columns.merchant);
@@ -126,7 +140,7 @@ export function createRowReader(
       direction === 'neutral' ||
       (direction === null && sign === 'byDirection')
     ) {
-      return isRefund(source)
+      return isRefund(source, columns)
         ? {source, row: {...row, type: 'income'}}
         : {source, reason: direction ?? 'unknownDirection'};
     }

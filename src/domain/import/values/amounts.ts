@@ -11,7 +11,7 @@ const MAX_AMOUNT_TEXT_LENGTH = 48;
 const NON_ASCII = /[^ -~]/;
 // Up to nine integer digits; a spreadsheet writes long reference numbers this way too.
 const EXPONENT_NOTATION = /^[-+]?\d(\.\d+)?e[-+]?0?[0-8]$/i;
-const AMOUNT_PARTS = /^(\D*?)((?:\d[\d.,'’ ]*)?[.,]?\d)(\D*)$/;
+const AMOUNT_PARTS = /^(\D*?)([.,]?\d(?:[\d.,'’ ]*\d)?)(\D*)$/;
 const CURRENCY = new RegExp(
   [
     'aed|ars|aud|bgn|brl|cad|chf|clp|cny|cop|czk|dkk|egp|eur(?:os?)?|gbp|hkd|huf|idr|ils|inr|jpy|krw|mop|mxn|myr',
@@ -53,7 +53,7 @@ function splitAmountText(text: string): AmountParts | null {
     : text;
   // The point of "Rs.500" belongs to the currency.
   const match = AMOUNT_PARTS.exec(
-    plainText.toLowerCase().replace(/([a-z])\.(?=\d)/, '$1 '),
+    plainText.toLowerCase().replace(/([a-zа-я])\.(?=\d)/, '$1 '),
   );
   if (!match) {
     return null;

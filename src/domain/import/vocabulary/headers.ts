@@ -59,14 +59,14 @@ const TERMS_BY_KIND: Record<HeaderKind, string> = {
     beneficiario, comercio, estabelecimento, esercente, naam*, tegenpartij, mottagare, =namn, mottaker, saaja*, odbiorca,
     kontrahent*, получатель, контрагент, 交易对方, 对方户名, 对方名称, 商户名, =商户, =商家, 商店, 店名, 利用先, 取引先,
     가맹점, 받는분`,
+  memo: `memo, note, notes, remark*, comment*, message, =reference, payment reference, notiz*, bemerkung*, kommentar, remarque*,
+    communication, nota, notas, observa*, mededeling*, meddelande, viesti, poznámka, zpráva*, комментарий, примечание,
+    备注, 備註, 附言, メモ, 備考, 메모, 비고, description 2, additional, 摘要内容`,
   note: `*description*, desc, narrati*, particulars, detail*, title, item, subject, purpose, *text, *tekst, verwendungszweck,
     beschreibung, bezeichnung, libellé*, intitulé, nature, concepto, descripción, detalle*, movimiento, descrição, descritivo,
     histórico, lançamento, título, descrizione, causale, *omschrijving*, beskrivning, beskrivelse, rubrik, forklaring, selitys,
     opis*, tytuł*, popis, közlemény, descriere, açıklama, keterangan, uraian, nội dung, mô tả, diễn giải, описание, опис,
     назначение, περιγραφή, תיאור, *وصف, รายการ, รายละเอียด, 商品, 摘要, 说明, 說明, 描述, 用途, 内容, 적요, 내용`,
-  memo: `memo, note, notes, remark*, comment*, message, =reference, payment reference, notiz*, bemerkung*, kommentar, remarque*,
-    communication, nota, notas, observa*, mededeling*, meddelande, viesti, poznámka, zpráva*, комментарий, примечание,
-    备注, 備註, 附言, メモ, 備考, 메모, 비고`,
 };
 
 const KIND_PATTERNS = Object.entries(TERMS_BY_KIND).map(([kind, terms]) => ({
@@ -95,7 +95,7 @@ export const PREFERRED_HEADERS: Partial<Record<HeaderKind, RegExp>> = {
     入帳金額, 人民币金额, 臺幣金額, 台幣金額`),
   debit: compileTerms('利用金額'),
   note: compileTerms(
-    `=description, verwendungszweck, narrati*, libellé*, descrizione, 商品, 摘要内容`,
+    `=description, verwendungszweck, narrati*, libellé*, descrizione, 商品`,
   ),
   category: compileTerms('=category'),
 };

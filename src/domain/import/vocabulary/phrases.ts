@@ -48,12 +48,12 @@ export const COMPLETED_STATUS =
   compileTerms(`complete*, posted, cleared, settled, booked, success*, succeeded, approved, =ok,
   gebucht, abgeschlossen, terminé*, effectué*, completad*, concluíd*, contabilizzato, voltooid, utförd, udført, 成功, 完了, 완료`);
 
-export const REFUND_TEXT = compileTerms('^refund*, 退款');
+export const REFUND_TEXT = compileTerms('^refund*, ^退款');
 
 /** Descriptions of money that the user received, which reveal a file's sign convention. */
 export const INCOME_TEXT =
   compileTerms(`salary, payroll, wages, paycheck, refund*, thank you, payment received, cashback,
-  statement credit, interest earned, direct deposit, gehalt, lohn, *erstattung, gutschrift, zahlung erhalten, salaire,
+  statement credit, interest earned, direct deposit, dividend*, =interest, =pay, gehalt, lohn, *erstattung, gutschrift, zahlung erhalten, salaire,
   remboursement, paiement reçu, nómina, salario, reembolso, devolución, pago recibido, su pago, pagamento recebido, estorno,
   stipendio, rimborso, salaris, lön, lønn, wynagrodzenie, зарплата, возврат, 工资, 薪資, 退款, 給与, 給料, 返金, 급여, 환불`);
 

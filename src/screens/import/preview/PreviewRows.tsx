@@ -1,16 +1,18 @@
+import {truncate} from 'lodash-es';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {Icon} from '../../../components/Icon';
+import {Icon, type IconTileProps} from '../../../components/Icon';
+import {TRANSFER_TILE} from '../../../components/recordTiles';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useFormat} from '../../../context/FormatContext';
 import {getDate} from '../../../domain/dates';
 import type {PreviewRow} from '../../../domain/import/preview/types';
-import type {SkippedRow} from '../../../domain/import/types';
-import {MAX_NOTE_LENGTH, sanitizeText} from '../../../domain/text';
+import type {SkippedRow, SkipReason} from '../../../domain/import/types';
+import {sanitizeText} from '../../../domain/text';
 import {layout} from '../../../theme/layout';
 import {SPACING} from '../../../theme/tokens';
 import {RowAmount} from '../RowAmount';
@@ -23,7 +25,18 @@ interface SelectableRowProps {
   onEditCategory(): void;
 }
 
-const CHECKBOX_WIDTH = 56;
+// Aligns the text with the dividers, which start after an icon tile.
+const CHECKBOX_WIDTH = 68;
+const MAX_CONTENT_LENGTH = 90;
+const FAULT_TILE: IconTileProps = {icon: 'alert-outline', color: 'orange'};
+const SKIP_TILES: Partial<Record<SkipReason, IconTileProps>> = {
+  neutral: TRANSFER_TILE,
+  pending: {icon: 'clock-outline', color: 'grey'},
+  failed: {icon: 'cancel', color: 'grey'},
+  closed: {icon: 'cancel', color: 'grey'},
+  balance: {icon: 'scale-balance', color: 'grey'},
+  zeroAmount: {icon: 'numeric-0', color: 'grey'},
+};
 
 export function SelectableRow({
   previewRow: {row, references, status, similarEntry},
@@ -91,19 +104,17 @@ export function SkippedRowView({row}: {row: SkippedRow}): ReactElement {
     .filter(Boolean)
     .join(' · ');
   return (
-    <View style={[layout.tightStack, styles.skipped]}>
-      <View style={layout.spacedRow}>
-        <Text variant="bodyStrong" style={layout.shrink}>
-          {t(`importing.skipReasons.${row.reason}`)}
-        </Text>
-        <Text variant="captionStrong" color="textSecondary">
-          {t('importing.preview.line', {lineNumber: row.lineNumber})}
-        </Text>
-      </View>
-      <Text variant="caption" color="textSecondary" numberOfLines={2}>
-        {sanitizeText(content, MAX_NOTE_LENGTH)}
-      </Text>
-    </View>
+    <Row
+      tile={SKIP_TILES[row.reason] ?? FAULT_TILE}
+      title={t('importing.preview.skippedLine', {
+        lineNumber: row.lineNumber,
+        reason: t(`importing.skipReasons.${row.reason}`),
+      })}
+      subtitle={truncate(sanitizeText(content, Infinity), {
+        length: MAX_CONTENT_LENGTH,
+        omission: '…',
+      })}
+    />
   );
 }
 
@@ -117,5 +128,4 @@ const styles = StyleSheet.create({
     marginRight: SPACING.lg,
     marginBottom: SPACING.md,
   },
-  skipped: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
 });
