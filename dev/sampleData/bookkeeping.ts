@@ -157,7 +157,7 @@ const RECURRING_ENTRIES: RecurringEntry[] = [
 ];
 
 const MONTHLY_BUDGETS: Record<string, string> = {
-  'category.expense.food': '100.00',
+  'category.expense.food': '120.00',
   'category.expense.groceries': '500.00',
   'category.expense.transport': '150.00',
   'category.expense.shopping': '150.00',

@@ -1,7 +1,6 @@
 export const manage = {
   title: 'Manage',
   hidden: 'Hidden',
-  hide: 'Hide',
   unhide: 'Show',
   unhideNamed: 'Show {{name}}',
   hiddenToast: '{{name}} is hidden. Its entries stay.',
@@ -82,13 +81,12 @@ export const manage = {
     delete: 'Delete rule',
     deleted: 'Rule deleted. Its entries stay.',
     switch: 'Record automatically',
-    switchDetail: 'Adds due entries, even ones you missed',
+    switchDetail: 'Adds each entry when it is due',
     emptyTitle: 'No rules yet',
     emptyMessage:
       'Add your rent, salary or subscriptions once, and they are recorded on time.',
     paused: 'Your rules are paused because Premium is not active.',
     getPremium: 'Get Premium',
-    repeat: 'Repeats',
     intervals: {
       daily: 'Daily',
       weekly: 'Weekly',

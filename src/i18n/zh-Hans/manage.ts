@@ -3,7 +3,6 @@ import type {Translations} from '../en';
 export const manage: Translations['manage'] = {
   title: '管理',
   hidden: '已隐藏',
-  hide: '隐藏',
   unhide: '显示',
   unhideNamed: '显示{{name}}',
   hiddenToast: '已隐藏{{name}}，相关记录仍然保留。',
@@ -86,7 +85,6 @@ export const manage: Translations['manage'] = {
     emptyMessage: '房租、工资或订阅只需添加一次，之后按时自动记录。',
     paused: '高级版未生效，规则已暂停。',
     getPremium: '开通高级版',
-    repeat: '重复',
     intervals: {
       daily: '每天',
       weekly: '每周',

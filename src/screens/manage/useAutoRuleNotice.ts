@@ -1,1 +1,36 @@
-export function useAutoRuleNotice(): void {}
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppState} from 'react-native';
+import {useOverlays} from '../../context/OverlayContext';
+import {useForegroundEffect} from '../../hooks/useForegroundEffect';
+import {navigationRef} from '../../navigation/navigationRef';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {preferencesChanged} from '../../store/preferencesSlice';
+
+/** Tells the user how many entries the rules added, also in the background. */
+export function useAutoRuleNotice(): void {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {showToast} = useOverlays();
+  const count = useAppSelector(state => state.preferences.unseenAutoEntryCount);
+
+  useForegroundEffect(
+    useCallback(() => {
+      if (count === 0 || AppState.currentState === 'background') {
+        return;
+      }
+      dispatch(preferencesChanged({unseenAutoEntryCount: 0}));
+      showToast({
+        message: t('manage.rules.added', {count}),
+        action: {
+          label: t('manage.rules.view'),
+          onPress: () =>
+            navigationRef.navigate('Search', {
+              title: t('manage.rules.title'),
+              filter: {},
+            }),
+        },
+      });
+    }, [count, dispatch, showToast, t]),
+  );
+}

@@ -1,5 +1,5 @@
 import {createAutoEntry, listDueDates} from '../../domain/autoRules';
-import {addDays, type LocalDate} from '../../domain/dates';
+import {addDays} from '../../domain/dates';
 import {createRecordBase} from '../../domain/records';
 import type {AutoRule, RecordFields} from '../../types/records';
 import {selectToday} from '../clockSlice';
@@ -68,10 +68,6 @@ export function addAutoRule(fields: AutoRuleFields): AppThunk {
   };
 }
 
-export function getEditEffectiveDate(today: LocalDate): LocalDate {
-  return addDays(today, 1);
-}
-
 /** The old rule runs through today, and the edit applies from tomorrow. */
 export function updateAutoRule(
   rule: AutoRule,
@@ -79,7 +75,7 @@ export function updateAutoRule(
 ): AppThunk {
   return (dispatch, getState) => {
     dispatch(runAutoRules());
-    const effectiveFrom = getEditEffectiveDate(selectToday(getState()));
+    const effectiveFrom = addDays(selectToday(getState()), 1);
     dispatch(saveRecords({autoRules: [{...rule, ...fields, effectiveFrom}]}));
   };
 }

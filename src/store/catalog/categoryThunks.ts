@@ -1,8 +1,10 @@
 import {getNextSortIndex, LastVisibleRecordError} from '../../domain/catalog';
+import type {Amount} from '../../domain/money';
 import {createRecordBase} from '../../domain/records';
 import type {Category, RecordFields} from '../../types/records';
 import {
   selectAllCategories,
+  selectCategoriesById,
   selectCategoryTree,
 } from '../records/catalogSelectors';
 import {saveRecords, type UndoBatch} from '../records/recordThunks';
@@ -37,5 +39,18 @@ export function hideCategory(category: Category): AppThunk<UndoBatch> {
       throw new LastVisibleRecordError(category.id);
     }
     return dispatch(saveRecords({categories: [{...category, deleted: true}]}));
+  };
+}
+
+/** Null removes the budget. */
+export function setCategoryBudget(
+  id: string,
+  budgetMonthly: Amount | null,
+): AppThunk<UndoBatch> {
+  return (dispatch, getState) => {
+    const category = selectCategoriesById(getState()).get(id);
+    return dispatch(
+      saveRecords({categories: category ? [{...category, budgetMonthly}] : []}),
+    );
   };
 }

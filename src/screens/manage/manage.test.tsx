@@ -1,0 +1,154 @@
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {Rect} from 'react-native-svg';
+import {
+  createAutoRule,
+  createEntry,
+  createLedger,
+} from '../../../test/factories';
+import {
+  fillField,
+  flushUpdates,
+  navigate,
+  press,
+  renderApp,
+} from '../../../test/renderApp';
+import {createAutoEntry} from '../../domain/autoRules';
+import {BUILT_IN_LEDGERS} from '../../domain/builtInRecords';
+import {navigationRef} from '../../navigation/navigationRef';
+import {selectLedgers} from '../../store/records/catalogSelectors';
+import {selectMonthEntries} from '../../store/records/entrySelectors';
+
+const listLedgers = store => selectLedgers(store.getState());
+
+it('acceptance check 7: 85 spent of a Food budget of 100 shows 85% in amber', async () => {
+  await renderApp({records: {entries: [createEntry({amount: '85.00'})]}});
+  await navigate('Budgets');
+  await press('Add budget');
+  await press(/Food/, 'radio');
+  await fillField('Monthly budget', '100');
+  await press('Save');
+
+  const bar = screen.getByRole('progressbar', {
+    name: 'Food budget, nearly used',
+  });
+
+  expect(screen.getByText('85%')).toBeOnTheScreen();
+  expect(within(bar).UNSAFE_getAllByType(Rect)[1].props).toMatchObject({
+    fill: '#ff9800',
+    width: '85%',
+  });
+});
+
+it('acceptance check 11: a daily rule last run 3 days ago adds exactly 3 entries on opening', async () => {
+  const rule = createAutoRule({
+    anchorDate: '2027-03-09',
+    effectiveFrom: '2027-03-09',
+  });
+  const {store} = await renderApp({
+    isPremium: true,
+    records: {
+      autoRules: [rule],
+      entries: [createAutoEntry(rule, '2027-03-09')],
+    },
+  });
+
+  expect(
+    await screen.findByText('Recorded 3 automatic entries'),
+  ).toBeOnTheScreen();
+  expect(
+    selectMonthEntries(store.getState(), '2027-03').map(entry =>
+      entry.occurredAt.slice(0, 10),
+    ),
+  ).toEqual(['2027-03-12', '2027-03-11', '2027-03-10', '2027-03-09']);
+});
+
+it('records the first entry of a new rule that starts today', async () => {
+  const {store} = await renderApp({isPremium: true});
+  await navigate('AutoRules');
+  await press('Add rule');
+  await fillField('Amount', '12,5');
+  await press('Save');
+  expect(selectMonthEntries(store.getState(), '2027-03')).toMatchObject([
+    {amount: '12.50', source: 'auto'},
+  ]);
+});
+
+it('says that rules are paused without premium', async () => {
+  await renderApp({records: {autoRules: [createAutoRule()]}});
+  await navigate('AutoRules');
+  expect(screen.getByText(/rules are paused/)).toBeOnTheScreen();
+});
+
+it('keeps a built-in name translated when only the colour changes', async () => {
+  const {store} = await renderApp();
+  await navigate('LedgerEditor', {ledgerId: 'ledger.daily'});
+  await press('Icon and colour');
+  await press('Pink', 'radio');
+  await press('Done');
+  await press('Save');
+  expect(listLedgers(store)[0]).toMatchObject({name: null, color: 'pink'});
+});
+
+it('explains why the last ledger cannot be hidden', async () => {
+  await renderApp({
+    records: {
+      ledgers: BUILT_IN_LEDGERS.slice(1).map(ledger => ({
+        ...ledger,
+        deleted: true,
+      })),
+    },
+  });
+  await navigate('LedgerEditor', {ledgerId: 'ledger.daily'});
+  await press('Hide ledger');
+  expect(screen.getByText('This is your last ledger')).toBeOnTheScreen();
+});
+
+it('brings a hidden ledger back with Undo', async () => {
+  const {store} = await renderApp();
+  await navigate('LedgerEditor', {ledgerId: 'ledger.daily'});
+  await press('Hide ledger');
+  await press('Undo');
+  expect(listLedgers(store)).toHaveLength(9);
+});
+
+it('reorders ledgers', async () => {
+  const {store} = await renderApp();
+  await navigate('Ledgers');
+  await press('Reorder');
+  await press('Move Family up');
+  expect(listLedgers(store)[0].id).toBe('ledger.family');
+});
+
+it('opens the paywall for a fourth custom ledger', async () => {
+  await renderApp({
+    records: {ledgers: [createLedger(), createLedger(), createLedger()]},
+  });
+  await navigate('Ledgers');
+  await press('Add ledger');
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Paywall',
+    params: {feature: 'ledgers'},
+  });
+});
+
+it('keeps the typed text when the user declines to discard it', async () => {
+  await renderApp();
+  await navigate('LedgerEditor');
+  await fillField('Name', 'Club');
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Club');
+});
+
+it('creates one ledger on a double tap', async () => {
+  const {store} = await renderApp();
+  await navigate('LedgerEditor');
+  await fillField('Name', 'Club');
+  const saveButton = screen.getByRole('button', {name: 'Save'});
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await flushUpdates();
+
+  expect(listLedgers(store)).toHaveLength(10);
+});
