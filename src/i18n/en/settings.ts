@@ -1,1 +1,63 @@
-export const settings = {};
+export const settings = {
+  sections: {
+    general: 'General',
+    bookkeeping: 'Bookkeeping',
+    reminders: 'Daily reminders',
+    data: 'Security and data',
+    about: 'About',
+  },
+  on: 'On',
+  off: 'Off',
+  premiumTitle: 'Tallyjar Premium',
+  currency: 'Currency',
+  currencyNote: 'Only the symbol changes. Your amounts are not converted.',
+  tabOrder: 'Bottom bar order',
+  tabOrderValue: '{{tab}} first',
+  theme: 'Theme',
+  themes: {system: 'Automatic', light: 'Light', dark: 'Dark'},
+  language: 'Language',
+  languages: {system: 'Automatic', en: 'English', 'zh-Hans': '简体中文'},
+  followsPhone: 'Same as your phone',
+  manage: 'Manage',
+  manageDetail: 'Ledgers, categories, budgets, labels',
+  autoRecording: 'Automatic recording',
+  import: 'Import bills',
+  export: 'Export and backup file',
+  version: 'Version',
+  reminders: {
+    deposit: {
+      label: 'Deposit reminder',
+      title: 'Time to feed the jar',
+      body: 'Make today’s deposit and tick it off.',
+    },
+    entry: {
+      label: 'Bookkeeping reminder',
+      title: 'Anything to record today?',
+      body: 'Add today’s spending while you still remember it.',
+    },
+    turnOn: 'Turn on',
+    turnOff: 'Turn off',
+    notificationsOff: 'Notifications off',
+    notificationsOffDetail: 'Allow them in system settings to get reminders',
+    failed: 'The reminder could not be set. Try again.',
+  },
+  privacy: {
+    title: 'Privacy',
+    phone: {
+      title: 'Your records stay on your phone',
+      body: 'Tallyjar works without an account. It shows no adverts and does not track you.',
+    },
+    account: {
+      title: 'If you sign in',
+      body: 'Our server keeps your email address and your proof of purchase. With Premium it also keeps a copy of your records, for backup and sync. Deleting your account in Settings erases that copy and your address.',
+    },
+    purchases: {
+      title: 'Purchases',
+      body: 'Your phone’s app store takes the payment. Tallyjar never sees your card.',
+    },
+    crashes: {
+      title: 'Crash reports',
+      body: 'When the app fails, a technical report goes to Sentry so that we can fix it. It holds no amounts or notes.',
+    },
+  },
+};
