@@ -1,0 +1,89 @@
+import {groupBy} from 'lodash-es';
+import type {Entry} from '../../types/records';
+import {
+  type DateRange,
+  getDate,
+  getMonthRange,
+  getWeekRange,
+  type Month,
+} from '../dates';
+import {calculateEntryTotals, type EntryTotals} from '../entries';
+
+export interface EntryGroup {
+  /** The day, the week's Monday, or the month. */
+  key: string;
+  entries: readonly Entry[];
+  totals: EntryTotals;
+}
+
+export type EntryListItem =
+  {kind: 'header'; key: string; totals: EntryTotals} | EntryListRow;
+
+export interface EntryListRow {
+  kind: 'entry';
+  key: string;
+  entry: Entry;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export function createEntryGroup(
+  key: string,
+  entries: readonly Entry[],
+): EntryGroup {
+  return {key, entries, totals: calculateEntryTotals(entries)};
+}
+
+/** Groups keep the order of `entries`. */
+export function groupEntriesByDay(entries: readonly Entry[]): EntryGroup[] {
+  return Object.entries(
+    groupBy(entries, entry => getDate(entry.occurredAt)),
+  ).map(([date, dayEntries]) => createEntryGroup(date, dayEntries));
+}
+
+/** Groups keep the order of `entries`. */
+export function groupEntriesByWeek(entries: readonly Entry[]): EntryGroup[] {
+  const daysByWeek = groupBy(
+    groupEntriesByDay(entries),
+    day => getWeekRange(day.key).startDate,
+  );
+  return Object.entries(daysByWeek).map(([monday, days]) =>
+    createEntryGroup(
+      monday,
+      days.flatMap(day => day.entries),
+    ),
+  );
+}
+
+/** `month`, extended at both ends to whole weeks. */
+export function getWholeWeeksRange(month: Month): DateRange {
+  const {startDate, endDate} = getMonthRange(month);
+  return {
+    startDate: getWeekRange(startDate).startDate,
+    endDate: getWeekRange(endDate).endDate,
+  };
+}
+
+/** The first `maxItemCount` headers and rows of a virtualised list. */
+export function flattenEntryGroups(
+  groups: readonly EntryGroup[],
+  maxItemCount = Infinity,
+): EntryListItem[] {
+  const items: EntryListItem[] = [];
+  for (const {key, entries, totals} of groups) {
+    if (items.length >= maxItemCount) {
+      break;
+    }
+    items.push({kind: 'header', key, totals});
+    entries.slice(0, maxItemCount - items.length).forEach((entry, index) =>
+      items.push({
+        kind: 'entry',
+        key: entry.id,
+        entry,
+        isFirst: index === 0,
+        isLast: index === entries.length - 1,
+      }),
+    );
+  }
+  return items;
+}
