@@ -1,4 +1,3 @@
-import {startCase} from 'lodash-es';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -62,7 +61,7 @@ export function AppearancePicker({
           <Touchable
             key={icon}
             role="radio"
-            aria-label={startCase(icon.replace('-outline', ''))}
+            aria-label={t(`icons.${icon}`)}
             aria-checked={icon === value.icon}
             onPress={() => onChange({...value, icon})}
             style={[layout.centered, styles.iconCell]}>

@@ -1,7 +1,7 @@
 import type {IconName} from '../Icon';
 
 /** The icons that users can give a plan, a ledger or a category. */
-export const ICON_CHOICES: IconName[] = [
+export const ICON_CHOICES = [
   'piggy-bank-outline',
   'home-outline',
   'airplane',
@@ -56,4 +56,4 @@ export const ICON_CHOICES: IconName[] = [
   'bank-outline',
   'receipt-text-outline',
   'dots-horizontal',
-];
+] as const satisfies IconName[];

@@ -5,6 +5,7 @@ import {common} from './common';
 import {currencies} from './currencies';
 import {dates} from './dates';
 import {debts} from './debts';
+import {icons} from './icons';
 import {importing} from './importing';
 import {lock} from './lock';
 import {manage} from './manage';
@@ -24,6 +25,7 @@ export const english = {
   currencies,
   dates,
   debts,
+  icons,
   importing,
   lock,
   manage,

@@ -1,6 +1,7 @@
 export const onboarding = {
   welcomeTitle: 'Welcome to Tallyjar',
-  welcomeMessage: 'Save a little every day, and see where the rest goes.',
+  welcomeMessage:
+    'Put a little aside every day, and see where the rest of your money goes.',
   savingsBenefit: 'Nine ways to save',
   savingsBenefitDetail: 'We work out each day’s deposit',
   bookkeepingBenefit: 'Record spending in seconds',
@@ -11,6 +12,7 @@ export const onboarding = {
   signIn: 'I already have an account',
   currencyTitle: 'Choose your currency',
   searchCurrency: 'Search currencies',
+  tabHeading: 'Make it yours',
   tabTitle: 'What should open first?',
   tabMessage: 'You can change this later in Settings.',
   savingsFirst: 'Today’s deposits and your progress',

@@ -6,6 +6,7 @@ import {common} from './common';
 import {currencies} from './currencies';
 import {dates} from './dates';
 import {debts} from './debts';
+import {icons} from './icons';
 import {importing} from './importing';
 import {lock} from './lock';
 import {manage} from './manage';
@@ -25,6 +26,7 @@ export const simplifiedChinese: Translations = {
   currencies,
   dates,
   debts,
+  icons,
   importing,
   lock,
   manage,

@@ -13,6 +13,7 @@ export const onboarding: Translations['onboarding'] = {
   signIn: '我已有账号',
   currencyTitle: '选择货币',
   searchCurrency: '搜索货币',
+  tabHeading: '按你的习惯来',
   tabTitle: '打开时先看什么？',
   tabMessage: '之后可以在设置中更改。',
   savingsFirst: '今天要存的钱和存钱进度',

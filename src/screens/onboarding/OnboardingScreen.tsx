@@ -2,11 +2,11 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
 import {StackHeader} from '../../components/Header';
 import {CurrencyPicker} from '../../components/pickers/CurrencyPicker';
 import {OptionList} from '../../components/pickers/OptionList';
 import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
 import {useServices} from '../../context/ServicesContext';
 import {findPreferredCurrency} from '../../domain/currencies';
 import {useBackHandler} from '../../hooks/useBackHandler';
@@ -61,7 +61,7 @@ export function OnboardingScreen(): ReactElement {
         <Screen
           header={
             <StackHeader
-              title={t('onboarding.tabTitle')}
+              title={t('onboarding.tabHeading')}
               onLeave={showPreviousStep}
             />
           }
@@ -71,14 +71,20 @@ export function OnboardingScreen(): ReactElement {
               onPress={() => dispatch(completeOnboarding({currency, tabOrder}))}
             />
           }>
+          <EmptyState
+            icon={
+              tabOrder === 'savingsFirst'
+                ? 'piggy-bank-outline'
+                : 'notebook-outline'
+            }
+            title={t('onboarding.tabTitle')}
+            message={t('onboarding.tabMessage')}
+          />
           <OptionList
             options={listTabOrderOptions(t)}
             value={tabOrder}
             onSelect={setTabOrder}
           />
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('onboarding.tabMessage')}
-          </Text>
         </Screen>
       );
   }

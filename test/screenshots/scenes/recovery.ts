@@ -1,0 +1,37 @@
+import type {Scene} from '../scene';
+
+function createDamagedStorageScene(
+  name: string,
+  values: Record<string, string>,
+): Scene {
+  return {
+    name,
+    options: {sample: true},
+    async prepare(page, {restart}) {
+      await page.evaluate(
+        entries => window.tallyjar.services.storage.setMany(entries),
+        values,
+      );
+      await restart();
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  createDamagedStorageScene('corrupt', {'entries/0': '{'}),
+  createDamagedStorageScene('newer-format', {
+    manifest: '{"formatVersion":999}',
+  }),
+  {
+    name: 'write-failed',
+    options: {sample: true},
+    async prepare(page) {
+      await page.evaluate(() =>
+        window.tallyjar.store.dispatch({
+          type: 'storage/writeFailureChanged',
+          payload: true,
+        }),
+      );
+    },
+  },
+];
