@@ -45,14 +45,12 @@ export function copyEntry(entry: Entry, occurredAt: LocalDateTime): Entry {
 
 type LabelsById = ReadonlyMap<string, Label>;
 
-export function findLabelOfKind(
+/** Omits the labels that have not synced yet. */
+export function listEntryLabels(
   labelIds: readonly string[],
-  kind: LabelKind,
   labelsById: LabelsById,
-): Label | undefined {
-  return labelIds
-    .map(id => labelsById.get(id))
-    .find(label => label?.kind === kind);
+): Label[] {
+  return labelIds.flatMap(id => labelsById.get(id) ?? []);
 }
 
 /** An entry has at most one label of each kind. A `labelId` of null removes it. */

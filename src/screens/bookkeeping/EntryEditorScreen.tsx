@@ -1,6 +1,59 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {StackHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
+import {useServices} from '../../context/ServicesContext';
+import {combineDateAndTime, getTime, toLocalDateTime} from '../../domain/dates';
+import type {ScreenProps} from '../../navigation/types';
+import {getEntries} from '../../store/entries/entryThunks';
+import {useAppDispatch, useAppStore} from '../../store/hooks';
+import {EntryEditor} from './editor/EntryEditor';
+import {
+  createNewEntryValues,
+  createStoredEntryValues,
+  type EntryFormValues,
+} from './editor/entryForm';
 
-export function EntryEditorScreen(): ReactElement {
-  return <Screen />;
+export function EntryEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'EntryEditor'>): ReactElement {
+  const {entryId, date, accountId} = route.params ?? {};
+  const {t} = useTranslation();
+  const {clock} = useServices();
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  // Read once, so that a sync does not replace what the user is typing.
+  const [storedEntry] = useState(() =>
+    entryId ? dispatch(getEntries([entryId]))[0] : undefined,
+  );
+  const [initialValues] = useState((): EntryFormValues => {
+    if (storedEntry) {
+      return createStoredEntryValues(store.getState(), storedEntry);
+    }
+    const defaults = createNewEntryValues(store.getState());
+    const time = getTime(toLocalDateTime(clock.now()));
+    return {
+      ...defaults,
+      accountId: accountId ?? defaults.accountId,
+      occurredAt: date ? combineDateAndTime(date, time) : null,
+    };
+  });
+
+  if (entryId && !storedEntry) {
+    return (
+      <Screen header={<StackHeader leaveAction="close" title={null} />}>
+        <EmptyState
+          icon="trash-can-outline"
+          title={t('bookkeeping.editor.missingTitle')}
+          message={t('bookkeeping.editor.missingMessage')}
+          action={{label: t('common.actions.back'), onPress: navigation.goBack}}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <EntryEditor initialValues={initialValues} storedEntry={storedEntry} />
+  );
 }

@@ -1,0 +1,106 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, useEffect, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AmountText} from '../../components/AmountText';
+import {ListCardItem} from '../../components/Card';
+import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingAddButton';
+import {SectionHeader} from '../../components/SectionHeader';
+import type {EntryListItem} from '../../domain/bookkeeping/entryGroups';
+import type {EntryTotals} from '../../domain/entries';
+import {type Amount, isZero, negateAmount} from '../../domain/money';
+import {layout} from '../../theme/layout';
+import {SPACING} from '../../theme/tokens';
+import type {Entry} from '../../types/records';
+
+/** The income and the expense with their signs, without the ones that are zero. */
+export function listSignedTotals({income, expense}: EntryTotals): Amount[] {
+  return [income, negateAmount(expense)].filter(amount => !isZero(amount));
+}
+
+function GroupHeader({
+  title,
+  totals,
+}: {
+  title: string;
+  totals: EntryTotals;
+}): ReactElement {
+  return (
+    <View style={styles.groupHeader}>
+      <SectionHeader title={title}>
+        <View style={[layout.wrappingRow, styles.groupTotals]}>
+          {listSignedTotals(totals).map(amount => (
+            <AmountText
+              key={amount}
+              hasPlusSign
+              amount={amount}
+              variant="caption"
+              color="textSecondary"
+            />
+          ))}
+        </View>
+      </SectionHeader>
+    </View>
+  );
+}
+
+interface EntryListProps {
+  items: EntryListItem[];
+  formatGroupKey(key: string): string;
+  renderEntry(entry: Entry): ReactElement;
+  header?: ReactElement;
+  emptyState?: ReactElement;
+  /** The list returns to its top when this value changes. */
+  scrollResetKey: unknown;
+  onEndReached?(): void;
+}
+
+/** A virtualised list of entries in cards, each under a heading with its totals. */
+export function EntryList({
+  items,
+  formatGroupKey,
+  renderEntry,
+  header,
+  emptyState,
+  scrollResetKey,
+  onEndReached,
+}: EntryListProps): ReactElement {
+  const listRef = useRef<FlashListRef<EntryListItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [scrollResetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={item => `${item.kind}:${item.key}`}
+      getItemType={item => item.kind}
+      renderItem={({item}) =>
+        item.kind === 'header' ? (
+          <GroupHeader title={formatGroupKey(item.key)} totals={item.totals} />
+        ) : (
+          <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
+            {renderEntry(item.entry)}
+          </ListCardItem>
+        )
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
+      // The default would keep a newly added first row out of view.
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+  groupHeader: {paddingTop: SPACING.md, paddingBottom: SPACING.sm},
+  groupTotals: {maxWidth: '60%', justifyContent: 'flex-end', rowGap: 0},
+});

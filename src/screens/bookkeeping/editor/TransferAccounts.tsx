@@ -1,0 +1,110 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {IconTile} from '../../../components/Icon';
+import {IconButton} from '../../../components/IconButton';
+import {useRecordOptions} from '../../../components/pickers/useRecordOptions';
+import {ACCOUNT_TILES} from '../../../components/recordTiles';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {useAppSelector} from '../../../store/hooks';
+import {selectAccountsById} from '../../../store/records/catalogSelectors';
+import {layout} from '../../../theme/layout';
+import {SPACING} from '../../../theme/tokens';
+import {useRecordNames} from '../useRecordNames';
+import {useAccountPicker} from './useAccountPicker';
+import type {EntryForm} from './useEntryForm';
+
+interface TransferAccountsProps {
+  form: EntryForm;
+  isCompact: boolean;
+}
+
+export function TransferAccounts({
+  form,
+  isCompact,
+}: TransferAccountsProps): ReactElement {
+  const {t} = useTranslation();
+  const pickAccount = useAccountPicker();
+  const {listAccountOptions} = useRecordOptions();
+  const {getAccountName} = useRecordNames();
+  const accountsById = useAppSelector(selectAccountsById);
+  const {accountId, toAccountId} = form.values;
+  const {error} = form.getFieldProps('toAccountId');
+
+  const renderAccount = (name: 'accountId' | 'toAccountId'): ReactElement => {
+    const id = form.values[name];
+    const title = t(
+      name === 'accountId'
+        ? 'bookkeeping.editor.from'
+        : 'bookkeeping.editor.to',
+    );
+    const text = id ? getAccountName(id) : t('bookkeeping.editor.choose');
+    const kind = accountsById.get(id ?? '')?.kind;
+    return (
+      <Touchable
+        aria-label={`${title}, ${text}`}
+        onPress={() =>
+          pickAccount({
+            title,
+            options: listAccountOptions(),
+            value: id,
+            onSelect: selectedId => form.changeValues({[name]: selectedId}),
+          })
+        }
+        style={[styles.account, !isCompact && styles.regularAccount]}>
+        {!isCompact && (
+          <IconTile
+            {...(kind ? ACCOUNT_TILES[kind] : {icon: 'plus', color: 'grey'})}
+            size={48}
+          />
+        )}
+        <Text variant="caption" color="textSecondary">
+          {title}
+        </Text>
+        <Text
+          variant="bodyStrong"
+          color={id ? 'text' : 'accentText'}
+          align="center"
+          numberOfLines={isCompact ? 1 : 2}>
+          {text}
+        </Text>
+      </Touchable>
+    );
+  };
+
+  return (
+    <Card style={styles.card}>
+      <View style={layout.row}>
+        {renderAccount('accountId')}
+        <IconButton
+          icon="swap-horizontal"
+          color="accentText"
+          label={t('bookkeeping.editor.swapAccounts')}
+          onPress={() =>
+            form.changeValues({accountId: toAccountId, toAccountId: accountId})
+          }
+        />
+        {renderAccount('toAccountId')}
+      </View>
+      {(error || !isCompact) && (
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error ? 'error' : 'textSecondary'}
+          align="center"
+          style={styles.message}>
+          {error ?? t('bookkeeping.editor.transferHint')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: 0},
+  account: {flex: 1, alignItems: 'center', paddingVertical: SPACING.sm},
+  regularAccount: {gap: SPACING.xs, paddingVertical: SPACING.lg},
+  message: {paddingBottom: SPACING.md},
+});

@@ -1,0 +1,138 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  type ScreenForm,
+  useScreenForm,
+} from '../../../components/form/useScreenForm';
+import {useFormat} from '../../../context/FormatContext';
+import {useOverlays} from '../../../context/OverlayContext';
+import {useServices} from '../../../context/ServicesContext';
+import type {EntryDraft} from '../../../domain/bookkeeping/entryDraft';
+import {getDate, toLocalDateTime} from '../../../domain/dates';
+import {selectNoteCategoryId} from '../../../store/entries/entryEditorSelectors';
+import {addEntry, updateEntry} from '../../../store/entries/entryThunks';
+import {useAppDispatch, useAppStore} from '../../../store/hooks';
+import {waitUntilSaved} from '../../../store/storageThunks';
+import type {Entry} from '../../../types/records';
+import {getBudgetAlertMessage} from '../../manage/budgetAlert';
+import {useRecordNames} from '../useRecordNames';
+import {
+  createEntrySchema,
+  createNewEntryValues,
+  type EntryFormOutput,
+  type EntryFormValues,
+  getCategoryId,
+} from './entryForm';
+
+export interface EntryForm extends ScreenForm<EntryFormValues> {
+  /** The entry that "Save and add another" stored last. */
+  previousEntry: Entry | null;
+  changeValues(fields: Partial<EntryFormValues>): void;
+  save(): void;
+  saveAndAddAnother(): void;
+}
+
+/** `entryId` is undefined for a new entry. */
+export function useEntryForm(
+  initialValues: EntryFormValues,
+  entryId: string | undefined,
+): EntryForm {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {getLedgerName} = useRecordNames();
+  const {clock, haptics} = useServices();
+  const {showToast} = useOverlays();
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const schema = useMemo(() => createEntrySchema(t), [t]);
+  const [previousEntry, setPreviousEntry] = useState<Entry | null>(null);
+  const addsAnotherRef = useRef(false);
+
+  const storeEntry = (output: EntryFormOutput): Entry => {
+    const draft: EntryDraft = {
+      type: output.type,
+      amount: output.amount,
+      ledgerId: output.ledgerId,
+      categoryId: getCategoryId(output),
+      accountId: output.accountId,
+      toAccountId: output.toAccountId,
+      occurredAt: output.occurredAt ?? toLocalDateTime(clock.now()),
+      labelIds: output.labelIds,
+      note: output.note,
+    };
+    return dispatch(entryId ? updateEntry(entryId, draft) : addEntry(draft));
+  };
+
+  const startNextEntry = async (entry: Entry): Promise<void> => {
+    const {type, ledgerId, accountId, toAccountId, occurredAt} = form.values;
+    form.formik.resetForm({
+      values: {
+        ...createNewEntryValues(store.getState()),
+        type,
+        ledgerId,
+        accountId,
+        toAccountId,
+        occurredAt,
+      },
+    });
+    setPreviousEntry(null);
+    await dispatch(waitUntilSaved());
+    setPreviousEntry(entry);
+  };
+
+  const onSubmit = (output: EntryFormOutput): void => {
+    const previousState = store.getState();
+    const entry = storeEntry(output);
+    const budgetAlert = getBudgetAlertMessage({
+      previousState,
+      state: store.getState(),
+      entry,
+      t,
+      format,
+    });
+    haptics.trigger('success');
+    if (addsAnotherRef.current) {
+      // Only an alert is worth a toast here, because it covers the keypad.
+      if (budgetAlert) {
+        showToast({message: budgetAlert});
+      }
+      startNextEntry(entry);
+      return;
+    }
+    showToast({
+      message:
+        budgetAlert ??
+        t('bookkeeping.editor.saved', {
+          ledger: getLedgerName(entry.ledgerId),
+          date: format.formatRelativeDate(getDate(entry.occurredAt)),
+        }),
+    });
+    navigation.goBack();
+  };
+
+  const form = useScreenForm({schema, initialValues, onSubmit});
+
+  const findNoteCategoryId = (values: EntryFormValues): string | null =>
+    values.isCategoryChosen || values.type === 'transfer' || values.note === ''
+      ? null
+      : (selectNoteCategoryId(store.getState(), values.type, values.note) ??
+        null);
+  const submit = (addsAnother: boolean): void => {
+    addsAnotherRef.current = addsAnother;
+    form.submit();
+  };
+
+  return {
+    ...form,
+    previousEntry,
+    changeValues: fields =>
+      form.formik.setValues(current => {
+        const values = {...current, ...fields};
+        return {...values, noteCategoryId: findNoteCategoryId(values)};
+      }),
+    save: () => submit(false),
+    saveAndAddAnother: () => submit(true),
+  };
+}
