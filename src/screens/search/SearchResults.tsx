@@ -51,6 +51,12 @@ export function SearchResults({
     [onChangeSelection],
   );
 
+  const showNextPage = (): void => {
+    if (items.length === pageCount * PAGE_ITEM_COUNT) {
+      setPaging({request, pageCount: pageCount + 1});
+    }
+  };
+
   const renderEntry = (entry: Entry): ReactElement => {
     if (!selectedIds) {
       return (
@@ -125,7 +131,7 @@ export function SearchResults({
       formatGroupKey={formatMonth}
       renderEntry={renderEntry}
       header={summary}
-      onEndReached={() => setPaging({request, pageCount: pageCount + 1})}
+      onEndReached={showNextPage}
     />
   );
 }
