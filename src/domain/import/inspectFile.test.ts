@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {strToU8, unzipSync, zipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 
 import {
   MAX_FILE_BYTE_COUNT,
@@ -177,6 +177,16 @@ describe('refusals', () => {
     return archive;
   }
 
+  function createWorkbookWithCell(rowNumber, columnLetters) {
+    const parts = unzipSync(WORKBOOK);
+    const row = `<row r="${rowNumber}"><c r="${columnLetters}${rowNumber}"><v>1</v></c></row>`;
+    const sheetXml = strFromU8(parts['xl/worksheets/sheet1.xml']).replace(
+      '</sheetData>',
+      `${row}$&`,
+    );
+    return zipSync({...parts, 'xl/worksheets/sheet1.xml': strToU8(sheetXml)});
+  }
+
   test.each([
     ['empty', () => ''],
     ['empty', () => '\r\n ,,\r\n'],
@@ -192,6 +202,8 @@ describe('refusals', () => {
     ['noAmountColumn', () => 'Date,Note\n2026-03-14,Rent'],
     ['fileTooLarge', () => new Uint8Array(MAX_FILE_BYTE_COUNT + 1)],
     ['tooManyRows', () => 'a,1\n'.repeat(MAX_ROW_COUNT + 1000)],
+    ['tooManyRows', () => createWorkbookWithCell(1_048_576, 'GA')],
+    ['tooManyColumns', () => createWorkbookWithCell(99_000, 'XFD')],
     ['tooManyColumns', () => `2026-03-14${',1'.repeat(300)}`],
   ])('%s', async (code, createContent) => {
     await expect(

@@ -32,10 +32,7 @@ function readFixture(name: string): Buffer {
   return fs.readFileSync(path.join(__dirname, '../../fixtures', name));
 }
 
-function press(
-  getName: GetName,
-  role: 'button' | 'radio' = 'button',
-): Step {
+function press(getName: GetName, role: 'button' | 'radio' = 'button'): Step {
   return (page, {t}) =>
     page
       .getByRole(role, {name: getName(t)})
@@ -117,6 +114,11 @@ const importBill = [
   press(t => t('importing.preview.confirm', {count: 6})),
   waitForText(t => t('importing.summary.undo')),
 ];
+const reopenImport: Step[] = [
+  press(t => t('common.actions.done')),
+  (_page, app) => app.waitUntilIdle(),
+  (_page, app) => app.navigate('Import'),
+];
 const scrollToEnd: Step = (page, {t}) =>
   page.getByText(t('importing.mapping.encoding')).scrollIntoViewIfNeeded();
 const records = {
@@ -139,11 +141,7 @@ const alipayBill = readFixture('import/alipay_app.csv');
 export const scenes: Scene[] = [
   createScene('Import', 'start', []),
   createScene('Import', 'start-free', [], {options: {}}),
-  createScene('Import', 'start-recent', [
-    ...importBill,
-    press(t => t('common.actions.done')),
-    (_page, app) => app.navigate('Import'),
-  ]),
+  createScene('Import', 'start-recent', [...importBill, ...reopenImport]),
   createScene('Import', 'refused', [
     chooseBill('%PDF-1.7'),
     waitForText(t => t('importing.errors.title')),
@@ -201,6 +199,21 @@ export const scenes: Scene[] = [
     ...previewBill(BILL),
     press(t => t('importing.preview.setCategories')),
   ]),
+  createScene('Import', 'preview-payee', [
+    ...previewBill(BILL),
+    press(() => 'Fernvale Transit'),
+    press(t => t('builtIns.category.expense.transport'), 'radio'),
+  ]),
+  createScene('Import', 'preview-nothing-new', [
+    ...importBill,
+    ...reopenImport,
+    ...previewBill(BILL),
+  ]),
+  createScene('Import', 'mapping-remembered', [
+    ...importBill,
+    ...reopenImport,
+    ...openBill(BILL),
+  ]),
   createScene('Import', 'preview-extreme', previewBill(EXTREME_BILL)),
   createScene('Import', 'summary', importBill),
   createScene('Export', 'export', [], {options: {sample: true}}),
@@ -208,6 +221,12 @@ export const scenes: Scene[] = [
   createScene('Export', 'restore', [
     chooseBackup(readFixture('backup/version1.json')),
     waitForText(t => t('importing.restore.contents')),
+  ]),
+  createScene('Export', 'restore-done', [
+    chooseBackup(readFixture('backup/version1.json')),
+    waitForText(t => t('importing.restore.contents')),
+    press(t => t('common.actions.restore')),
+    waitForText(t => t('importing.restore.done', {count: 15})),
   ]),
   createScene('Export', 'restore-refused', [
     chooseBackup(BILL),

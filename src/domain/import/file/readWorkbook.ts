@@ -1,19 +1,24 @@
 import './installTextDecoder';
 
-import {unzipSync, zipSync} from 'fflate';
+import {strFromU8, type Unzipped, unzipSync, zipSync} from 'fflate';
 import readXlsxFile, {type Sheet} from 'read-excel-file/universal';
 
 import {
   BYTES_PER_MEGABYTE,
   ImportError,
+  MAX_COLUMN_COUNT,
   MAX_UNPACKED_BYTE_COUNT,
 } from '../errors';
 import type {TableRow} from '../types';
+import {assertRowCount} from './findTable';
 
 export interface Worksheet {
   name: string;
   rows: TableRow[];
 }
+
+// A cell with content beyond column Z or row 99,999.
+const DISTANT_CELL = / r="(?=[A-Z]{2}|[A-Z]\d{6})([A-Z]+)(\d+)"[^>/]*>/g;
 
 type Cell = Sheet['data'][number][number];
 
@@ -36,6 +41,20 @@ function assertWorkbook(bytes: Uint8Array): void {
       'workbookTooLarge',
       MAX_UNPACKED_BYTE_COUNT / BYTES_PER_MEGABYTE,
     );
+  }
+}
+
+/** read-excel-file allocates every cell up to the farthest one, however empty the sheet is. */
+function assertSheetSize(sheetXml: string): void {
+  for (const [, letters = '', rowNumber] of sheetXml.matchAll(DISTANT_CELL)) {
+    assertRowCount(Number(rowNumber));
+    const columnNumber = Array.from(letters).reduce(
+      (number, letter) => number * 26 + parseInt(letter, 36) - 9,
+      0,
+    );
+    if (columnNumber > MAX_COLUMN_COUNT) {
+      throw new ImportError('tooManyColumns', MAX_COLUMN_COUNT);
+    }
   }
 }
 
@@ -69,11 +88,21 @@ function toWorksheet({sheet, data}: Sheet): Worksheet {
   return {name: sheet, rows};
 }
 
+function unpackWorkbook(bytes: Uint8Array): Unzipped {
+  assertWorkbook(bytes);
+  const parts = unzipSync(bytes);
+  for (const [name, content] of Object.entries(parts)) {
+    if (name.startsWith('xl/worksheets/')) {
+      assertSheetSize(strFromU8(content));
+    }
+  }
+  return parts;
+}
+
 export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
   try {
-    assertWorkbook(bytes);
     // read-excel-file inflates large parts in a Web Worker, which Hermes lacks.
-    const uncompressedArchive = zipSync(unzipSync(bytes), {level: 0});
+    const uncompressedArchive = zipSync(unpackWorkbook(bytes), {level: 0});
     return (await readXlsxFile(uncompressedArchive)).map(toWorksheet);
   } catch (error) {
     throw error instanceof ImportError
