@@ -30,6 +30,7 @@ interface Pace {
   todayAmount: Amount | null;
   /** Whether the plan has started and expects nothing more today. */
   isTodayDone: boolean;
+  isPastDeadline: boolean;
   overdueSlots: PlanSlot[];
   overdueAmount: Amount;
   /** What would be saved with nothing overdue. Null without a schedule or deadline. */
@@ -50,6 +51,7 @@ export interface PlanProgress extends SlotSummary, Pace {
 const NO_PACE: Pace = {
   todayAmount: null,
   isTodayDone: false,
+  isPastDeadline: false,
   overdueSlots: [],
   overdueAmount: ZERO_AMOUNT,
   expectedAmount: null,
@@ -80,6 +82,7 @@ function calculateScheduledPace(
   return {
     todayAmount: nextSlot.amount,
     isTodayDone: currentIndex >= 0 && nextSlot.index > currentIndex,
+    isPastDeadline: false,
     overdueSlots,
     overdueAmount,
     expectedAmount: addAmounts(savedAmount, overdueAmount),
@@ -120,6 +123,7 @@ function calculateAdHocPace(
       'up',
     ),
     isTodayDone: depositDayNumbers.has(toDayNumber(today)),
+    isPastDeadline: today > deadline,
     overdueAmount: clampToZero(subtractAmounts(expectedAmount, savedAmount)),
     expectedAmount,
     finishDate,

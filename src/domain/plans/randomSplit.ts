@@ -1,4 +1,4 @@
-import {clamp, sortBy, times} from 'lodash-es';
+import {clamp, random, sortBy, times} from 'lodash-es';
 import {type Amount, fromCents, MAX_AMOUNT} from '../money';
 
 const MAX_UNITS = Math.floor(Number(MAX_AMOUNT));
@@ -16,7 +16,7 @@ function createRandom(seed: number): () => number {
 }
 
 export function createSeed(): number {
-  return Math.floor(Math.random() * RANDOM_MODULUS);
+  return random(1, RANDOM_MODULUS);
 }
 
 /**

@@ -148,13 +148,17 @@ export function buildSlotAmounts(parameters: ScheduleParameters): Amount[] {
   }
 }
 
-/** The ids are deterministic, so two phones that edit one schedule write the same records. */
+/** Deterministic, so that two phones that edit one schedule write the same records. */
+export function getSlotId(planId: string, index: number): string {
+  return `${planId}:${index}`;
+}
+
 export function buildSlots(
   plan: Pick<Plan, 'id' | 'mode' | 'startDate'>,
   amounts: readonly Amount[],
 ): PlanSlot[] {
   return amounts.map((amount, index) => ({
-    ...createRecordBase(`${plan.id}:${index}`),
+    ...createRecordBase(getSlotId(plan.id, index)),
     planId: plan.id,
     index,
     dueDate: getDueDate(plan, index),

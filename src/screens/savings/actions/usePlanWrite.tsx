@@ -1,0 +1,92 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {closeBefore} from '../../../components/pickers/usePickers';
+import {useOverlays} from '../../../context/OverlayContext';
+import {useServices} from '../../../context/ServicesContext';
+import {formatAmount, MAX_AMOUNT} from '../../../domain/money';
+import {PlanError} from '../../../domain/plans/errors';
+import type {PlanProgress} from '../../../domain/plans/progress';
+import {useUndoToast} from '../../../hooks/useUndoToast';
+import {useAppStore} from '../../../store/hooks';
+import {selectPlanProgress} from '../../../store/plans/planSelectors';
+import {archivePlan} from '../../../store/plans/planThunks';
+import {saveRecords, type UndoBatch} from '../../../store/records/recordThunks';
+import {waitUntilSaved} from '../../../store/storageThunks';
+import type {AppThunk} from '../../../store/types';
+import {Celebration} from './Celebration';
+
+/** `message` is shown with Undo. Returns false when the plan refused the write. */
+type PlanWrite = (
+  planId: string,
+  thunk: AppThunk<UndoBatch>,
+  message?: string,
+) => boolean;
+
+/** Runs a write with its feedback: the refusal, the celebration of a completed plan, or a toast. */
+export function usePlanWrite(): PlanWrite {
+  const {t} = useTranslation();
+  const store = useAppStore();
+  const {haptics} = useServices();
+  const {showSheet, showToast} = useOverlays();
+  const showUndoToast = useUndoToast();
+
+  return useCallback<PlanWrite>(
+    function writePlan(planId, thunk, message) {
+      const celebrate = async (
+        progress: PlanProgress,
+        undoBatch: UndoBatch,
+      ): Promise<void> => {
+        await store.dispatch(waitUntilSaved());
+        const archivedMessage = t('savings.toasts.archived', {
+          name: progress.plan.name,
+        });
+        showSheet({
+          title: t('savings.celebration.title'),
+          renderContent: close => (
+            <Celebration
+              progress={progress}
+              onArchive={closeBefore(close, () =>
+                writePlan(planId, archivePlan(planId), archivedMessage),
+              )}
+              onUndo={closeBefore(close, () =>
+                store.dispatch(saveRecords(undoBatch)),
+              )}
+              onClose={close}
+            />
+          ),
+        });
+      };
+
+      const wasActive =
+        selectPlanProgress(store.getState(), planId)?.status === 'active';
+      let undoBatch: UndoBatch;
+      try {
+        undoBatch = store.dispatch(thunk);
+      } catch (error) {
+        if (!(error instanceof PlanError)) {
+          throw error;
+        }
+        haptics.trigger('error');
+        showToast({
+          isError: true,
+          message: t(`savings.errors.${error.code}`, {
+            maxTotal: formatAmount(MAX_AMOUNT),
+          }),
+        });
+        return false;
+      }
+      const progress = selectPlanProgress(store.getState(), planId);
+      if (wasActive && progress?.status === 'complete') {
+        haptics.trigger('success');
+        celebrate(progress, undoBatch);
+        return true;
+      }
+      haptics.trigger('selection');
+      if (message !== undefined) {
+        showUndoToast(message, undoBatch);
+      }
+      return true;
+    },
+    [haptics, showSheet, showToast, showUndoToast, store, t],
+  );
+}

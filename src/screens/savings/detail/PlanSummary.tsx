@@ -1,0 +1,116 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {IconTile} from '../../../components/Icon';
+import {Stat, StatRow} from '../../../components/Stat';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../context/FormatContext';
+import {getPercent, getRatio} from '../../../domain/money';
+import {getPeriodUnit, isScheduledMode} from '../../../domain/plans/modes';
+import {
+  countPlanStreak,
+  type PlanProgress,
+} from '../../../domain/plans/progress';
+import {layout} from '../../../theme/layout';
+import {SPACING} from '../../../theme/tokens';
+import {useTheme} from '../../../theme/useTheme';
+import {usePaceLabel} from '../usePaceLabel';
+import {PaceNotice} from './PaceNotice';
+import {ProgressRing} from './ProgressRing';
+
+interface PlanSummaryProps {
+  progress: PlanProgress;
+}
+
+function SavedCard({progress}: PlanSummaryProps): ReactElement {
+  const {t} = useTranslation();
+  const {palette} = useTheme();
+  const {formatMoney} = useFormat();
+  const paceLabel = usePaceLabel(progress);
+  const {plan, savedAmount, target} = progress;
+  return (
+    <Card style={[layout.row, styles.savedCard]}>
+      {target === null ? (
+        <IconTile icon={plan.icon} color={plan.color} size={64} />
+      ) : (
+        <ProgressRing
+          label={t('savings.progress', {name: plan.name})}
+          color={palette[plan.color]}
+          ratio={getRatio(savedAmount, target)}
+          percent={Math.min(100, getPercent(savedAmount, target))}
+        />
+      )}
+      <View style={[layout.fill, layout.tightStack]}>
+        <Stat
+          isMain
+          label={t('savings.detail.saved')}
+          value={formatMoney(savedAmount)}
+        />
+        {target !== null && (
+          <Text shrinksToFit variant="caption" color="textSecondary">
+            {t('savings.ofTarget', {amount: formatMoney(target)})}
+          </Text>
+        )}
+        {paceLabel && (
+          <Text variant="captionStrong" color={paceLabel.color}>
+            {paceLabel.text}
+            {progress.isTodayDone && ` · ${t('savings.card.todayDone')}`}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+function StatsCard({progress}: PlanSummaryProps): ReactElement {
+  const {t} = useTranslation();
+  const {formatDate, formatMoney} = useFormat();
+  const {plan, deposits, undoneSlots, finishDate} = progress;
+  const isActive = progress.status === 'active';
+  const depositCount = {
+    label: t('savings.detail.deposits'),
+    value: isScheduledMode(plan.mode)
+      ? t('savings.detail.depositCount', {
+          doneCount: deposits.length,
+          slotCount: deposits.length + undoneSlots.length,
+        })
+      : String(deposits.length),
+  };
+  const streakOrStart = isActive
+    ? {
+        label: t('savings.streak'),
+        value: t(`savings.duration.${getPeriodUnit(plan.mode)}`, {
+          count: countPlanStreak(progress),
+        }),
+      }
+    : {label: t('savings.detail.started'), value: formatDate(plan.startDate)};
+  const finishOrMonth = finishDate
+    ? {
+        label: t(
+          isActive ? 'savings.detail.finishes' : 'savings.detail.finished',
+        ),
+        value: formatDate(finishDate),
+      }
+    : {
+        label: t('savings.overview.thisMonth'),
+        value: formatMoney(progress.savedThisMonth),
+      };
+  return (
+    <Card>
+      <StatRow stats={[depositCount, streakOrStart, finishOrMonth]} />
+    </Card>
+  );
+}
+
+export function PlanSummary({progress}: PlanSummaryProps): ReactElement {
+  return (
+    <>
+      <SavedCard progress={progress} />
+      <PaceNotice progress={progress} />
+      <StatsCard progress={progress} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({savedCard: {gap: SPACING.lg}});

@@ -1,0 +1,294 @@
+import type {Page} from '@playwright/test';
+import {times} from 'lodash-es';
+import {addDays} from '../../../src/domain/dates';
+import type {PlanMode, RecordBatch} from '../../../src/types/records';
+import {
+  createAdHocPlan,
+  createScheduledPlan,
+  mergePlanRecords,
+} from '../../planFactories';
+import type {PreviewDriver} from '../../support/PreviewDriver';
+import type {Scene} from '../scene';
+
+type Step = (page: Page, app: PreviewDriver) => Promise<unknown>;
+type GetText = (t: PreviewDriver['t']) => string;
+
+const TODAY = '2027-03-12';
+const sample = {sample: true};
+
+const press =
+  (getName: GetText, role: 'button' | 'radio' = 'button'): Step =>
+  (page, {t}) =>
+    page
+      .getByRole(role, {name: getName(t), exact: true})
+      .last()
+      .click();
+const fill =
+  (getLabel: GetText, text: string): Step =>
+  (page, {t}) =>
+    page
+      .getByRole('textbox', {name: getLabel(t)})
+      .last()
+      .fill(text);
+const open =
+  (routeName: string, params?: object): Step =>
+  (_page, {navigate}) =>
+    navigate(routeName, params);
+const scrollTo =
+  (getText: GetText): Step =>
+  (page, {t}) =>
+    page
+      .getByText(getText(t), {exact: true})
+      .last()
+      .evaluate(element => element.scrollIntoView());
+
+function runSteps(...steps: Step[]): Step {
+  return async (page, app) => {
+    for (const step of steps) {
+      await step(page, app);
+    }
+  };
+}
+
+function createEditorScene(
+  name: string,
+  mode: PlanMode,
+  ...steps: Step[]
+): Scene {
+  return {
+    name: `create-${name}`,
+    prepare: runSteps(open('PlanEditor', {mode}), ...steps),
+  };
+}
+
+function createDetailScene(
+  name: string,
+  records: RecordBatch,
+  ...steps: Step[]
+): Scene {
+  const planId = records.plans?.[0]?.id;
+  return {
+    name: `detail-${name}`,
+    records,
+    prepare: runSteps(open('PlanDetail', {planId}), ...steps),
+  };
+}
+
+const fillGoal = (text: string): Step =>
+  fill(t => t('savings.editor.goal'), text);
+const submitPlan = press(t => t('savings.createPlan'));
+const scrollToPreview = scrollTo(t => t('savings.editor.preview'));
+const openSeriesForm = press(t => t('savings.editor.fill'));
+const openMenu = press(t => t('common.actions.more'));
+
+const overdue = createScheduledPlan(
+  {mode: 'day365', baseAmount: '1.00'},
+  {name: 'House deposit', startDate: addDays(TODAY, -106), doneCount: 99},
+);
+const week52 = createScheduledPlan(
+  {mode: 'week52', baseAmount: '10.00'},
+  {
+    name: 'Japan trip',
+    color: 'teal',
+    startDate: addDays(TODAY, -72),
+    doneCount: 9,
+  },
+);
+const twelve = createScheduledPlan(
+  {mode: 'twelve', target: '1000.00'},
+  {
+    id: 'twelve',
+    name: 'Christmas',
+    icon: 'gift-outline',
+    color: 'indigo',
+    startDate: '2026-12-01',
+    doneCount: 4,
+  },
+);
+const flexible = createScheduledPlan(
+  {
+    mode: 'flexible',
+    amounts: ['5.00', '7.50', '20.00', '5.00', '12.00', '40.00', '8.00'],
+  },
+  {
+    id: 'flexible',
+    name: 'Concert tickets',
+    icon: 'music',
+    color: 'orange',
+    startDate: '2027-03-15',
+  },
+);
+const random = createScheduledPlan(
+  {mode: 'random', target: '1000.00', periodCount: 30, seed: 7},
+  {
+    id: 'random',
+    name: 'New phone',
+    icon: 'cellphone',
+    color: 'pink',
+    startDate: '2027-03-03',
+    doneCount: 9,
+  },
+);
+const createFixedPlan = (
+  doneCount: number,
+): ReturnType<typeof createScheduledPlan> =>
+  createScheduledPlan(
+    {mode: 'fixed', baseAmount: '12.00', periodCount: 20},
+    {
+      id: 'fixed',
+      name: 'New bike',
+      icon: 'bike',
+      color: 'green',
+      startDate: addDays(TODAY, -19),
+      doneCount,
+    },
+  );
+const free = createAdHocPlan(
+  {id: 'free', name: 'Just in case', color: 'grey'},
+  [
+    ['2027-02-20', '40.00'],
+    ['2027-03-11', '25.00'],
+  ],
+);
+const anywhere = createAdHocPlan(
+  {
+    mode: 'anywhere',
+    target: '300.00',
+    color: 'purple',
+    startDate: '2027-03-01',
+  },
+  [
+    ['2027-03-02', '35.00', 'Cooked at home'],
+    ['2027-03-08', '5.00'],
+    ['2027-03-11', '120.00', 'Sold old books'],
+  ],
+);
+const flexSave = createAdHocPlan(
+  {
+    id: 'flexSave',
+    mode: 'flexSave',
+    name: 'Laptop',
+    icon: 'laptop',
+    target: '1000.00',
+    startDate: '2027-02-01',
+    deadline: '2027-04-10',
+  },
+  times(4, index => [addDays('2027-02-08', index * 7), '100.00']),
+);
+const largest = createScheduledPlan(
+  {mode: 'fixed', baseAmount: '273972.60', periodCount: 3650},
+  {
+    name: 'A very long name for a plan that takes ten years to complete',
+    startDate: addDays(TODAY, -3400),
+    doneCount: 3395,
+  },
+);
+
+export const scenes: Scene[] = [
+  {name: 'tab-empty'},
+  {name: 'tab-sample', options: sample},
+  {
+    name: 'tab-states',
+    records: mergePlanRecords(twelve, flexible, createFixedPlan(20)),
+  },
+  {name: 'tab-ad-hoc', records: mergePlanRecords(free, flexSave, random)},
+  {name: 'tab-largest', records: largest},
+  {
+    name: 'tab-deposited',
+    options: sample,
+    prepare: press(t =>
+      t('savings.card.depositInto', {amount: '$119.00', name: 'House deposit'}),
+    ),
+  },
+  {
+    name: 'tab-premium-required',
+    options: sample,
+    prepare: press(t => t('savings.newPlan')),
+  },
+  {name: 'tab-mode-picker', prepare: open('PlanModePicker')},
+
+  createEditorScene(
+    'day365',
+    'day365',
+    fill(t => t('savings.editor.baseAmount'), '1'),
+  ),
+  createEditorScene(
+    'week52',
+    'week52',
+    fill(t => t('savings.editor.orGoal'), '5000'),
+  ),
+  createEditorScene('twelve', 'twelve', fillGoal('1000')),
+  createEditorScene(
+    'fixed-invalid',
+    'fixed',
+    fill(t => t('savings.editor.dayCount'), '4000'),
+    submitPlan,
+  ),
+  createEditorScene('flexible-empty', 'flexible'),
+  createEditorScene('flexible-fill', 'flexible', openSeriesForm),
+  createEditorScene(
+    'flexible',
+    'flexible',
+    openSeriesForm,
+    fill(t => t('savings.editor.firstAmount'), '5'),
+    fill(t => t('savings.editor.increase'), '0.5'),
+    openSeriesForm,
+  ),
+  createEditorScene('random', 'random', fillGoal('1000'), scrollToPreview),
+  createEditorScene('random-refused', 'random', fillGoal('31'), submitPlan),
+  createEditorScene('free', 'free'),
+  createEditorScene('anywhere', 'anywhere', fillGoal('300')),
+  createEditorScene('flex-save', 'flexSave', fillGoal('600')),
+
+  {
+    name: 'detail-calendar',
+    options: sample,
+    prepare: open('PlanDetail', {planId: 'house'}),
+  },
+  createDetailScene('overdue', overdue),
+  createDetailScene(
+    'grid',
+    overdue,
+    press(t => t('savings.detail.grid'), 'radio'),
+    scrollTo(t => t('savings.streak')),
+  ),
+  createDetailScene('week52', week52),
+  createDetailScene('twelve', twelve),
+  createDetailScene('not-started', flexible),
+  createDetailScene('random', random),
+  createDetailScene('largest', largest),
+  createDetailScene('free', free),
+  createDetailScene('no-deposits', createAdHocPlan()),
+  createDetailScene('anywhere', anywhere),
+  createDetailScene('flex-save', flexSave),
+  createDetailScene(
+    'add-deposit',
+    anywhere,
+    press(t => t('savings.deposit.add')),
+  ),
+  createDetailScene('edit-deposit', free, page =>
+    page.getByText('+$25.00').click(),
+  ),
+  createDetailScene('menu', anywhere, openMenu),
+  createDetailScene(
+    'edit-locked',
+    overdue,
+    openMenu,
+    press(t => t('savings.menu.edit')),
+  ),
+  createDetailScene(
+    'celebration',
+    createFixedPlan(19),
+    press(t => t('savings.detail.deposit', {amount: '$12.00'})),
+  ),
+  createDetailScene('complete', createFixedPlan(20)),
+  {name: 'detail-missing', prepare: open('PlanDetail', {planId: 'deleted'})},
+
+  {name: 'archive-empty', prepare: open('PlanArchive')},
+  {name: 'archive-list', options: sample, prepare: open('PlanArchive')},
+  {
+    name: 'archive-detail',
+    options: sample,
+    prepare: open('PlanDetail', {planId: 'bike'}),
+  },
+];
