@@ -1,12 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../context/FormatContext';
+import {listEntryLabels} from '../domain/bookkeeping/entryDraft';
 import {getDate, getTime} from '../domain/dates';
 import {getSignedAmount} from '../domain/entries';
+import {useRecordNames} from '../hooks/useRecordNames';
 import {useAppSelector} from '../store/hooks';
 import {
-  selectAccountsById,
   selectCategoriesById,
+  selectCurrentLedgerId,
+  selectLabelsById,
 } from '../store/records/catalogSelectors';
 import type {Entry} from '../types/records';
 import {AmountText} from './AmountText';
@@ -17,33 +20,37 @@ interface EntryRowProps extends Omit<RowProps, 'title'> {
   entry: Entry;
   /** For lists that are not grouped by day. */
   showsDate?: boolean;
+  /** Names the ledger, unless it is the one that the Bookkeeping tab shows. */
+  showsLedger?: boolean;
 }
 
 export function EntryRow({
   entry,
   showsDate = false,
+  showsLedger = false,
   ...rowProps
 }: EntryRowProps): ReactElement {
   const {t} = useTranslation();
-  const {getName, formatDate} = useFormat();
-  const accountsById = useAppSelector(selectAccountsById);
+  const {formatDate} = useFormat();
+  const {getAccountName, getCategoryName, getLedgerName} = useRecordNames();
+  const labelsById = useAppSelector(selectLabelsById);
+  const currentLedgerId = useAppSelector(selectCurrentLedgerId);
   const category = useAppSelector(selectCategoriesById).get(
     entry.categoryId ?? '',
   );
   const isTransfer = entry.type === 'transfer';
-
-  const getAccountName = (id: string | null): string =>
-    id === null
-      ? ''
-      : (accountsById.get(id)?.name ?? t('common.unknownAccount'));
-  const categoryName = category ? getName(category) : t('common.uncategorized');
+  const categoryName = getCategoryName(entry.categoryId);
   const details = [
     showsDate && formatDate(getDate(entry.occurredAt)),
+    showsLedger &&
+      entry.ledgerId !== currentLedgerId &&
+      getLedgerName(entry.ledgerId),
     entry.note && !isTransfer && categoryName,
     isTransfer
       ? `${getAccountName(entry.accountId)} → ${getAccountName(entry.toAccountId)}`
-      : getAccountName(entry.accountId),
+      : entry.accountId && getAccountName(entry.accountId),
     entry.source !== 'manual' && t(`common.entrySources.${entry.source}`),
+    ...listEntryLabels(entry.labelIds, labelsById).map(label => label.name),
   ].filter(Boolean);
   const hasRoomForTime =
     details.length < 2 &&

@@ -1,4 +1,4 @@
-import type {EntryType, LabelKind} from '../../types/records';
+import type {EntrySource, EntryType, LabelKind} from '../../types/records';
 import type {LocalDate} from '../dates';
 import type {Amount} from '../money';
 
@@ -6,6 +6,7 @@ import type {Amount} from '../money';
 export interface EntryFilter {
   ledgerId?: string;
   type?: EntryType;
+  source?: EntrySource;
   /** Includes the category's subcategories, unless `excludesSubcategories` is set. */
   categoryId?: string;
   excludesSubcategories?: boolean;

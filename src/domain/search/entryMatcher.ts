@@ -62,7 +62,7 @@ function createFilterMatchers(
   filter: EntryFilter,
   {categoriesById, labelsById}: SearchCatalog,
 ): EntryMatcher[] {
-  const {ledgerId, type, categoryId, accountId, labelId} = filter;
+  const {ledgerId, type, source, categoryId, accountId, labelId} = filter;
   const {missingLabelKind, startDate, endDate, minAmount, maxAmount} = filter;
   const matchers: EntryMatcher[] = [];
   if (ledgerId) {
@@ -70,6 +70,9 @@ function createFilterMatchers(
   }
   if (type) {
     matchers.push(entry => entry.type === type);
+  }
+  if (source) {
+    matchers.push(entry => entry.source === source);
   }
   if (categoryId) {
     const categoryIds = collectIds(

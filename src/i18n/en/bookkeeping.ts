@@ -69,7 +69,9 @@ export const bookkeeping = {
       account: 'Account',
       label: 'Label',
       amount: 'Amount',
+      source: 'Source',
     },
+    sources: {manual: 'Added by hand', auto: 'Automatic', import: 'Imported'},
     missing: {
       member: 'No member',
       merchant: 'No merchant',
@@ -78,9 +80,11 @@ export const bookkeeping = {
     onlyCategory: '{{name}} only',
     presets: {
       thisWeek: 'This week',
+      lastWeek: 'Last week',
       thisMonth: 'This month',
       lastMonth: 'Last month',
       thisYear: 'This year',
+      lastYear: 'Last year',
     },
     startDate: 'From',
     endDate: 'Until',

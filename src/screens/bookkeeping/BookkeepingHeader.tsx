@@ -11,13 +11,13 @@ import {Touchable} from '../../components/Touchable';
 import {useFormat} from '../../context/FormatContext';
 import {useOverlays} from '../../context/OverlayContext';
 import type {Month} from '../../domain/dates';
+import {useRecordNames} from '../../hooks/useRecordNames';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {preferencesChanged} from '../../store/preferencesSlice';
 import {selectCurrentLedgerId} from '../../store/records/catalogSelectors';
 import {layout} from '../../theme/layout';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {LedgerSwitcher} from './LedgerSwitcher';
-import {useRecordNames} from './useRecordNames';
 
 interface BookkeepingHeaderProps {
   month: Month;

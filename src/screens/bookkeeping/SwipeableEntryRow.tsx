@@ -13,14 +13,15 @@ import {useEntryActions} from './useEntryActions';
 interface SwipeableEntryRowProps {
   entry: Entry;
   showsDate?: boolean;
+  showsLedger?: boolean;
   onLongPress?(entryId: string): void;
 }
 
 /** A tap opens the editor, and a swipe offers Duplicate and Delete. */
 export const SwipeableEntryRow = memo(function ({
   entry,
-  showsDate,
   onLongPress,
+  ...rowProps
 }: SwipeableEntryRowProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -43,7 +44,7 @@ export const SwipeableEntryRow = memo(function ({
     <SwipeRow recordId={entry.id} actions={actions}>
       <EntryRow
         entry={entry}
-        showsDate={showsDate}
+        {...rowProps}
         onPress={() => navigation.navigate('EntryEditor', {entryId: entry.id})}
         onLongPress={onLongPress && (() => onLongPress(entry.id))}
         {...getAccessibilityActionProps(actions)}

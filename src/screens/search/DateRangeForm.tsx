@@ -5,6 +5,8 @@ import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {DateField} from '../../components/form/PickerField';
 import {
+  addDays,
+  addMonths,
   type DateRange,
   getMonth,
   getMonthRange,
@@ -31,9 +33,11 @@ export function DateRangeForm({
   const [endDate, setEndDate] = useState(range.endDate);
   const presets = [
     ['thisWeek', getWeekRange(today)],
+    ['lastWeek', getWeekRange(addDays(today, -7))],
     ['thisMonth', getMonthRange(getMonth(today))],
     ['lastMonth', getMonthRange(shiftMonth(getMonth(today), -1))],
     ['thisYear', getYearRange(today)],
+    ['lastYear', getYearRange(addMonths(today, -12))],
   ] as const;
   return (
     <>

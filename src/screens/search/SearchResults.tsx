@@ -62,6 +62,7 @@ export function SearchResults({
       return (
         <SwipeableEntryRow
           showsDate
+          showsLedger
           entry={entry}
           onLongPress={startSelection}
         />
@@ -78,6 +79,7 @@ export function SearchResults({
     return (
       <EntryRow
         showsDate
+        showsLedger
         entry={entry}
         role="checkbox"
         aria-checked={isSelected}

@@ -18,10 +18,17 @@ import {SelectionActions} from './SelectionActions';
 import {SelectionHeader} from './SelectionHeader';
 import {useEntrySearch} from './useEntrySearch';
 
-export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
+interface EntrySearchProps {
+  initialFilter?: EntryFilter;
+  initialTitle?: string;
+}
+
+function EntrySearch({
+  initialFilter,
+  initialTitle,
+}: EntrySearchProps): ReactElement {
   const {t} = useTranslation();
   const {getName} = useFormat();
-  const initialFilter = route.params?.filter;
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<EntryFilter>(initialFilter ?? {});
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
@@ -43,8 +50,7 @@ export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
   const {result, isComplete} = useEntrySearch(request, hasCriteria);
   // The title describes the initial filter, so it goes when that changes.
   const title =
-    (filter === initialFilter && route.params?.title) ||
-    t('common.actions.search');
+    (filter === initialFilter && initialTitle) || t('common.actions.search');
   const endSelection = (): void => setSelectedIds(null);
 
   const searchField = (
@@ -128,6 +134,17 @@ export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
         />
       )}
     </Screen>
+  );
+}
+
+export function SearchScreen({route}: ScreenProps<'Search'>): ReactElement {
+  // Navigating to Search while it is open replaces its parameters; the key starts afresh.
+  return (
+    <EntrySearch
+      key={JSON.stringify(route.params)}
+      initialFilter={route.params?.filter}
+      initialTitle={route.params?.title}
+    />
   );
 }
 

@@ -9,6 +9,7 @@ import {useRecordOptions} from '../../components/pickers/useRecordOptions';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useOverlays} from '../../context/OverlayContext';
+import {useRecordNames} from '../../hooks/useRecordNames';
 import {useUndoToast} from '../../hooks/useUndoToast';
 import {
   type BulkChange,
@@ -20,7 +21,6 @@ import {useAppDispatch} from '../../store/hooks';
 import {layout} from '../../theme/layout';
 import {type ColorName, SPACING} from '../../theme/tokens';
 import {useEntryActions} from '../bookkeeping/useEntryActions';
-import {useRecordNames} from '../bookkeeping/useRecordNames';
 
 interface SelectionActionsProps {
   entryIds: ReadonlySet<string>;

@@ -10,7 +10,7 @@ import {listEntryLabels} from '../../domain/bookkeeping/entryDraft';
 import type {EntryFilter} from '../../domain/search/entryFilter';
 import {useAppSelector} from '../../store/hooks';
 import {selectLabelsById} from '../../store/records/catalogSelectors';
-import {zCategoryType, zEntryType} from '../../types/api/zod.gen';
+import {zCategoryType, zEntrySource, zEntryType} from '../../types/api/zod.gen';
 import {LabelPicker} from '../bookkeeping/LabelPicker';
 import {AmountRangeForm} from './AmountRangeForm';
 import {DateRangeForm} from './DateRangeForm';
@@ -74,6 +74,15 @@ export function useFilterSheets(
           zEntryType.options.map(value => ({
             value,
             title: t(`common.entryTypes.${value}`),
+          })),
+          apply,
+        );
+      case 'source':
+        return renderOptions(
+          'source',
+          zEntrySource.options.map(value => ({
+            value,
+            title: t(`bookkeeping.search.sources.${value}`),
           })),
           apply,
         );

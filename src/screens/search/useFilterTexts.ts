@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import type {Amount} from '../../domain/money';
 import type {EntryFilter} from '../../domain/search/entryFilter';
+import {useRecordNames} from '../../hooks/useRecordNames';
 import {useAppSelector} from '../../store/hooks';
 import {selectLabelsById} from '../../store/records/catalogSelectors';
-import {useRecordNames} from '../bookkeeping/useRecordNames';
 
 /** The fields of `EntryFilter` that each chip sets, in the chips' order. */
 export const FILTER_FIELDS = {
@@ -15,6 +15,7 @@ export const FILTER_FIELDS = {
   account: ['accountId'],
   label: ['labelId', 'missingLabelKind'],
   amount: ['minAmount', 'maxAmount'],
+  source: ['source'],
 } satisfies Record<string, (keyof EntryFilter)[]>;
 
 export type FilterName = keyof typeof FILTER_FIELDS;
@@ -27,7 +28,7 @@ export function useFilterTexts(
   const {formatDate, formatDateRange, formatMoney} = useFormat();
   const {getLedgerName, getCategoryName, getAccountName} = useRecordNames();
   const labelsById = useAppSelector(selectLabelsById);
-  const {ledgerId, type, categoryId, accountId, labelId} = filter;
+  const {ledgerId, type, source, categoryId, accountId, labelId} = filter;
   const {missingLabelKind, startDate, endDate, minAmount, maxAmount} = filter;
 
   const describeDates = (): string | undefined => {
@@ -69,5 +70,6 @@ export function useFilterTexts(
     account: accountId && getAccountName(accountId),
     label: labelTexts.filter(Boolean).join(' · ') || undefined,
     amount: describeAmounts(),
+    source: source && t(`bookkeeping.search.sources.${source}`),
   };
 }

@@ -17,10 +17,10 @@ import {
 } from '../../../domain/keypad';
 import {ZERO_AMOUNT} from '../../../domain/money';
 import {MAX_NOTE_LENGTH} from '../../../domain/text';
+import {useRecordNames} from '../../../hooks/useRecordNames';
 import {layout} from '../../../theme/layout';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../theme/tokens';
 import {createStyles} from '../../../theme/useTheme';
-import {useRecordNames} from '../useRecordNames';
 import type {EntryForm} from './useEntryForm';
 
 const NOTE_COUNTER_MIN_LENGTH = MAX_NOTE_LENGTH - 40;
@@ -30,11 +30,11 @@ function AmountCaption({form}: {form: EntryForm}): ReactElement {
   const {t} = useTranslation();
   const {formatMoney} = useFormat();
   const {expression} = form.values;
-  if (expression === '' && form.previousEntry) {
+  if (expression === '' && form.previousSave) {
     return (
       <Text aria-live="polite" shrinksToFit variant="caption" color="income">
         {t('bookkeeping.editor.savedAmount', {
-          amount: formatMoney(form.previousEntry.amount),
+          amount: formatMoney(form.previousSave.entry.amount),
         })}
       </Text>
     );
@@ -73,12 +73,13 @@ export function AmountCard({
   const {expression, ledgerId, note} = form.values;
   const ledgerName = useRecordNames().getLedgerName(ledgerId);
   const {error} = form.getFieldProps('expression');
+  const message = error ?? form.previousSave?.budgetAlert;
   const amount = evaluateExpression(expression) ?? ZERO_AMOUNT;
 
   return (
     <Card style={styles.card}>
       <View style={[styles.amountRow, !isCompact && styles.regularAmountRow]}>
-        <Touchable onPress={onEndNote} style={layout.fill}>
+        <Touchable onPress={onEndNote} style={styles.amount}>
           <AmountCaption form={form} />
           <AmountText
             aria-live="polite"
@@ -111,9 +112,13 @@ export function AmountCard({
           <Icon name="menu-down" size={18} color="accentText" />
         </Touchable>
       </View>
-      {error ? (
-        <Text role="alert" variant="caption" color="error" style={styles.error}>
-          {error}
+      {message ? (
+        <Text
+          role="alert"
+          variant="caption"
+          color={error ? 'error' : 'warningText'}
+          style={styles.message}>
+          {message}
         </Text>
       ) : null}
       <View style={[layout.row, styles.noteRow]}>
@@ -140,13 +145,14 @@ export function AmountCard({
 
 const useStyles = createStyles(({colors}) => ({
   card: {paddingVertical: 0},
+  amount: {flex: 1, minHeight: MIN_TOUCH_SIZE},
   amountRow: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  regularAmountRow: {paddingTop: SPACING.md, paddingBottom: SPACING.sm},
+  regularAmountRow: {paddingTop: SPACING.sm},
   ledgerButton: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -155,6 +161,6 @@ const useStyles = createStyles(({colors}) => ({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
   },
-  error: {paddingBottom: SPACING.xs},
+  message: {paddingBottom: SPACING.xs},
   noteRow: {borderTopWidth: 1, borderTopColor: colors.divider},
 }));

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {type LayoutRectangle, ScrollView, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
+import {Icon, type IconName} from '../../../components/Icon';
 import {getRecordTile} from '../../../components/recordTiles';
 import {useFormat} from '../../../context/FormatContext';
 import {useAppSelector} from '../../../store/hooks';
@@ -103,11 +104,20 @@ export function CategoryGrid({
             horizontal
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={[layout.row, styles.chips]}>
+            <Icon
+              name="subdirectory-arrow-right"
+              size={20}
+              color="textSecondary"
+            />
             {selectedNode.subcategories.map(subcategory => (
               <Chip
                 key={subcategory.id}
                 label={getName(subcategory)}
-                icon={subcategory === selected ? 'check' : undefined}
+                icon={
+                  subcategory === selected
+                    ? 'check'
+                    : (subcategory.icon as IconName)
+                }
                 fill="surfaceVariant"
                 isSelected={subcategory === selected}
                 onPress={() =>

@@ -14,10 +14,10 @@ import {
   getTime,
   toLocalDateTime,
 } from '../../../domain/dates';
+import {useRecordNames} from '../../../hooks/useRecordNames';
 import {useAppSelector} from '../../../store/hooks';
 import {selectLabelsById} from '../../../store/records/catalogSelectors';
 import {layout} from '../../../theme/layout';
-import {useRecordNames} from '../useRecordNames';
 import {EntryLabelEditor} from './EntryLabelEditor';
 import {useAccountPicker} from './useAccountPicker';
 import type {EntryForm} from './useEntryForm';

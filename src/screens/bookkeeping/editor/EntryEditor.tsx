@@ -10,6 +10,7 @@ import {AmountKeypad} from '../../../components/AmountKeypad';
 import {Screen} from '../../../components/Screen';
 import {applyKey} from '../../../domain/keypad';
 import {layout} from '../../../theme/layout';
+import {SPACING} from '../../../theme/tokens';
 import type {Entry} from '../../../types/records';
 import {AmountCard} from './AmountCard';
 import {CategoryGrid} from './CategoryGrid';
@@ -80,6 +81,7 @@ export function EntryEditor({
   );
   // A grid scrolls by itself; otherwise large text makes the whole form scroll.
   const hasGrid = !isCompact && !isEditingNote && type !== 'transfer';
+  const stackStyle = isCompact ? styles.compactStack : styles.stack;
 
   return (
     <Screen
@@ -90,7 +92,7 @@ export function EntryEditor({
         scrollEnabled={!hasGrid}
         contentContainerStyle={[
           layout.inset,
-          styles.stack,
+          stackStyle,
           hasGrid && layout.fill,
         ]}>
         <AmountCard
@@ -101,7 +103,7 @@ export function EntryEditor({
         />
         {isEditingNote ? suggestions : detailEditor}
       </ScrollView>
-      <View style={[styles.stack, styles.controls]}>
+      <View style={[stackStyle, styles.controls]}>
         {!isEditingNote && (
           <>
             <DetailChips form={form} />
@@ -126,6 +128,7 @@ export function EntryEditor({
 }
 
 const styles = StyleSheet.create({
-  stack: {gap: 6},
-  controls: {paddingVertical: 6},
+  stack: {gap: SPACING.sm},
+  compactStack: {gap: 6},
+  controls: {paddingVertical: SPACING.sm},
 });

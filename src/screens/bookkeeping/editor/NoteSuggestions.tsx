@@ -5,11 +5,11 @@ import {getRecordTile, TRANSFER_TILE} from '../../../components/recordTiles';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {suggestNotes} from '../../../domain/bookkeeping/noteSuggestions';
+import {useRecordNames} from '../../../hooks/useRecordNames';
 import {selectNoteUsages} from '../../../store/entries/entryEditorSelectors';
 import {useAppSelector} from '../../../store/hooks';
 import {selectCategoriesById} from '../../../store/records/catalogSelectors';
 import type {EntryType} from '../../../types/records';
-import {useRecordNames} from '../useRecordNames';
 
 interface NoteSuggestionsProps {
   type: EntryType;

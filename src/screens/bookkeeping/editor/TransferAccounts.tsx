@@ -8,11 +8,11 @@ import {useRecordOptions} from '../../../components/pickers/useRecordOptions';
 import {ACCOUNT_TILES} from '../../../components/recordTiles';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {useRecordNames} from '../../../hooks/useRecordNames';
 import {useAppSelector} from '../../../store/hooks';
 import {selectAccountsById} from '../../../store/records/catalogSelectors';
 import {layout} from '../../../theme/layout';
 import {SPACING} from '../../../theme/tokens';
-import {useRecordNames} from '../useRecordNames';
 import {useAccountPicker} from './useAccountPicker';
 import type {EntryForm} from './useEntryForm';
 

@@ -10,13 +10,13 @@ import {useOverlays} from '../../../context/OverlayContext';
 import {useServices} from '../../../context/ServicesContext';
 import type {EntryDraft} from '../../../domain/bookkeeping/entryDraft';
 import {getDate, toLocalDateTime} from '../../../domain/dates';
+import {useRecordNames} from '../../../hooks/useRecordNames';
 import {selectNoteCategoryId} from '../../../store/entries/entryEditorSelectors';
 import {addEntry, updateEntry} from '../../../store/entries/entryThunks';
 import {useAppDispatch, useAppStore} from '../../../store/hooks';
 import {waitUntilSaved} from '../../../store/storageThunks';
 import type {Entry} from '../../../types/records';
 import {getBudgetAlertMessage} from '../../manage/budgetAlert';
-import {useRecordNames} from '../useRecordNames';
 import {
   createEntrySchema,
   createNewEntryValues,
@@ -25,9 +25,14 @@ import {
   getCategoryId,
 } from './entryForm';
 
+interface SaveOutcome {
+  entry: Entry;
+  budgetAlert: string | null;
+}
+
 export interface EntryForm extends ScreenForm<EntryFormValues> {
-  /** The entry that "Save and add another" stored last. */
-  previousEntry: Entry | null;
+  /** Of the latest "Save and add another", which shows no toast because that would cover the keypad. */
+  previousSave: SaveOutcome | null;
   changeValues(fields: Partial<EntryFormValues>): void;
   save(): void;
   saveAndAddAnother(): void;
@@ -47,7 +52,7 @@ export function useEntryForm(
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const schema = useMemo(() => createEntrySchema(t), [t]);
-  const [previousEntry, setPreviousEntry] = useState<Entry | null>(null);
+  const [previousSave, setPreviousSave] = useState<SaveOutcome | null>(null);
   const addsAnotherRef = useRef(false);
 
   const storeEntry = (output: EntryFormOutput): Entry => {
@@ -65,7 +70,7 @@ export function useEntryForm(
     return dispatch(entryId ? updateEntry(entryId, draft) : addEntry(draft));
   };
 
-  const startNextEntry = async (entry: Entry): Promise<void> => {
+  const startNextEntry = async (outcome: SaveOutcome): Promise<void> => {
     const {type, ledgerId, accountId, toAccountId, occurredAt} = form.values;
     form.formik.resetForm({
       values: {
@@ -77,9 +82,9 @@ export function useEntryForm(
         occurredAt,
       },
     });
-    setPreviousEntry(null);
+    setPreviousSave(null);
     await dispatch(waitUntilSaved());
-    setPreviousEntry(entry);
+    setPreviousSave(outcome);
   };
 
   const onSubmit = (output: EntryFormOutput): void => {
@@ -94,11 +99,7 @@ export function useEntryForm(
     });
     haptics.trigger('success');
     if (addsAnotherRef.current) {
-      // Only an alert is worth a toast here, because it covers the keypad.
-      if (budgetAlert) {
-        showToast({message: budgetAlert});
-      }
-      startNextEntry(entry);
+      startNextEntry({entry, budgetAlert});
       return;
     }
     showToast({
@@ -126,7 +127,7 @@ export function useEntryForm(
 
   return {
     ...form,
-    previousEntry,
+    previousSave,
     changeValues: fields =>
       form.formik.setValues(current => {
         const values = {...current, ...fields};

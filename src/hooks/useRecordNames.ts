@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '../../context/FormatContext';
-import {useAppSelector} from '../../store/hooks';
+import {useFormat} from '../context/FormatContext';
+import {useAppSelector} from '../store/hooks';
 import {
   selectAccountsById,
   selectCategoriesById,
   selectLedgersById,
-} from '../../store/records/catalogSelectors';
+} from '../store/records/catalogSelectors';
 
 interface RecordNames {
   getLedgerName(id: string): string;
