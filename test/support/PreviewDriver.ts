@@ -82,10 +82,10 @@ export class PreviewDriver {
     name: string,
     content: string | Buffer,
   ): Promise<void> => {
-    const [chooser] = await Promise.all([
-      this.page.waitForEvent('filechooser'),
-      openPicker(),
-    ]);
+    const chooserPromise = this.page.waitForEvent('filechooser');
+    // Playwright starts intercepting asynchronously; a round trip keeps the click from overtaking it.
+    await this.page.evaluate(() => new Promise(requestAnimationFrame));
+    const [chooser] = await Promise.all([chooserPromise, openPicker()]);
     await chooser.setFiles({name, mimeType: '', buffer: Buffer.from(content)});
   };
 
