@@ -58,3 +58,11 @@ test('gives each skipped row its line number and reason', async () => {
     [14, 'missingAmount'],
   ]);
 });
+
+test('finds the bill on a later sheet of a workbook', async () => {
+  const {statement, entries} = await inspectFile(
+    readSample('../twoSheets.xlsx'),
+  );
+
+  expect([statement.sheetIndex, entries.length]).toEqual([1, 7]);
+});

@@ -58,7 +58,7 @@ export function ExportScreen(): ReactElement {
   if (step?.name === 'refusal') {
     return (
       <RefusalStep
-        screenTitle={t('importing.export.restore')}
+        screenTitle={t('common.actions.restore')}
         title={t('importing.restore.errors.title')}
         message={step.message}
         onChooseFile={flow.chooseFile}

@@ -20,7 +20,7 @@ export function SettingRow<Value>({
   const {pickOption} = usePickers();
   return (
     <Row
-      isSingleLine
+      isSingleLine={Boolean(subtitle)}
       hasChevron
       title={request.title}
       subtitle={subtitle}

@@ -44,19 +44,11 @@ export function StartStep({
     <Screen
       header={<StackHeader title={t('importing.title')} />}
       footer={
-        <>
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('importing.start.limits', {
-              megabytes: MAX_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE,
-              rowCount: MAX_ROW_COUNT,
-            })}
-          </Text>
-          <Button
-            icon="file-upload-outline"
-            label={t('importing.start.choose')}
-            onPress={onChooseFile}
-          />
-        </>
+        <Button
+          icon="file-upload-outline"
+          label={t('importing.start.choose')}
+          onPress={onChooseFile}
+        />
       }>
       {!isPremium && (
         <Notice icon="crown-outline" message={t('importing.start.premium')} />
@@ -67,6 +59,13 @@ export function StartStep({
         title={t('importing.start.title')}
         message={t('importing.start.message')}
       />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('importing.start.limits', {
+          megabytes: MAX_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE,
+          rowCount: MAX_ROW_COUNT,
+        })}
+      </Text>
+
       {batches.length > 0 && (
         <>
           <SectionHeader title={t('importing.start.recent')} />

@@ -166,6 +166,11 @@ export const scenes: Scene[] = [
   ),
   createScene(
     'Import',
+    'mapping-sheets',
+    openBill(readFixture('twoSheets.xlsx'), 'wechat.xlsx'),
+  ),
+  createScene(
+    'Import',
     'question-date',
     openBill(readFixture('import/ynab.csv')),
   ),

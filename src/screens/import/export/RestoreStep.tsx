@@ -43,7 +43,7 @@ export function RestoreStep({
   const {formatDateTime} = useFormat();
   return (
     <Screen
-      header={<StackHeader title={t('importing.export.restore')} />}
+      header={<StackHeader title={t('common.actions.restore')} />}
       footer={
         <Button label={t('common.actions.restore')} onPress={onRestore} />
       }>

@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {partition} from 'lodash-es';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Button} from '../../../components/Button';
 import {ListCardItem} from '../../../components/Card';
@@ -93,16 +93,22 @@ export function PreviewStep({
     <View style={layout.stack}>
       <PreviewSummary preview={preview} selectedRows={selectedRows} />
       <View>
-        <SegmentedControl
-          value={tab}
-          onChange={name => setTab(name)}
-          segments={TABS.map(name => ({
-            value: name,
-            label: t(`importing.preview.tabs.${name}`, {
-              rowCount: rowsByTab[name].length,
-            }),
-          }))}
-        />
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.tabs}>
+          <SegmentedControl
+            style={styles.tabs}
+            value={tab}
+            onChange={name => setTab(name)}
+            segments={TABS.map(name => ({
+              value: name,
+              label: t(`importing.preview.tabs.${name}`, {
+                rowCount: rowsByTab[name].length,
+              }),
+            }))}
+          />
+        </ScrollView>
         <View style={[layout.spacedRow, styles.toolbar]}>
           <Text variant="caption" color="textSecondary" style={layout.shrink}>
             {t(
@@ -173,6 +179,7 @@ export function PreviewStep({
 
 const styles = StyleSheet.create({
   list: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg},
+  tabs: {flexGrow: 1},
   toolbar: {
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: SPACING.xs,

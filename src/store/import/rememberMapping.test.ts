@@ -1,0 +1,63 @@
+import {openStore} from '../../../test/openStore';
+import {openStatement, rememberMapping} from './importThunks';
+
+const createBill = row => `Date,Note,Amount\n${row}`;
+const FARE_BILL = createBill('2027-03-04,Fare,-2.90');
+
+const openText = (store, text, options) =>
+  store.dispatch(openStatement(Buffer.from(text), options));
+
+async function rememberChoices(text, fields) {
+  const {store} = await openStore();
+  const opened = await openText(store, text);
+  store.dispatch(
+    rememberMapping({...opened, mapping: {...opened.mapping, ...fields}}),
+  );
+  return store;
+}
+
+test('answers the questions of a later file with the same header', async () => {
+  const store = await rememberChoices(createBill('03/04/2027,Pay,5'), {
+    dateOrder: 'MDY',
+    sign: 'positiveIsIncome',
+  });
+
+  expect(await openText(store, createBill('05/06/2027,Tip,7'))).toMatchObject({
+    ambiguousFields: [],
+    mapping: {dateOrder: 'MDY', sign: 'positiveIsIncome'},
+  });
+});
+
+test('yields to a file that shows another format', async () => {
+  const store = await rememberChoices(createBill('03/04/2027,Tea,5'), {
+    dateOrder: 'MDY',
+    sign: 'positiveIsExpense',
+  });
+
+  expect(
+    (await openText(store, createBill('25/06/2027,Tea,-7'))).mapping,
+  ).toMatchObject({
+    dateOrder: 'DMY',
+    sign: 'positiveIsIncome',
+  });
+});
+
+test('keeps changed columns', async () => {
+  const columns = {date: 0, merchant: 1, amount: 2};
+  const store = await rememberChoices(FARE_BILL, {columns});
+
+  expect((await openText(store, FARE_BILL)).mapping.columns).toEqual(columns);
+});
+
+test('keeps a changed encoding', async () => {
+  const {store} = await openStore();
+  store.dispatch(
+    rememberMapping(
+      await openText(store, FARE_BILL, {encoding: 'windows-1250'}),
+    ),
+  );
+
+  expect((await openText(store, FARE_BILL)).statement.encoding).toBe(
+    'windows-1250',
+  );
+});
