@@ -43,3 +43,7 @@ export const {lockChanged} = lockSlice.actions;
 export function selectIsLocked({lock}: RootState): boolean {
   return lock.pinStatus !== 'disabled' && !lock.isUnlocked;
 }
+
+export function selectIsLockEnabled({lock}: RootState): boolean {
+  return lock.pinStatus !== 'disabled';
+}

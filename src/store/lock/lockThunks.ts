@@ -42,13 +42,11 @@ function tryKeychain(
   };
 }
 
-function saveAttempts(attempts: PinAttempts): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, {services}) => {
-    await services.secureStorage.setItem(
-      'pinAttempts',
-      JSON.stringify(attempts),
-    );
-  };
+function writeAttempts(
+  secureStorage: SecureStorage,
+  attempts: PinAttempts,
+): Promise<void> {
+  return secureStorage.setItem('pinAttempts', JSON.stringify(attempts));
 }
 
 export function loadLock(): AppThunk<Promise<void>> {
@@ -81,7 +79,9 @@ export function refreshLockout(): AppThunk<number> {
     const attempts = limitLockout(getState().lock.attempts, nowMs);
     if (attempts !== getState().lock.attempts) {
       dispatch(lockChanged({attempts}));
-      dispatch(tryKeychain(() => dispatch(saveAttempts(attempts))));
+      dispatch(
+        tryKeychain(secureStorage => writeAttempts(secureStorage, attempts)),
+      );
     }
     return getLockoutSecondCount(attempts, nowMs);
   };
@@ -93,29 +93,22 @@ export function checkPin(pin: string): AppThunk<Promise<PinCheckResult>> {
     if (dispatch(refreshLockout()) > 0) {
       return 'lockedOut';
     }
-    let result: PinCheckResult = 'failed';
-    await dispatch(
-      tryKeychain(async secureStorage => {
-        const pinHash = await readItem(secureStorage, 'pinHash', pinHashSchema);
-        if (!pinHash) {
-          throw new Error('The keychain has no item "pinHash"');
-        }
-        // Stored as a failure first, so that killing the app during the check gains no attempt.
-        const attempts = addFailure(
-          getState().lock.attempts,
-          services.clock.now(),
-        );
-        await dispatch(saveAttempts(attempts));
-        if (await isPinCorrect(pin, pinHash)) {
-          await dispatch(clearAttempts());
-          result = 'correct';
-        } else {
-          dispatch(lockChanged({attempts}));
-          result = 'incorrect';
-        }
-      }),
-    );
-    return result;
+    try {
+      const {secureStorage, clock} = services;
+      const pinHash = await readItem(secureStorage, 'pinHash', pinHashSchema);
+      // Stored as a failure first, so that killing the app during the check gains no attempt.
+      const attempts = addFailure(getState().lock.attempts, clock.now());
+      await writeAttempts(secureStorage, attempts);
+      if (pinHash && (await isPinCorrect(pin, pinHash))) {
+        await dispatch(clearAttempts());
+        return 'correct';
+      }
+      dispatch(lockChanged({attempts}));
+      return 'incorrect';
+    } catch (error) {
+      services.crashReporter.captureError(error);
+      return 'failed';
+    }
   };
 }
 
@@ -140,7 +133,8 @@ export function unlockWithBiometrics(prompt: {
   cancel: string;
 }): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {services}) => {
-    if (await services.biometrics.authenticate(prompt)) {
+    const isLockedOut = dispatch(refreshLockout()) > 0;
+    if (!isLockedOut && (await services.biometrics.authenticate(prompt))) {
       await dispatch(clearAttempts());
       dispatch(unlockApp());
     }
@@ -189,19 +183,22 @@ export function startBackgroundTimeout(): AppThunk {
   };
 }
 
-/** Locks if the timeout expired. */
-export function stopBackgroundTimeout(): AppThunk {
+/** Locks if the background timeout expired, and retries an unreadable keychain. */
+export function resumeLock(): AppThunk {
   return (dispatch, getState, {services}) => {
-    const {backgroundedAt, isUnlocked} = getState().lock;
-    if (backgroundedAt !== null) {
-      dispatch(
-        lockChanged({
-          backgroundedAt: null,
-          isUnlocked:
-            isUnlocked &&
-            !hasBackgroundTimeoutExpired(backgroundedAt, services.clock.now()),
-        }),
-      );
+    const {backgroundedAt, isUnlocked, pinStatus} = getState().lock;
+    const hasExpired =
+      backgroundedAt !== null &&
+      hasBackgroundTimeoutExpired(backgroundedAt, services.clock.now());
+    dispatch(
+      lockChanged({
+        backgroundedAt: null,
+        isUnlocked: isUnlocked && !hasExpired,
+      }),
+    );
+    // A background launch can come before the phone's first unlock opens the keychain.
+    if (pinStatus === 'unreadable') {
+      dispatch(loadLock());
     }
   };
 }
