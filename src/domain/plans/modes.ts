@@ -17,6 +17,7 @@ export const AD_HOC_MODES = [
 ] as const satisfies readonly PlanMode[];
 
 export type ScheduledMode = (typeof SCHEDULED_MODES)[number];
+export type AdHocMode = (typeof AD_HOC_MODES)[number];
 
 export function isScheduledMode(mode: PlanMode): mode is ScheduledMode {
   return SCHEDULED_MODES.some(scheduledMode => scheduledMode === mode);

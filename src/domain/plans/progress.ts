@@ -90,6 +90,19 @@ function calculateScheduledPace(
   };
 }
 
+/** Spreads `amount` over the days from `firstDate` to `deadline`, or over one day once that has passed. */
+export function suggestDailyAmount(
+  amount: Amount,
+  firstDate: LocalDate,
+  deadline: LocalDate,
+): Amount {
+  return divideAmount(
+    amount,
+    Math.max(1, countDaysBetween(firstDate, deadline) + 1),
+    'up',
+  );
+}
+
 function calculateAdHocPace(
   {target, startDate, deadline}: Plan,
   {savedAmount, deposits, depositDayNumbers}: SlotSummary,
@@ -117,10 +130,10 @@ function calculateAdHocPace(
   );
   return {
     ...NO_PACE,
-    todayAmount: divideAmount(
+    todayAmount: suggestDailyAmount(
       remainingAmount,
-      Math.max(1, totalDays - elapsedDays),
-      'up',
+      addDays(startDate, elapsedDays),
+      deadline,
     ),
     isTodayDone: depositDayNumbers.has(toDayNumber(today)),
     isPastDeadline: today > deadline,

@@ -76,7 +76,7 @@ export const savings = {
     week: 'Weeks {{first}}–{{last}}',
     month: 'Months {{first}}–{{last}}',
   },
-  shortWeek: 'W{{number}}',
+  shortPeriod: {day: 'D{{number}}', week: 'W{{number}}'},
   duration: {
     day_one: '{{count, number}} day',
     day_other: '{{count, number}} days',
@@ -121,7 +121,6 @@ export const savings = {
     depositAhead: 'Deposit {{amount}} early',
     overdue_one: '{{count, number}} missed · {{amount}}',
     overdue_other: '{{count, number}} missed · {{amount}}',
-    expected: '{{amount}} expected by now',
     catchUp: 'Catch up',
     suggestion: 'Put aside {{amount}} a day to reach your goal by {{date}}.',
     remainder: 'The deadline was {{date}}. {{amount}} to go.',
@@ -167,7 +166,13 @@ export const savings = {
     dayCountHint: 'Up to {{max, number}}.',
     startDate: 'Start date',
     deadline: 'Deadline',
-    deadlineHint: "We'll suggest how much to put aside each day.",
+    freeHint:
+      'Add any amount whenever you like. The keypad remembers your last one.',
+    anywhereHint:
+      "Put small change away with one tap on the plan's card, or add a deposit with a note on where it came from.",
+    flexSaveHint:
+      "Set a goal and a deadline, and we'll suggest how much to put aside each day. Save more or less, and the suggestion adapts.",
+    dailyPace: 'Each day, from start to deadline',
     noGoalHint: 'Without a goal, the plan runs until you finish it.',
     locked:
       'The schedule is fixed while a deposit is ticked. Untick them all to change it.',
@@ -208,7 +213,7 @@ export const savings = {
   archive: {
     title: 'Archive',
     emptyTitle: 'No archived plans',
-    emptyMessage: 'When a plan is complete, archive it to keep it here.',
+    emptyMessage: 'Archive a complete plan to keep it here.',
     planCount_one: '{{count, number}} finished plan',
     planCount_other: '{{count, number}} finished plans',
   },

@@ -45,7 +45,7 @@ export const savings: Translations['savings'] = {
     week: '第 {{first}}–{{last}} 周',
     month: '第 {{first}}–{{last}} 个月',
   },
-  shortWeek: '{{number}}周',
+  shortPeriod: {day: '{{number}}天', week: '{{number}}周'},
   duration: {
     day_one: '{{count, number}} 天',
     day_other: '{{count, number}} 天',
@@ -90,7 +90,6 @@ export const savings: Translations['savings'] = {
     depositAhead: '提前存入 {{amount}}',
     overdue_one: '漏存 {{count, number}} 笔 · {{amount}}',
     overdue_other: '漏存 {{count, number}} 笔 · {{amount}}',
-    expected: '按计划应已存 {{amount}}',
     catchUp: '全部补存',
     suggestion: '每天存 {{amount}}，就能在 {{date}}达成目标。',
     remainder: '截止日期是 {{date}}，还差 {{amount}}。',
@@ -136,7 +135,12 @@ export const savings: Translations['savings'] = {
     dayCountHint: '最多 {{max, number}} 天。',
     startDate: '开始日期',
     deadline: '截止日期',
-    deadlineHint: '我们会建议你每天存多少。',
+    freeHint: '想存就存，金额随意。键盘会记住你上一笔的金额。',
+    anywhereHint:
+      '在计划卡片上点一下就能存入零钱，也可以存一笔并记下钱的来源。',
+    flexSaveHint:
+      '设好目标和截止日期，我们会建议你每天存多少。多存或少存，建议都会随之调整。',
+    dailyPace: '从开始到截止，平均每天',
     noGoalHint: '不设目标时，计划会一直进行，直到你手动完成。',
     locked: '已有存入时不能修改金额和日期，全部取消后才能修改。',
     preview: '预览',

@@ -2,10 +2,10 @@ import {type PropsWithChildren, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AmountKeypad} from '../../components/AmountKeypad';
-import {AmountText} from '../../components/AmountText';
 import {Button} from '../../components/Button';
 import {getAmountErrorMessage} from '../../components/form/fieldSchemas';
 import {Text} from '../../components/Text';
+import {useFormat} from '../../context/FormatContext';
 import {
   applyKey,
   evaluateExpression,
@@ -33,6 +33,7 @@ export function AmountEditor({
   children,
 }: PropsWithChildren<AmountEditorProps>): ReactElement {
   const {t} = useTranslation();
+  const {currencySymbol, formatMoney} = useFormat();
   const [typedExpression, setTypedExpression] = useState<string | null>(null);
   const [error, setError] = useState<AmountError>();
   const initialExpression = initialAmount ? String(Number(initialAmount)) : '';
@@ -57,12 +58,15 @@ export function AmountEditor({
   return (
     <>
       <View aria-live="polite">
-        <AmountText
+        <Text
+          shrinksToFit
           variant="display"
           align="center"
-          color={expression ? 'text' : 'textSecondary'}
-          amount={evaluateExpression(expression) ?? ZERO_AMOUNT}
-        />
+          color={expression ? 'text' : 'textSecondary'}>
+          {typedExpression && !hasOperator(typedExpression)
+            ? currencySymbol + typedExpression
+            : formatMoney(evaluateExpression(expression) ?? ZERO_AMOUNT)}
+        </Text>
         {hasOperator(expression) && (
           <Text shrinksToFit color="textSecondary" align="center">
             {formatExpression(expression)}

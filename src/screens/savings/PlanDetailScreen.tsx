@@ -7,6 +7,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectPlanProgress} from '../../store/plans/planSelectors';
 import {DepositHistory} from './detail/DepositHistory';
 import {MainActionButton} from './detail/MainActionButton';
+import {OverdueNotice} from './detail/OverdueNotice';
 import {PlanMenuButton} from './detail/PlanMenuButton';
 import {PlanSummary} from './detail/PlanSummary';
 import {ScheduleCard} from './detail/ScheduleCard';
@@ -30,7 +31,12 @@ export function PlanDetailScreen({
           <PlanMenuButton progress={progress} />
         </StackHeader>
       }
-      footer={<MainActionButton progress={progress} />}>
+      footer={
+        <>
+          <OverdueNotice progress={progress} />
+          <MainActionButton progress={progress} />
+        </>
+      }>
       {isScheduled ? (
         <>
           <PlanSummary progress={progress} />

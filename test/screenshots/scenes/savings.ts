@@ -261,6 +261,16 @@ export const scenes: Scene[] = [
   createDetailScene('no-deposits', createAdHocPlan()),
   createDetailScene('anywhere', anywhere),
   createDetailScene('flex-save', flexSave),
+  createDetailScene('deadline-passed', {
+    ...flexSave,
+    plans: [{...flexSave.plans[0], deadline: '2027-03-05'}],
+  }),
+  createDetailScene(
+    'edit-flex-save',
+    flexSave,
+    openMenu,
+    press(t => t('savings.menu.edit')),
+  ),
   createDetailScene(
     'add-deposit',
     anywhere,
@@ -280,6 +290,7 @@ export const scenes: Scene[] = [
     'celebration',
     createFixedPlan(19),
     press(t => t('savings.detail.deposit', {amount: '$12.00'})),
+    page => page.getByRole('dialog').waitFor(),
   ),
   createDetailScene('complete', createFixedPlan(20)),
   {name: 'detail-missing', prepare: open('PlanDetail', {planId: 'deleted'})},

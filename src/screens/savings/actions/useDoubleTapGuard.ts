@@ -1,7 +1,7 @@
 import {throttle} from 'lodash-es';
 import {useState} from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
+export const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
  * Returns a function that runs `action` unless it has just run one. A deposit

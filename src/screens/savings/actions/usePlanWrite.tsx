@@ -14,6 +14,7 @@ import {saveRecords, type UndoBatch} from '../../../store/records/recordThunks';
 import {waitUntilSaved} from '../../../store/storageThunks';
 import type {AppThunk} from '../../../store/types';
 import {Celebration} from './Celebration';
+import {DOUBLE_TAP_INTERVAL_MS} from './useDoubleTapGuard';
 
 /** `message` is shown with Undo. Returns false when the plan refused the write. */
 type PlanWrite = (
@@ -32,11 +33,14 @@ export function usePlanWrite(): PlanWrite {
 
   return useCallback<PlanWrite>(
     function writePlan(planId, thunk, message) {
-      const celebrate = async (
-        progress: PlanProgress,
-        undoBatch: UndoBatch,
-      ): Promise<void> => {
+      const getProgress = (): PlanProgress | undefined =>
+        selectPlanProgress(store.getState(), planId);
+      const celebrate = async (undoBatch: UndoBatch): Promise<void> => {
         await store.dispatch(waitUntilSaved());
+        const progress = getProgress();
+        if (progress?.status !== 'complete') {
+          return;
+        }
         const archivedMessage = t('savings.toasts.archived', {
           name: progress.plan.name,
         });
@@ -57,8 +61,7 @@ export function usePlanWrite(): PlanWrite {
         });
       };
 
-      const wasActive =
-        selectPlanProgress(store.getState(), planId)?.status === 'active';
+      const wasActive = getProgress()?.status === 'active';
       let undoBatch: UndoBatch;
       try {
         undoBatch = store.dispatch(thunk);
@@ -75,10 +78,10 @@ export function usePlanWrite(): PlanWrite {
         });
         return false;
       }
-      const progress = selectPlanProgress(store.getState(), planId);
-      if (wasActive && progress?.status === 'complete') {
+      if (wasActive && getProgress()?.status === 'complete') {
         haptics.trigger('success');
-        celebrate(progress, undoBatch);
+        // Any sooner, the second tap of a double tap would land on the sheet.
+        setTimeout(() => celebrate(undoBatch), DOUBLE_TAP_INTERVAL_MS);
         return true;
       }
       haptics.trigger('selection');

@@ -6,7 +6,6 @@ import {IconTile} from '../../../components/Icon';
 import {Stat, StatRow} from '../../../components/Stat';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../context/FormatContext';
-import {getPercent, getRatio} from '../../../domain/money';
 import {getPeriodUnit, isScheduledMode} from '../../../domain/plans/modes';
 import {
   countPlanStreak,
@@ -14,9 +13,9 @@ import {
 } from '../../../domain/plans/progress';
 import {layout} from '../../../theme/layout';
 import {SPACING} from '../../../theme/tokens';
-import {useTheme} from '../../../theme/useTheme';
 import {usePaceLabel} from '../usePaceLabel';
-import {PaceNotice} from './PaceNotice';
+import {useProgressIndicator} from '../useProgressIndicator';
+import {PlanNotice} from './PlanNotice';
 import {ProgressRing} from './ProgressRing';
 
 interface PlanSummaryProps {
@@ -25,21 +24,16 @@ interface PlanSummaryProps {
 
 function SavedCard({progress}: PlanSummaryProps): ReactElement {
   const {t} = useTranslation();
-  const {palette} = useTheme();
+  const indicator = useProgressIndicator(progress);
   const {formatMoney} = useFormat();
   const paceLabel = usePaceLabel(progress);
   const {plan, savedAmount, target} = progress;
   return (
     <Card style={[layout.row, styles.savedCard]}>
-      {target === null ? (
+      {indicator === null ? (
         <IconTile icon={plan.icon} color={plan.color} size={64} />
       ) : (
-        <ProgressRing
-          label={t('savings.progress', {name: plan.name})}
-          color={palette[plan.color]}
-          ratio={getRatio(savedAmount, target)}
-          percent={Math.min(100, getPercent(savedAmount, target))}
-        />
+        <ProgressRing {...indicator} />
       )}
       <View style={[layout.fill, layout.tightStack]}>
         <Stat
@@ -107,10 +101,12 @@ export function PlanSummary({progress}: PlanSummaryProps): ReactElement {
   return (
     <>
       <SavedCard progress={progress} />
-      <PaceNotice progress={progress} />
+      <PlanNotice progress={progress} />
       <StatsCard progress={progress} />
     </>
   );
 }
 
-const styles = StyleSheet.create({savedCard: {gap: SPACING.lg}});
+const styles = StyleSheet.create({
+  savedCard: {gap: SPACING.lg, paddingVertical: SPACING.md},
+});

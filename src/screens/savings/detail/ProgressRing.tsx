@@ -4,33 +4,30 @@ import Svg, {Circle} from 'react-native-svg';
 import {Text} from '../../../components/Text';
 import {layout} from '../../../theme/layout';
 import {applyOpacity} from '../../../theme/tokens';
+import {useTheme} from '../../../theme/useTheme';
+import type {ProgressIndicator} from '../useProgressIndicator';
 
-const SIZE = 104;
+const SIZE = 110;
 const STROKE_WIDTH = 11;
+const MARKER_WIDTH = 2;
+const MARKER_LENGTH = 17;
 const CIRCLE = {
   cx: SIZE / 2,
   cy: SIZE / 2,
-  r: (SIZE - STROKE_WIDTH) / 2,
+  r: (SIZE - MARKER_LENGTH) / 2,
   fill: 'none',
   strokeWidth: STROKE_WIDTH,
 };
 const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
-
-interface ProgressRingProps {
-  ratio: number;
-  /** From 0 to 100. */
-  percent: number;
-  /** A #rrggbb value from the theme. */
-  color: string;
-  label: string;
-}
 
 export function ProgressRing({
   ratio,
   percent,
   color,
   label,
-}: ProgressRingProps): ReactElement {
+  markerRatio,
+}: ProgressIndicator): ReactElement {
+  const {colors} = useTheme();
   return (
     <View
       accessible
@@ -47,6 +44,19 @@ export function ProgressRing({
             stroke={color}
             strokeLinecap="round"
             strokeDasharray={[CIRCUMFERENCE * ratio, CIRCUMFERENCE]}
+          />
+        )}
+        {markerRatio !== undefined && (
+          <Circle
+            {...CIRCLE}
+            stroke={colors.text}
+            strokeWidth={MARKER_LENGTH}
+            strokeDasharray={[
+              0,
+              (CIRCUMFERENCE - MARKER_WIDTH) * markerRatio,
+              MARKER_WIDTH,
+              CIRCUMFERENCE,
+            ]}
           />
         )}
       </Svg>

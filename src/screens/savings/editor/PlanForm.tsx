@@ -8,6 +8,7 @@ import {isScheduledMode} from '../../../domain/plans/modes';
 import type {PlanDraft} from '../../../store/plans/planThunks';
 import type {PlanMode} from '../../../types/records';
 import {usePlanLimitGate} from '../actions/usePlanLimitGate';
+import {AdHocPreview} from './AdHocPreview';
 import {PlanFormLayout} from './PlanFormLayout';
 import {createPlanSchema, createTermsSchema} from './planFormSchemas';
 import type {PlanFormValues} from './planFormValues';
@@ -41,14 +42,12 @@ export function PlanForm({
   );
   const form = useScreenForm({schema, initialValues, onSubmit});
   const {values} = form;
-  // An invalid flexible list stays in the preview, which is where it is edited.
-  const amounts = useMemo(
-    () =>
-      mode === 'flexible'
-        ? values.amounts
-        : (termsSchema.safeParse(values).data?.amounts ?? []),
-    [mode, termsSchema, values],
+  const terms = useMemo(
+    () => termsSchema.safeParse(values).data,
+    [termsSchema, values],
   );
+  // An invalid flexible list stays in the preview, which is where it is edited.
+  const amounts = mode === 'flexible' ? values.amounts : (terms?.amounts ?? []);
   return (
     <PlanFormLayout
       form={form}
@@ -63,11 +62,13 @@ export function PlanForm({
       submitLabel={t(isNew ? 'savings.createPlan' : 'common.actions.save')}
       onSubmit={isNew ? () => runWithinLimit(form.submit) : form.submit}>
       <TermsFields mode={mode} form={form} />
-      {isScheduledMode(mode) && (
+      {isScheduledMode(mode) ? (
         <>
           <SectionHeader title={t('savings.editor.preview')} />
           <SchedulePreview mode={mode} amounts={amounts} form={form} />
         </>
+      ) : (
+        <AdHocPreview mode={mode} startDate={values.startDate} terms={terms} />
       )}
     </PlanFormLayout>
   );

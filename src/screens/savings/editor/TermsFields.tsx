@@ -112,7 +112,7 @@ export function TermsFields({mode, form}: FieldsProps): ReactElement {
           label={t('common.fields.optional', {
             label: t('savings.editor.deadline'),
           })}
-          hint={t('savings.editor.deadlineHint')}
+
           minDate={form.values.startDate}
           onClear={() => deadlineProps.onChange(null)}
         />

@@ -99,11 +99,10 @@ export const SlotCell = memo(function SlotCellContent({
   const {fill, border} =
     SLOT_APPEARANCES[(isDone && isAnimated ? undefined : state) ?? 'future'];
   const number = index + 1;
-  const gridCaptions = {
-    day: number,
-    week: t('savings.shortWeek', {number}),
-    month: shortMonthNames[Number(dueDate.slice(5, 7)) - 1],
-  };
+  const gridCaption =
+    unit === 'month'
+      ? shortMonthNames[Number(dueDate.slice(5, 7)) - 1]
+      : t(`savings.shortPeriod.${unit}`, {number});
   const amountText = formatAmount(amount, {trimsZeroCents: true});
   const label = compact([
     t(`savings.period.${unit}`, {number}),
@@ -129,10 +128,12 @@ export const SlotCell = memo(function SlotCellContent({
         )}
         <View style={styles.caption}>
           <Text
+            shrinksToFit
+            style={layout.shrink}
             variant="small"
             color={caption}
             maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
-            {isInCalendar ? getDayOfMonth(dueDate) : gridCaptions[unit]}
+            {isInCalendar ? getDayOfMonth(dueDate) : gridCaption}
           </Text>
           {icon && <Icon name={icon} size={11} color={caption} />}
         </View>
@@ -178,5 +179,10 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
   },
   fill: {position: 'absolute', inset: -BORDER_WIDTH, borderRadius: RADIUS.tile},
-  caption: {flexDirection: 'row', alignItems: 'center', gap: 1},
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 1,
+    maxWidth: '100%',
+  },
 });

@@ -5,16 +5,16 @@ import {StyleSheet, View} from 'react-native';
 import {AmountText} from '../../../components/AmountText';
 import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/Icon';
+import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useFormat} from '../../../context/FormatContext';
-import {getPercent} from '../../../domain/money';
 import {getPeriodUnit, isScheduledMode} from '../../../domain/plans/modes';
 import type {PlanProgress} from '../../../domain/plans/progress';
 import {layout} from '../../../theme/layout';
 import {SPACING} from '../../../theme/tokens';
-import {PlanProgressBar} from '../PlanProgressBar';
 import {usePaceLabel} from '../usePaceLabel';
+import {useProgressIndicator} from '../useProgressIndicator';
 import {PlanCardFooter} from './PlanCardFooter';
 
 interface PlanCardProps {
@@ -49,6 +49,7 @@ export const PlanCard = memo(function PlanCardContent({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatMoney} = useFormat();
+  const indicator = useProgressIndicator(progress);
   const {plan, savedAmount, target} = progress;
   return (
     <Card style={styles.card}>
@@ -63,11 +64,7 @@ export const PlanCard = memo(function PlanCardContent({
             </Text>
             <PlanSubtitle progress={progress} />
           </View>
-          {target !== null && (
-            <Text variant="bodyStrong">
-              {Math.min(100, getPercent(savedAmount, target))}%
-            </Text>
-          )}
+          {indicator && <Text variant="bodyStrong">{indicator.percent}%</Text>}
         </View>
         <View style={styles.amounts}>
           <AmountText variant="heading" amount={savedAmount} />
@@ -77,7 +74,7 @@ export const PlanCard = memo(function PlanCardContent({
             </Text>
           )}
         </View>
-        <PlanProgressBar progress={progress} />
+        {indicator && <ProgressBar {...indicator} />}
       </Touchable>
       <PlanCardFooter progress={progress} />
     </Card>
