@@ -16,6 +16,7 @@ const NARROW_CHARACTER_EM = 0.58;
 const FIRST_WIDE_CHARACTER = '\u2e80';
 /** Every nth label is shown, for the first n that leaves enough room. */
 const LABEL_STRIDES = [1, 2, 3, 5];
+const MAX_LABEL_COUNT = 12;
 const MAX_LABEL_STRIDE = 7;
 
 /** Estimates the room for the widest of `texts`, which saves a layout pass. */
@@ -78,8 +79,11 @@ export const PointLabels = memo(function PointLabelsContent({
 }): ReactElement {
   const labelWidth = estimateLabelWidth(labels, fontScale);
   const stride =
-    LABEL_STRIDES.find(count => count * plot.bandWidth >= labelWidth) ??
-    MAX_LABEL_STRIDE;
+    LABEL_STRIDES.find(
+      count =>
+        count * plot.bandWidth >= labelWidth &&
+        count * MAX_LABEL_COUNT >= labels.length,
+    ) ?? MAX_LABEL_STRIDE;
   const width = labelWidth + LABEL_GAP;
   return (
     <View style={{height: POINT_LABEL_HEIGHT * fontScale}}>

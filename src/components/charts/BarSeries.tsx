@@ -36,7 +36,12 @@ export function BarSeries({
     <>
       <Group opacity={UNSELECTED_OPACITY}>{bars}</Group>
       <Group
-        clip={{x: selectedIndex * bandWidth, y: 0, width: bandWidth, height}}>
+        clip={{
+          x: plot.getX(selectedIndex - 0.5),
+          y: 0,
+          width: bandWidth,
+          height,
+        }}>
         {bars}
       </Group>
     </>

@@ -106,7 +106,7 @@ export function SeriesChart({
             <ValueLabels plot={plot} labels={valueLabels} width={labelWidth} />
             <View style={layout.fill}>
               <SelectionSurface
-                onPoint={({x}) => selectPoint(Math.floor(x / plot.bandWidth))}>
+                onPoint={({x}) => selectPoint(plot.getIndex(x))}>
                 <SeriesCanvas {...series} plot={plot} ticks={ticks} />
                 <PointLabels
                   plot={plot}

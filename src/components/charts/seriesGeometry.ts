@@ -14,11 +14,14 @@ export interface Plot {
   /** Where the axis is interrupted before an outlier. */
   breakYs: number[];
   getX(index: number): number;
+  /** Out of range for an `x` beside the points. */
+  getIndex(x: number): number;
   getY(value: number): number;
 }
 
-/** Leaves room for the marker of a point at either end of the axis. */
+/* The padding leaves room for the marker of a point at the edge. */
 const VERTICAL_PADDING = 8;
+const HORIZONTAL_PADDING = 4;
 const OUTLIER_ZONE_HEIGHT = 36;
 const MAX_BAR_WIDTH = 26;
 const BAR_WIDTH_RATIO = 0.64;
@@ -51,14 +54,15 @@ export function createPlot(
     breakYs.push(VERTICAL_PADDING + OUTLIER_ZONE_HEIGHT / 2);
   }
   const getY = scaleLinear(domain, range).clamp(true);
-  const bandWidth = width / pointCount;
+  const bandWidth = (width - 2 * HORIZONTAL_PADDING) / pointCount;
   return {
     width,
     height,
     bandWidth,
     breakYs,
     baselineY: getY(0),
-    getX: index => (index + 0.5) * bandWidth,
+    getX: index => HORIZONTAL_PADDING + (index + 0.5) * bandWidth,
+    getIndex: x => Math.floor((x - HORIZONTAL_PADDING) / bandWidth),
     getY,
   };
 }

@@ -13,7 +13,7 @@ export interface ValueAxis {
 
 const TICK_COUNT = 3;
 /** How many times the other values' magnitude an outlier must exceed. */
-const OUTLIER_RATIO = 8;
+const OUTLIER_RATIO = 5;
 /** With fewer other non-zero values, a break would reveal nothing. */
 const MIN_REGULAR_VALUE_COUNT = 3;
 

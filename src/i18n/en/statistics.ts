@@ -33,6 +33,7 @@ export const statistics = {
   trendSummary:
     '{{kind}} of {{subject}}, {{period}}. Total {{total}}. Largest: {{peak}}, {{peakAmount}}.',
   sharesSummary: 'Pie chart of {{title}}: {{shares}}.',
+  pointEntries: {day: '{{entries}} that day', month: '{{entries}} that month'},
   categories: 'Categories',
   subcategories: 'Subcategories',
   withoutSubcategory: 'No subcategory',

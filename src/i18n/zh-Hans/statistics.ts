@@ -27,6 +27,7 @@ export const statistics: Translations['statistics'] = {
   trendSummary:
     '{{period}}{{subject}}{{kind}}。合计 {{total}}。最大的是{{peak}}，{{peakAmount}}。',
   sharesSummary: '{{title}}饼图：{{shares}}。',
+  pointEntries: {day: '当天 {{entries}}', month: '当月 {{entries}}'},
   categories: '分类',
   subcategories: '子分类',
   withoutSubcategory: '未细分',

@@ -16,12 +16,15 @@ import {TrendCard} from './TrendCard';
 
 interface SavingsStatisticsProps {
   period: Period;
+  /** The heatmap's year, as YYYY. A week can touch two. */
+  year: string;
   /** Undefined for all plans. */
   plan: Plan | undefined;
 }
 
 export function SavingsStatistics({
   period,
+  year,
   plan,
 }: SavingsStatisticsProps): ReactElement {
   const {t} = useTranslation();
@@ -37,6 +40,7 @@ export function SavingsStatistics({
   );
   // The chart responds first; the cards below it follow in a later render.
   const deferredPeriod = useDeferredValue(period);
+  const deferredYear = useDeferredValue(year);
   const color = plan?.color ?? 'blue';
   const savingsAction = {
     label: t('statistics.empty.openSavings'),
@@ -70,11 +74,7 @@ export function SavingsStatistics({
       />
       <CumulativeCard history={history} period={deferredPeriod} color={color} />
       {!plan && <PlanShareCard history={history} period={deferredPeriod} />}
-      <HeatmapCard
-        history={history}
-        year={deferredPeriod.endDate.slice(0, 4)}
-        color={color}
-      />
+      <HeatmapCard history={history} year={deferredYear} color={color} />
     </>
   );
 }

@@ -18,6 +18,7 @@ import {
   selectCurrentLedgerId,
   selectLedgers,
 } from '../../store/records/catalogSelectors';
+import {SPACING} from '../../theme/tokens';
 import {BookkeepingStatistics} from './BookkeepingStatistics';
 import {LedgerChip, MeasureChip, PlanChip} from './FilterChips';
 import {PeriodBar} from './PeriodBar';
@@ -77,6 +78,7 @@ export function StatisticsScreen(): ReactElement {
         }))}
         value={unit}
         onChange={setUnit}
+        style={styles.units}
       />
       <PeriodBar
         period={period}
@@ -101,12 +103,17 @@ export function StatisticsScreen(): ReactElement {
       {subject === 'Bookkeeping' ? (
         <BookkeepingStatistics scope={scope} measure={measure} />
       ) : (
-        <SavingsStatistics period={period} plan={plan} />
+        <SavingsStatistics
+          period={period}
+          year={date.slice(0, 4)}
+          plan={plan}
+        />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  units: {marginTop: SPACING.xs},
   subjects: {maxWidth: '68%', marginHorizontal: 10},
 });

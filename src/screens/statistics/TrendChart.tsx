@@ -115,8 +115,14 @@ export function TrendChart({
               })
             }
             style={styles.link}>
-            <Text variant="captionStrong" color="accentText">
-              {entryCount}
+            <Text
+              variant="captionStrong"
+              color="accentText"
+              align="right"
+              style={layout.shrink}>
+              {t(`statistics.pointEntries.${isYear ? 'month' : 'day'}`, {
+                entries: entryCount,
+              })}
             </Text>
             <Icon name="chevron-right" size={18} color="accentText" />
           </Touchable>
@@ -132,5 +138,10 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
     marginBottom: -SPACING.sm,
   },
-  link: {flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE},
+  link: {
+    maxWidth: '48%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+  },
 });

@@ -1,0 +1,10 @@
+import {assignSliceColors} from './sliceColors';
+
+test('replaces a repeated colour with one that no other slice prefers', () => {
+  expect(assignSliceColors(['pink', 'pink', 'blue', undefined])).toEqual([
+    'pink',
+    'teal',
+    'blue',
+    'orange',
+  ]);
+});
