@@ -31,6 +31,12 @@ test('breaks the axis on both sides for a salary and a rent', () => {
   );
 });
 
+test('gives an outlier at least the room of the opposite side', () => {
+  expect(buildValueAxis([-7, -62, 4200, -67], 'amounts').ticks).toEqual([
+    -100, -50, 0, 50, 100,
+  ]);
+});
+
 test('keeps the axis whole for a single point', () => {
   expect(buildValueAxis([0, 5000, 0], 'amounts').highOutlier).toBeNull();
 });

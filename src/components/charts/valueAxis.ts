@@ -50,9 +50,11 @@ function buildAmountAxis(values: readonly number[]): ValueAxis {
   const regularValues = sortedValues.filter(
     value => Math.abs(value) <= threshold,
   );
+  // An outlier's side spans every regular magnitude, so that its bar is the longest.
+  const magnitude = Math.max(0, ...regularValues.map(Math.abs));
   const ticks = listTicks(
-    Math.min(0, ...regularValues),
-    Math.max(0, ...regularValues),
+    min < -threshold ? -magnitude : min,
+    max > threshold ? magnitude : max,
   );
   return {
     ticks,

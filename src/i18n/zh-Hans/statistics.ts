@@ -51,6 +51,7 @@ export const statistics: Translations['statistics'] = {
     scheduled: '应存',
     above: '比计划多存 {{amount}}',
     below: '比计划少存 {{amount}}',
+    dueByThen: '届时应存 {{amount}}',
     level: '与计划同步',
     summary: '{{period}}累计金额折线图。{{figures}}。',
   },

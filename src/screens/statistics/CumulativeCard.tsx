@@ -79,7 +79,7 @@ export const CumulativeCard = memo(function CumulativeCardContent({
     savedAmount === null ? t('statistics.upcoming') : formatMoney(savedAmount);
   const gapText =
     savedAmount === null
-      ? t('statistics.upcoming')
+      ? t('statistics.cumulative.dueByThen', {amount: formatMoney(dueAmount)})
       : describeGap(subtractAmounts(savedAmount, dueAmount));
 
   return (

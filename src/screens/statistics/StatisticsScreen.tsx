@@ -1,6 +1,6 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {TabHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -94,7 +94,10 @@ export function StatisticsScreen(): ReactElement {
         {subject === 'Bookkeeping' ? (
           <>
             <LedgerChip value={ledgerId} onSelect={setLedgerId} />
-            <MeasureChip value={measure} onSelect={setMeasure} />
+            {/* The view keeps a long ledger name from shrinking this chip. */}
+            <View>
+              <MeasureChip value={measure} onSelect={setMeasure} />
+            </View>
           </>
         ) : (
           <PlanChip value={plan?.id ?? null} onSelect={setPlanId} />

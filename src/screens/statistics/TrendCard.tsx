@@ -33,9 +33,10 @@ export function TrendCard({
   const dispatch = useAppDispatch();
   const kind = useAppSelector(state => state.preferences.chartKind);
   const {trend} = chartProps;
+  const isEmpty = trend.total.count === 0;
   return (
     <Card style={layout.stack}>
-      <View>
+      <View style={layout.tightStack}>
         <View style={layout.spacedRow}>
           <AmountText
             variant="display"
@@ -51,7 +52,7 @@ export function TrendCard({
             onChange={chartKind => dispatch(preferencesChanged({chartKind}))}
           />
         </View>
-        {trend.elapsed && (
+        {trend.elapsed && !isEmpty && (
           <ChangeText
             change={trend.elapsed.change}
             unit={trend.period.unit}
@@ -59,7 +60,7 @@ export function TrendCard({
           />
         )}
       </View>
-      {trend.total.count === 0 ? (
+      {isEmpty ? (
         emptyState
       ) : (
         <>

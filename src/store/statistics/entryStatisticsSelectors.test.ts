@@ -7,7 +7,6 @@ import {
 } from '../../../test/factories';
 import {openStore} from '../../../test/openStore';
 import {addDays} from '../../domain/dates';
-import {calculateEntryTotals} from '../../domain/entries';
 import {fromCents, MAX_AMOUNT, sumAmounts} from '../../domain/money';
 import {MEASURES, NO_LABEL_KEY} from '../../domain/statistics/entryStatistics';
 import {
@@ -268,11 +267,11 @@ describe('for any entries and period', () => {
   async function loadCase(entries: Entry[], scope: PeriodScope) {
     const state = await loadState({categories, labels, entries});
     const {startDate, endDate} = scope.range;
-    const listedEntries = selectSearchResult(state, {
+    const list = selectSearchResult(state, {
       query: '',
       filter: {startDate, endDate, ledgerId: scope.ledgerId ?? undefined},
       getCategoryName: ({id}) => id,
-    }).groups.flatMap(group => group.entries);
+    });
     const rankings = (['expense', 'income'] as const).flatMap(type =>
       [
         selectCategoryShares(state, scope, type, null),
@@ -286,7 +285,7 @@ describe('for any entries and period', () => {
       state,
       scope,
       rankings,
-      listTotals: calculateEntryTotals(listedEntries),
+      listTotals: list.totals,
     };
   }
 
