@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {layout} from '../../theme/layout';
 import {RADIUS, SPACING} from '../../theme/tokens';
 import {createStyles} from '../../theme/useTheme';
 import {Text} from '../Text';
@@ -22,12 +23,19 @@ export function Tooltip({title, value, ratio}: TooltipProps): ReactElement {
     <View style={styles.row}>
       <View style={{flexGrow: ratio}} />
       <View style={styles.bubble}>
-        <Text shrinksToFit variant="caption" color="onInverseSurface">
+        <Text
+          shrinksToFit
+          variant="caption"
+          color="onInverseSurface"
+          style={layout.shrink}>
           {title}
-          {'  '}
-          <Text variant="caption" color="onInverseSurface" style={styles.value}>
-            {value}
-          </Text>
+        </Text>
+        <Text
+          shrinksToFit
+          variant="caption"
+          color="onInverseSurface"
+          style={styles.value}>
+          {value}
         </Text>
       </View>
       <View style={{flexGrow: 1 - ratio}} />
@@ -38,11 +46,14 @@ export function Tooltip({title, value, ratio}: TooltipProps): ReactElement {
 const useStyles = createStyles(({colors}) => ({
   row: {flexDirection: 'row'},
   bubble: {
+    flexDirection: 'row',
+    alignItems: 'center',
     flexShrink: 1,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.sm + 2,
     paddingVertical: SPACING.xs + 1,
     borderRadius: RADIUS.tile - 4,
     backgroundColor: colors.inverseSurface,
   },
-  value: {fontWeight: '700', fontVariant: ['tabular-nums']},
+  value: {flexShrink: 1, fontWeight: '700', fontVariant: ['tabular-nums']},
 }));

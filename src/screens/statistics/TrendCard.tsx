@@ -40,6 +40,7 @@ export function TrendCard({
         <View style={layout.spacedRow}>
           <AmountText
             variant="display"
+            minimumFontScale={0.25}
             amount={trend.total.amount}
             style={layout.fill}
           />

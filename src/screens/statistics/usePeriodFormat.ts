@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
-import {getDayOfMonth, getMonth} from '../../domain/dates';
+import {getDayOfMonth, getMonth, getWeekdayIndex} from '../../domain/dates';
 import {type Bucket, type Period} from '../../domain/statistics/periods';
 
 interface PeriodFormat {
@@ -18,7 +18,10 @@ export function usePeriodFormat(period: Period): PeriodFormat {
   const format = useFormat();
   return useMemo((): PeriodFormat => {
     const formatDay = ({startDate}: Bucket): string =>
-      format.formatDayHeading(startDate);
+      t('dates.withWeekday', {
+        weekday: format.shortWeekdayNames[getWeekdayIndex(startDate)],
+        date: format.formatDate(startDate),
+      });
     switch (period.unit) {
       case 'week':
         return {
