@@ -11,7 +11,7 @@ async function signIn(app: PreviewDriver, server: RunningServer) {
   await expect(
     app.page.getByRole('heading', {name: 'Up to date'}),
   ).toBeVisible();
-  await app.page.getByRole('button', {name: 'Back'}).click();
+  await app.page.getByRole('button', {name: 'Back', exact: true}).click();
   await app.page.getByRole('tab', {name: 'Bookkeeping'}).click();
 }
 
