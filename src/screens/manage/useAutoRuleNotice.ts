@@ -5,6 +5,7 @@ import {useOverlays} from '../../context/OverlayContext';
 import {useForegroundEffect} from '../../hooks/useForegroundEffect';
 import {navigationRef} from '../../navigation/navigationRef';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectIsLocked} from '../../store/lock/lockSlice';
 import {preferencesChanged} from '../../store/preferencesSlice';
 
 /** Tells the user how many entries the rules added, also in the background. */
@@ -13,10 +14,11 @@ export function useAutoRuleNotice(): void {
   const dispatch = useAppDispatch();
   const {showToast} = useOverlays();
   const count = useAppSelector(state => state.preferences.unseenAutoEntryCount);
+  const isLocked = useAppSelector(selectIsLocked);
 
   useForegroundEffect(
     useCallback(() => {
-      if (count === 0 || AppState.currentState === 'background') {
+      if (count === 0 || isLocked || AppState.currentState === 'background') {
         return;
       }
       dispatch(preferencesChanged({unseenAutoEntryCount: 0}));
@@ -27,10 +29,10 @@ export function useAutoRuleNotice(): void {
           onPress: () =>
             navigationRef.navigate('Search', {
               title: t('manage.rules.title'),
-              filter: {},
+              filter: {source: 'auto'},
             }),
         },
       });
-    }, [count, dispatch, showToast, t]),
+    }, [count, isLocked, dispatch, showToast, t]),
   );
 }
