@@ -94,7 +94,7 @@ const useStyles = createStyles(({colors}) => ({
   padded: {padding: SPACING.lg},
   clipped: {overflow: 'hidden'},
   summary: {backgroundColor: colors.summarySurface},
-  divider: {marginHorizontal: SPACING.lg},
+  divider: {marginHorizontal: SPACING.lg, borderBottomColor: colors.divider},
   insetDivider: {marginLeft: SPACING.lg + 40 + SPACING.md},
   listItem: {backgroundColor: colors.surface, overflow: 'hidden'},
   firstItem: {
