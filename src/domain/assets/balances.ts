@@ -1,62 +1,79 @@
-import type {LocalDateTime} from '../dates';
-import type {Debt, DebtPayment, Entry} from '../../types/records';
-import {combineDateAndTime} from '../dates';
+import type {
+  BalanceAdjustment,
+  Debt,
+  DebtPayment,
+  Entry,
+} from '../../types/records';
+import {combineDateAndTime, type LocalDateTime} from '../dates';
+import {applyDirection, type DebtProgress} from '../debts/progress';
 import {type Amount, negateAmount, sumAmounts} from '../money';
 
-/** A signed change of one account's balance. */
-export interface Movement {
+export interface AccountAmount {
   accountId: string;
   amount: Amount;
-  occurredAt: LocalDateTime;
 }
 
-export function getEntryMovements(entry: Entry): Movement[] {
-  const {accountId, toAccountId, amount, occurredAt, type} = entry;
-  const movements: Movement[] = [];
-  if (entry.affectsBalance && accountId !== null) {
-    movements.push({
+/** A signed change of one account's balance, with the record that causes it. */
+export type Movement = AccountAmount & {
+  /** Unique among one account's movements. */
+  id: string;
+  occurredAt: LocalDateTime;
+} & (
+    | {kind: 'entry'; entry: Entry}
+    | {kind: 'adjustment'; adjustment: BalanceAdjustment}
+    | {kind: 'debt'; debt: Debt}
+    | {kind: 'payment'; debt: Debt; payment: DebtPayment}
+  );
+
+/** The signed amount for each account that `entry` names, whatever its `affectsBalance`. */
+export function getEntryAmounts(entry: Entry): AccountAmount[] {
+  const {accountId, toAccountId, amount, type} = entry;
+  const amounts: AccountAmount[] = [];
+  if (accountId !== null) {
+    amounts.push({
       accountId,
       amount: type === 'income' ? amount : negateAmount(amount),
-      occurredAt,
     });
   }
-  if (entry.affectsBalance && type === 'transfer' && toAccountId !== null) {
-    movements.push({accountId: toAccountId, amount, occurredAt});
+  if (type === 'transfer' && toAccountId !== null) {
+    amounts.push({accountId: toAccountId, amount});
+  }
+  return amounts;
+}
+
+export function getAdjustmentMovement(adjustment: BalanceAdjustment): Movement {
+  const {id, accountId, amount, occurredAt} = adjustment;
+  return {kind: 'adjustment', adjustment, id, accountId, amount, occurredAt};
+}
+
+/** Of an instalment loan, only the payments move a balance. */
+export function listDebtMovements({debt, payments}: DebtProgress): Movement[] {
+  const movements: Movement[] = [];
+  if (debt.accountId !== null && debt.instalments === null) {
+    movements.push({
+      kind: 'debt',
+      debt,
+      id: debt.id,
+      accountId: debt.accountId,
+      amount: negateAmount(applyDirection(debt, debt.principal)),
+      occurredAt: combineDateAndTime(debt.openedOn, '00:00'),
+    });
+  }
+  for (const payment of payments) {
+    if (payment.accountId !== null) {
+      movements.push({
+        kind: 'payment',
+        debt,
+        payment,
+        id: payment.id,
+        accountId: payment.accountId,
+        amount: applyDirection(debt, payment.amount),
+        occurredAt: payment.occurredAt,
+      });
+    }
   }
   return movements;
 }
-
-/** The principal changing hands. Of an instalment loan, only payments move a balance. */
-export function getDebtMovements(debt: Debt): Movement[] {
-  if (debt.accountId === null || debt.instalments !== null) {
-    return [];
-  }
-  const amount =
-    debt.direction === 'lent' ? negateAmount(debt.principal) : debt.principal;
-  return [
-    {
-      accountId: debt.accountId,
-      amount,
-      occurredAt: combineDateAndTime(debt.openedOn, '00:00'),
-    },
-  ];
-}
-
-export function getPaymentMovements(
-  debt: Debt,
-  payment: DebtPayment,
-): Movement[] {
-  if (payment.accountId === null) {
-    return [];
-  }
-  const amount =
-    debt.direction === 'lent' ? payment.amount : negateAmount(payment.amount);
-  return [
-    {accountId: payment.accountId, amount, occurredAt: payment.occurredAt},
-  ];
-}
-
-export type AccountAmount = Pick<Movement, 'accountId' | 'amount'>;
 
 /** One total for each account that occurs in `movements`. */
 export function sumByAccount(

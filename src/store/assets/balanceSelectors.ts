@@ -1,71 +1,79 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {
   type AccountAmount,
-  getDebtMovements,
-  getEntryMovements,
-  getPaymentMovements,
+  getAdjustmentMovement,
+  getEntryAmounts,
+  listDebtMovements,
   type Movement,
   sumByAccount,
 } from '../../domain/assets/balances';
-import type {Amount} from '../../domain/money';
+import type {MonthAmount} from '../../domain/assets/netWorth';
+import {getMonth} from '../../domain/dates';
+import {type Amount, ZERO_AMOUNT} from '../../domain/money';
 import {omitDeleted} from '../../domain/records';
 import type {Entry} from '../../types/records';
+import {selectDebtProgresses} from '../debts/debtSelectors';
 import {selectAllAccounts} from '../records/catalogSelectors';
-import {getLiveEntries, selectEntryPartitions} from '../records/entrySelectors';
+import {selectEntryPartitions} from '../records/entrySelectors';
 import {
   createCollectionSelector,
-  getPartition,
   memoizeByPartition,
 } from '../records/partitionSelectors';
 import type {RootState} from '../types';
 
-const sumMonthByAccount = memoizeByPartition<Entry, AccountAmount[]>(
-  partition =>
-    sumByAccount(getLiveEntries(partition).flatMap(getEntryMovements)),
+type MonthlyMovement = AccountAmount & MonthAmount;
+
+const sumMonthByAccount = memoizeByPartition<Entry, MonthlyMovement[]>(
+  partition => {
+    const month = getMonth(partition[0]?.occurredAt ?? '');
+    const amounts = partition
+      .filter(entry => entry.affectsBalance && !entry.deleted)
+      .flatMap(getEntryAmounts);
+    return sumByAccount(amounts).map(total => ({...total, month}));
+  },
 );
 
-const selectAdjustments = createSelector(
-  [createCollectionSelector('balanceAdjustments')],
-  omitDeleted,
-);
-
-const selectDebtMovements = createSelector(
-  [
-    createCollectionSelector('debts'),
-    (state: RootState) => state.records.debtPayments,
+/** Adjustments, debts and payments: all movements except those of entries. */
+export const selectNonEntryMovements = createSelector(
+  [createCollectionSelector('balanceAdjustments'), selectDebtProgresses],
+  (adjustments, debts): Movement[] => [
+    ...omitDeleted(adjustments).map(getAdjustmentMovement),
+    ...debts.flatMap(listDebtMovements),
   ],
-  (debts, paymentsByDebt): Movement[] =>
-    omitDeleted(debts).flatMap(debt => [
-      ...getDebtMovements(debt),
-      ...omitDeleted(getPartition(paymentsByDebt, debt.id)).flatMap(payment =>
-        getPaymentMovements(debt, payment),
-      ),
-    ]),
+);
+
+/** All movements, with the entries reduced to one total per account and month. */
+export const selectMonthlyMovements = createSelector(
+  [selectEntryPartitions, selectNonEntryMovements],
+  (entryPartitions, movements): MonthlyMovement[] => [
+    ...Object.values(entryPartitions).flatMap(sumMonthByAccount),
+    ...movements.map(({accountId, amount, occurredAt}) => ({
+      accountId,
+      amount,
+      month: getMonth(occurredAt),
+    })),
+  ],
 );
 
 /** Every account's balance by id, hidden accounts included. */
 export const selectBalances = createSelector(
-  [
-    selectAllAccounts,
-    selectEntryPartitions,
-    selectAdjustments,
-    selectDebtMovements,
-  ],
-  (
-    accounts,
-    entryPartitions,
-    adjustments,
-    debtMovements,
-  ): Map<string, Amount> => {
+  [selectAllAccounts, selectMonthlyMovements],
+  (accounts, movements): Map<string, Amount> => {
     const totals = sumByAccount([
       ...accounts.map(({id, openingBalance}) => ({
         accountId: id,
         amount: openingBalance,
       })),
-      ...Object.values(entryPartitions).flatMap(sumMonthByAccount),
-      ...adjustments,
-      ...debtMovements,
+      ...movements,
     ]);
     return new Map(totals.map(({accountId, amount}) => [accountId, amount]));
   },
 );
+
+export function selectBalance(state: RootState, accountId: string): Amount {
+  return selectBalances(state).get(accountId) ?? ZERO_AMOUNT;
+}
+
+export function selectAreBalancesHidden(state: RootState): boolean {
+  return state.preferences.hideBalances;
+}
