@@ -43,6 +43,7 @@ export function createSampleAssets(today: LocalDate): RecordBatch {
         instalments: 12,
         instalmentAmount: '100.00',
         dueDate: firstInstalmentDate,
+        accountId: 'checking',
         openedOn: addMonths(firstInstalmentDate, -1),
       }),
       createDebt({

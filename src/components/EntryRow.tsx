@@ -22,12 +22,15 @@ interface EntryRowProps extends Omit<RowProps, 'title'> {
   showsDate?: boolean;
   /** Names the ledger, unless it is the one that the Bookkeeping tab shows. */
   showsLedger?: boolean;
+  /** False in a list of one account's entries. A transfer always names both. */
+  showsAccount?: boolean;
 }
 
 export function EntryRow({
   entry,
   showsDate = false,
   showsLedger = false,
+  showsAccount = true,
   ...rowProps
 }: EntryRowProps): ReactElement {
   const {t} = useTranslation();
@@ -48,7 +51,7 @@ export function EntryRow({
     entry.note && !isTransfer && categoryName,
     isTransfer
       ? `${getAccountName(entry.accountId)} → ${getAccountName(entry.toAccountId)}`
-      : entry.accountId && getAccountName(entry.accountId),
+      : showsAccount && entry.accountId && getAccountName(entry.accountId),
     entry.source !== 'manual' && t(`common.entrySources.${entry.source}`),
     ...listEntryLabels(entry.labelIds, labelsById).map(label => label.name),
   ].filter(Boolean);

@@ -42,7 +42,11 @@ export interface DebtProgress {
   endedAt: LocalDateTime | null;
 }
 
-/** Ids of equal length compare in instalment order. */
+export function getDebtKind(debt: Debt): DebtKind {
+  return debt.instalments === null ? debt.direction : 'instalment';
+}
+
+/** Comparing the id's length first puts instalment 10 after instalment 9. */
 function sortNewestFirst(payments: readonly DebtPayment[]): DebtPayment[] {
   return orderBy(
     payments,
@@ -73,7 +77,7 @@ export function calculateDebtProgress(
     : debt.dueDate;
   return {
     debt,
-    kind: debt.instalments === null ? debt.direction : 'instalment',
+    kind: getDebtKind(debt),
     status: isOpen ? 'open' : 'ended',
     payments,
     paidAmount,

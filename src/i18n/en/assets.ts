@@ -4,7 +4,7 @@ export const assets = {
   addAccount: 'Add account',
   addDebt: 'Add debt',
   netWorth: 'Net worth',
-  netWorthAt: 'Net worth at the end of {{month}}',
+  monthEnd: 'End of {{month}}: {{amount}}',
   owned: 'You own',
   owed: 'You owe',
   now: 'Now',
@@ -64,7 +64,7 @@ export const assets = {
   },
   history: {
     opening: 'Opening balance',
-    openingSection: 'Start',
+    addedOn: 'Account added {{date}}',
     openingHint: 'Every later balance changes with it.',
     openingSaved: 'Opening balance changed',
     adjustment: 'Balance adjustment',
@@ -72,9 +72,12 @@ export const assets = {
     adjustmentDeleted: 'Adjustment deleted',
     balanceAfter: 'Balance {{amount}}',
     alreadyIncluded: 'Already included',
-    debt: {borrowed: 'Borrowed', lent: 'Lent'},
-    payment: {borrowed: 'You repaid', lent: 'Repaid to you'},
-    instalment: 'Instalment',
-    empty: 'Entries, transfers and repayments that use this account appear here.',
+    payments: {
+      borrowed: 'You repaid',
+      lent: 'Repaid to you',
+      instalment: 'Instalment',
+    },
+    empty:
+      'Entries, transfers and repayments that use this account appear here.',
   },
 };

@@ -3,7 +3,11 @@ export const debts = {
   owedToUser: 'Owed to you',
   tabs: {open: 'Open', ended: 'Ended'},
   kinds: {borrowed: 'Borrowed', lent: 'Lent', instalment: 'Instalments'},
-  sections: {borrowed: 'Borrowed', lent: 'Lent', instalment: 'Instalment loans'},
+  sections: {
+    borrowed: 'Borrowed',
+    lent: 'Lent',
+    instalment: 'Instalment loans',
+  },
   swipeHint: 'Swipe left to settle a debt. Settling moves no account balance.',
   empty: {
     open: {
@@ -29,6 +33,7 @@ export const debts = {
   actions: {
     settle: 'Settle',
     settleHint: 'Ends the debt and moves no account balance.',
+    deleteHint: 'Also reverses what it did to your account balances.',
     restoreNamed: 'Restore {{name}}',
     repay: 'Record repayment',
     pay: 'Pay {{amount}}',
@@ -36,12 +41,12 @@ export const debts = {
     payInstalment: 'Pay instalment {{number}} · {{amount}}',
   },
   toasts: {
-    settled: 'Settled with {{name}}',
+    settled: '{{name}}: settled',
     restored: '{{name}} is open again',
     deleted: '{{name}} deleted',
     paymentSaved: 'Payment of {{amount}} saved',
     paymentDeleted: 'Payment deleted',
-    repaid: '{{name}}: fully repaid',
+    repaid: 'Fully repaid and moved to Ended',
   },
   restoreDialog: {
     title_one: 'Remove the last payment?',
@@ -77,7 +82,7 @@ export const debts = {
   },
   payment: {
     remainingHint: '{{amount}} left to repay',
-    overpayment: 'That is more than is left to repay.',
+    overpayment: 'That is more than is left to repay ({{amount}}).',
     accounts: {borrowed: 'Paid from', lent: 'Paid into'},
     delete: 'Delete payment',
   },
@@ -108,11 +113,12 @@ export const debts = {
     firstDueDate: 'First instalment',
     instalmentCount: 'Monthly instalments',
     paidCount: 'Already paid',
-    paidCountHint: 'Instalments that you paid before today. They move no balance.',
+    paidCountHint:
+      'Instalments that you paid before today. They move no balance.',
     bases: {total: 'Total to repay', instalment: 'Each instalment'},
     basisOptions: {total: 'By total', instalment: 'By instalment'},
     totalHint: 'Interest included.',
-    lastInstalment: 'Last instalment',
+    lastInstalment: 'Last, on {{date}}',
     errors: {
       dueDate: 'The due date cannot be before the date of the debt.',
       belowPaid: 'That is less than has already been repaid.',

@@ -6,7 +6,7 @@ export const assets: Translations['assets'] = {
   addAccount: '添加账户',
   addDebt: '添加债务',
   netWorth: '净资产',
-  netWorthAt: '{{month}}底的净资产',
+  monthEnd: '{{month}}底：{{amount}}',
   owned: '总资产',
   owed: '总负债',
   now: '现在',
@@ -64,7 +64,7 @@ export const assets: Translations['assets'] = {
   },
   history: {
     opening: '初始余额',
-    openingSection: '起始',
+    addedOn: '{{date}}添加',
     openingHint: '之后的余额都会随之变化。',
     openingSaved: '初始余额已修改',
     adjustment: '余额调整',
@@ -72,9 +72,7 @@ export const assets: Translations['assets'] = {
     adjustmentDeleted: '已删除余额调整',
     balanceAfter: '余额 {{amount}}',
     alreadyIncluded: '已含在余额中',
-    debt: {borrowed: '借入', lent: '借出'},
-    payment: {borrowed: '还款', lent: '收回借款'},
-    instalment: '分期还款',
+    payments: {borrowed: '还款', lent: '收回借款', instalment: '分期还款'},
     empty: '使用这个账户的账目、转账和还款会显示在这里。',
   },
 };

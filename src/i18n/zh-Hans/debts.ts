@@ -30,6 +30,7 @@ export const debts: Translations['debts'] = {
   actions: {
     settle: '结清',
     settleHint: '结束这笔债务，不改变账户余额。',
+    deleteHint: '它对账户余额的影响也会撤销。',
     restoreNamed: '恢复“{{name}}”',
     repay: '记录还款',
     pay: '还 {{amount}}',
@@ -42,7 +43,7 @@ export const debts: Translations['debts'] = {
     deleted: '已删除“{{name}}”',
     paymentSaved: '已记录还款 {{amount}}',
     paymentDeleted: '已删除还款',
-    repaid: '“{{name}}”已全部还清',
+    repaid: '已全部还清，移到了“已结束”',
   },
   restoreDialog: {
     title_one: '删除最后一笔还款？',
@@ -78,7 +79,7 @@ export const debts: Translations['debts'] = {
   },
   payment: {
     remainingHint: '还剩 {{amount}} 未还',
-    overpayment: '超过了未还的金额。',
+    overpayment: '超过了未还的金额（{{amount}}）。',
     accounts: {borrowed: '付款账户', lent: '收款账户'},
     delete: '删除还款',
   },
@@ -113,7 +114,7 @@ export const debts: Translations['debts'] = {
     bases: {total: '应还总额', instalment: '每期金额'},
     basisOptions: {total: '按总额', instalment: '按每期'},
     totalHint: '含利息。',
-    lastInstalment: '最后一期',
+    lastInstalment: '末期（{{date}}）',
     errors: {
       dueDate: '到期日不能早于借款日期。',
       belowPaid: '不能少于已还的金额。',

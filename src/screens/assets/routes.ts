@@ -1,8 +1,13 @@
 import type {ScreenLoaders} from '../../navigation/screenLoaders';
+import {AccountDetailScreen} from './AccountDetailScreen';
 import {AccountEditorScreen} from './AccountEditorScreen';
 
-export type AssetsParamList = {AccountEditor: {accountId?: string} | undefined};
+export type AssetsParamList = {
+  AccountDetail: {accountId: string};
+  AccountEditor: {accountId?: string} | undefined;
+};
 
 export const ASSETS_SCREENS: ScreenLoaders<AssetsParamList> = {
+  AccountDetail: () => AccountDetailScreen,
   AccountEditor: () => AccountEditorScreen,
 };

@@ -2,7 +2,7 @@ import {getNextSortIndex} from '../../domain/catalog';
 import {toLocalDate, toLocalDateTime} from '../../domain/dates';
 import {type Amount, isZero, subtractAmounts} from '../../domain/money';
 import {createRecordBase} from '../../domain/records';
-import type {Account} from '../../types/records';
+import type {Account, BalanceAdjustment} from '../../types/records';
 import {
   selectAccountsById,
   selectAllAccounts,
@@ -61,4 +61,10 @@ export function adjustBalance(
       }),
     );
   };
+}
+
+export function deleteAdjustment(
+  adjustment: BalanceAdjustment,
+): AppThunk<UndoBatch> {
+  return saveRecords({balanceAdjustments: [{...adjustment, deleted: true}]});
 }

@@ -39,7 +39,13 @@ export const selectAccountHistory = createSelector(
     (_state: RootState, accountId: string) => accountId,
     (_state: RootState, _accountId: string, limit: number) => limit,
   ],
-  (partitions, nonEntryMovements, balance, accountId, limit): AccountHistory => {
+  (
+    partitions,
+    nonEntryMovements,
+    balance,
+    accountId,
+    limit,
+  ): AccountHistory => {
     const nonEntryMovementsByMonth = groupBy(
       nonEntryMovements.filter(movement => movement.accountId === accountId),
       movement => getMonth(movement.occurredAt),
