@@ -1,10 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {FieldFrameProps} from '../../components/form/FieldFrame';
 import {OptionField} from '../../components/form/PickerField';
 import {useRecordOptions} from '../../components/pickers/useRecordOptions';
-import {useAppSelector} from '../../store/hooks';
-import {selectAccountsById} from '../../store/records/catalogSelectors';
+import {useRecordNames} from '../../hooks/useRecordNames';
 
 interface AccountFieldProps extends FieldFrameProps {
   value: string | null;
@@ -16,17 +14,14 @@ export function AccountField({
   hint,
   ...fieldProps
 }: AccountFieldProps): ReactElement {
-  const {t} = useTranslation();
   const {listOptionalAccountOptions} = useRecordOptions();
-  const account = useAppSelector(selectAccountsById).get(
-    fieldProps.value ?? '',
-  );
+  const {getAccountName} = useRecordNames();
   return (
     <OptionField
       {...fieldProps}
-      hint={account && hint}
+      hint={fieldProps.value === null ? undefined : hint}
       options={listOptionalAccountOptions()}
-      fallbackText={account?.name ?? t('common.unknownAccount')}
+      fallbackText={getAccountName(fieldProps.value)}
     />
   );
 }

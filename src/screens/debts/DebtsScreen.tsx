@@ -56,7 +56,7 @@ export function DebtsScreen({navigation}: ScreenProps<'Debts'>): ReactElement {
           ]}
         />
       </Card>
-      <SegmentedControl
+      <SegmentedControl<DebtStatus>
         value={status}
         onChange={setStatus}
         segments={STATUSES.map(value => ({

@@ -12,9 +12,9 @@ import {
 import type {DebtProgress} from '../../domain/debts/progress';
 import type {TimelineItem} from '../../domain/debts/timeline';
 import {type Amount, clampToZero, subtractAmounts} from '../../domain/money';
+import {useRecordNames} from '../../hooks/useRecordNames';
 import {selectToday} from '../../store/clockSlice';
 import {useAppSelector} from '../../store/hooks';
-import {selectAccountsById} from '../../store/records/catalogSelectors';
 import {DEBT_TILES} from './debtTiles';
 import {usePaymentSheet} from './usePaymentSheet';
 
@@ -37,14 +37,12 @@ export function TimelineRow({progress, item}: TimelineRowProps): ReactElement {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   const today = useAppSelector(selectToday);
-  const accountsById = useAppSelector(selectAccountsById);
+  const {getAccountName} = useRecordNames();
   const {debt} = progress;
   const showPaymentSheet = usePaymentSheet(debt);
 
   const appendAccount = (text: string, accountId: string | null): string =>
-    accountId === null
-      ? text
-      : `${text} · ${accountsById.get(accountId)?.name ?? t('common.unknownAccount')}`;
+    accountId === null ? text : `${text} · ${getAccountName(accountId)}`;
 
   const describeInstalment = (
     instalment: Instalment,
