@@ -12,6 +12,7 @@ for (const scene of discoverScenes(selection.only)) {
   for (const variant of listVariants(selection)) {
     test(formatVariantName(scene.id, variant), async ({app}) => {
       await openScene(app, scene, variant);
+      await app.page.evaluate(() => dispatchEvent(new Event('restoreTimers')));
 
       const violations = [
         ...(await app.page.evaluate(() =>

@@ -11,6 +11,13 @@ export const test = base.extend<{app: PreviewDriver}, {sharedPage: Page}>({
     async ({browser}, provide, {project}) => {
       const context = await browser.newContext(project.use);
       context.setDefaultTimeout(project.use.actionTimeout ?? 0);
+      // A scene may replace `setTimeout` to suspend a task, but axe needs it.
+      await context.addInitScript(() => {
+        const {setTimeout} = window;
+        addEventListener('restoreTimers', () => {
+          window.setTimeout = setTimeout;
+        });
+      });
       await provide(await context.newPage());
       await context.close();
     },

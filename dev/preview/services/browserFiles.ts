@@ -12,11 +12,17 @@ function toPickedFile(file: File): PickedFile {
 }
 
 export function createBrowserFiles(): Files {
+  // Outside the document, an input can be garbage collected while its dialog is open.
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.hidden = true;
+  document.body.append(input);
+
   return {
     pickFile: () =>
       new Promise(resolve => {
-        const input = document.createElement('input');
-        input.type = 'file';
+        // Picking the same file again must also fire `change`.
+        input.value = '';
         input.oncancel = () => resolve(null);
         input.onchange = () => {
           const file = input.files?.[0];
