@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AmountText} from '../../components/AmountText';
 import {Card, RowCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {StackHeader} from '../../components/Header';
@@ -24,6 +23,7 @@ import {usePaceLabel} from './usePaceLabel';
 function ArchivedPlanRow({progress}: {progress: PlanProgress}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {formatMoney} = useFormat();
   const planActions = usePlanActions();
   const paceLabel = usePaceLabel(progress);
   const {plan, savedAmount} = progress;
@@ -45,12 +45,10 @@ function ArchivedPlanRow({progress}: {progress: PlanProgress}): ReactElement {
     <SwipeRow recordId={plan.id} actions={actions}>
       <Row
         {...getAccessibilityActionProps(actions)}
-        isSingleLine
         hasChevron
         tile={{icon: plan.icon, color: plan.color}}
         title={plan.name}
-        subtitle={paceLabel?.text}
-        trailing={<AmountText amount={savedAmount} />}
+        subtitle={`${formatMoney(savedAmount)} · ${paceLabel?.text}`}
         onPress={() => navigation.navigate('PlanDetail', {planId: plan.id})}
       />
     </SwipeRow>

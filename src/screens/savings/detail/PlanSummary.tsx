@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/Icon';
 import {Stat, StatRow} from '../../../components/Stat';
@@ -18,6 +18,9 @@ import {useProgressIndicator} from '../useProgressIndicator';
 import {PlanNotice} from './PlanNotice';
 import {ProgressRing} from './ProgressRing';
 
+// The width of one character of the saved amount at its smallest size.
+const MIN_CHARACTER_WIDTH = 9;
+
 interface PlanSummaryProps {
   progress: PlanProgress;
 }
@@ -27,20 +30,20 @@ function SavedCard({progress}: PlanSummaryProps): ReactElement {
   const indicator = useProgressIndicator(progress);
   const {formatMoney} = useFormat();
   const paceLabel = usePaceLabel(progress);
+  const {fontScale} = useWindowDimensions();
   const {plan, savedAmount, target} = progress;
+  const savedText = formatMoney(savedAmount);
+  // Moves the figures below the ring when the amount would be cut off beside it.
+  const flexBasis = savedText.length * MIN_CHARACTER_WIDTH * fontScale;
   return (
-    <Card style={[layout.row, styles.savedCard]}>
+    <Card style={[layout.wrappingRow, styles.savedCard]}>
       {indicator === null ? (
         <IconTile icon={plan.icon} color={plan.color} size={64} />
       ) : (
         <ProgressRing {...indicator} />
       )}
-      <View style={[layout.fill, layout.tightStack]}>
-        <Stat
-          isMain
-          label={t('savings.detail.saved')}
-          value={formatMoney(savedAmount)}
-        />
+      <View style={[layout.tightStack, styles.figures, {flexBasis}]}>
+        <Stat isMain label={t('savings.detail.saved')} value={savedText} />
         {target !== null && (
           <Text shrinksToFit variant="caption" color="textSecondary">
             {t('savings.ofTarget', {amount: formatMoney(target)})}
@@ -108,5 +111,10 @@ export function PlanSummary({progress}: PlanSummaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  savedCard: {gap: SPACING.lg, paddingVertical: SPACING.md},
+  figures: {flexGrow: 1, flexShrink: 1},
+  savedCard: {
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });

@@ -39,10 +39,13 @@ export function SlotGrid({
   );
   const startIndex = pageIndex * PAGE_SIZE;
   const endIndex = Math.min(slotCount, startIndex + PAGE_SIZE);
-  const title = t(`savings.periodRange.${unit}`, {
-    first: startIndex + 1,
-    last: endIndex,
-  });
+  const title =
+    endIndex === startIndex + 1
+      ? t(`savings.period.${unit}`, {number: endIndex})
+      : t(`savings.periodRange.${unit}`, {
+          first: startIndex + 1,
+          last: endIndex,
+        });
   return (
     <View style={layout.tightStack}>
       <View style={[layout.spacedRow, styles.header]}>
