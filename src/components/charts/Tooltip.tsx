@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {layout} from '../../theme/layout';
 import {RADIUS, SPACING} from '../../theme/tokens';
 import {createStyles} from '../../theme/useTheme';
 import {Text} from '../Text';
@@ -23,18 +22,10 @@ export function Tooltip({title, value, ratio}: TooltipProps): ReactElement {
     <View style={styles.row}>
       <View style={{flexGrow: ratio}} />
       <View style={styles.bubble}>
-        <Text
-          shrinksToFit
-          variant="caption"
-          color="onInverseSurface"
-          style={layout.shrink}>
+        <Text variant="caption" color="onInverseSurface">
           {title}
         </Text>
-        <Text
-          shrinksToFit
-          variant="caption"
-          color="onInverseSurface"
-          style={styles.value}>
+        <Text variant="caption" color="onInverseSurface" style={styles.value}>
           {value}
         </Text>
       </View>
@@ -47,13 +38,14 @@ const useStyles = createStyles(({colors}) => ({
   row: {flexDirection: 'row'},
   bubble: {
     flexDirection: 'row',
-    alignItems: 'center',
     flexShrink: 1,
-    gap: SPACING.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.sm + 2,
     paddingVertical: SPACING.xs + 1,
     borderRadius: RADIUS.tile - 4,
     backgroundColor: colors.inverseSurface,
   },
-  value: {flexShrink: 1, fontWeight: '700', fontVariant: ['tabular-nums']},
+  value: {fontWeight: '700', fontVariant: ['tabular-nums']},
 }));

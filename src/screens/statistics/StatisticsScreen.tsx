@@ -1,6 +1,6 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {TabHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -24,6 +24,8 @@ import {LedgerChip, MeasureChip, PlanChip} from './FilterChips';
 import {PeriodBar} from './PeriodBar';
 import {SavingsStatistics} from './SavingsStatistics';
 
+/** Holds the title and the subject switch at a font scale of 1. */
+const MIN_HEADER_WIDTH = 320;
 const SUBJECTS = ['Savings', 'Bookkeeping'] as const;
 type Subject = (typeof SUBJECTS)[number];
 
@@ -41,6 +43,8 @@ function useLedgerId(): [string | null, (ledgerId: string | null) => void] {
 
 export function StatisticsScreen(): ReactElement {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const hasRoomInHeader = width / fontScale >= MIN_HEADER_WIDTH;
   const today = useAppSelector(selectToday);
   const [subject, setSubject] = useState<Subject>('Bookkeeping');
   const [unit, setUnit] = useState<PeriodUnit>('week');
@@ -55,22 +59,28 @@ export function StatisticsScreen(): ReactElement {
   const period = useMemo(() => getPeriod(unit, date), [unit, date]);
   const scope = useMemo(() => ({range: period, ledgerId}), [period, ledgerId]);
 
+  const subjectSwitch = (
+    <SegmentedControl<Subject>
+      segments={SUBJECTS.map(value => ({
+        value,
+        label: t(`common.tabs.${value}`),
+      }))}
+      value={subject}
+      onChange={setSubject}
+    />
+  );
+
   return (
     <Screen
       isTab
       header={
         <TabHeader title={t('common.tabs.Statistics')}>
-          <SegmentedControl<Subject>
-            segments={SUBJECTS.map(value => ({
-              value,
-              label: t(`common.tabs.${value}`),
-            }))}
-            value={subject}
-            onChange={setSubject}
-            style={styles.subjects}
-          />
+          {hasRoomInHeader && (
+            <View style={styles.subjects}>{subjectSwitch}</View>
+          )}
         </TabHeader>
       }>
+      {!hasRoomInHeader && subjectSwitch}
       <SegmentedControl<PeriodUnit>
         segments={PERIOD_UNITS.map(value => ({
           value,
@@ -118,5 +128,5 @@ export function StatisticsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   units: {marginTop: SPACING.xs},
-  subjects: {maxWidth: '68%', marginHorizontal: 10},
+  subjects: {marginHorizontal: 10},
 });

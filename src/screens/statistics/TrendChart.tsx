@@ -88,15 +88,18 @@ export function TrendChart({
           peakAmount: formatMoney(peakPoint.amount ?? ZERO_AMOUNT),
         })}
       />
+      {elapsed && isYear && (
+        <View style={styles.monthlyAverage}>
+          {' '}
+          <LegendItem
+            label={t('statistics.monthlyAverage')}
+            value={formatMoney(elapsed.bucketAverage)}
+            line={averageLine}
+          />
+        </View>
+      )}
       <View style={[layout.spacedRow, styles.footer]}>
-        <View style={[layout.tightStack, layout.fill]}>
-          {elapsed && isYear && (
-            <LegendItem
-              label={t('statistics.monthlyAverage')}
-              value={formatMoney(elapsed.bucketAverage)}
-              line={averageLine}
-            />
-          )}
+        <View style={layout.fill}>
           {elapsed && (
             <LegendItem
               label={t('statistics.dailyAverage')}
@@ -133,6 +136,7 @@ export function TrendChart({
 }
 
 const styles = StyleSheet.create({
+  monthlyAverage: {marginTop: SPACING.lg, marginBottom: -SPACING.sm},
   footer: {
     minHeight: MIN_TOUCH_SIZE,
     marginTop: SPACING.xs,
