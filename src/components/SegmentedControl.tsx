@@ -18,6 +18,8 @@ interface SegmentedControlProps<Value> {
   segments: Segment<Value>[];
   value: Value;
   onChange(value: Value): void;
+  /** Drops the labels' padding, for a full-width control with long labels. */
+  isDense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,6 +27,7 @@ export function SegmentedControl<Value extends string>({
   segments,
   value,
   onChange,
+  isDense = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -45,6 +48,7 @@ export function SegmentedControl<Value extends string>({
               style={[
                 layout.centered,
                 styles.pill,
+                isDense && styles.densePill,
                 isSelected && styles.selectedPill,
               ]}>
               {segment.icon ? (
@@ -80,5 +84,6 @@ const useStyles = createStyles(({colors}) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.capsule,
   },
+  densePill: {paddingHorizontal: 2},
   selectedPill: {backgroundColor: colors.primary},
 }));

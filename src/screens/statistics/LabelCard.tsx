@@ -42,6 +42,7 @@ export function LabelCard({
   return (
     <TitledCard title={t('statistics.labels')}>
       <SegmentedControl<LabelKind>
+        isDense
         segments={LABEL_KINDS.map(value => ({
           value,
           label: t(`common.labelKinds.${value}`),
