@@ -1,41 +1,36 @@
 import {uniqBy} from 'lodash-es';
 import type {Entry} from '../../types/records';
-import {foldSearchText, foldSearchTexts} from '../search/searchText';
+import {
+  createExactPattern,
+  createSubstringPattern,
+} from '../search/textPattern';
 
-/** A note, with the category of its latest entry. */
-export interface NoteUsage {
-  note: string;
-  foldedNote: string;
-  categoryId: string | null;
-}
+/* Every `entries` parameter is ordered newest first. */
 
 const MAX_SUGGESTION_COUNT = 8;
 
-/** One usage for each distinct note of `entries`, which are ordered newest first. */
-export function listNoteUsages(entries: readonly Entry[]): NoteUsage[] {
-  const foldedNotes = foldSearchTexts(entries.map(entry => entry.note));
-  const usages = entries.map(({note, categoryId}, index) => ({
-    note,
-    foldedNote: foldedNotes[index] ?? '',
-    categoryId,
-  }));
-  return uniqBy(usages, 'foldedNote').filter(({note}) => note !== '');
+/** The latest entry of each distinct note. */
+export function listNotedEntries(entries: readonly Entry[]): Entry[] {
+  return uniqBy(
+    entries.filter(entry => entry.note !== ''),
+    entry => entry.note.toLowerCase(),
+  );
 }
 
-export function suggestNotes(
-  usages: readonly NoteUsage[],
+export function suggestEntries(
+  entries: readonly Entry[],
   typedNote: string,
-): NoteUsage[] {
-  const foldedText = foldSearchText(typedNote.trim());
-  return usages
-    .filter(usage => usage.foldedNote.includes(foldedText))
+): Entry[] {
+  const pattern = createSubstringPattern(typedNote.trim());
+  return entries
+    .filter(entry => pattern.test(entry.note))
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 
-export function findNoteUsage(
-  usages: readonly NoteUsage[],
+export function findEntryByNote(
+  entries: readonly Entry[],
   note: string,
-): NoteUsage | undefined {
-  const foldedNote = foldSearchText(note.trim());
-  return usages.find(usage => usage.foldedNote === foldedNote);
+): Entry | undefined {
+  const pattern = createExactPattern(note.trim());
+  return entries.find(entry => pattern.test(entry.note));
 }

@@ -1,8 +1,9 @@
 import type {Category, Entry, Label} from '../../types/records';
 import {getDate} from '../dates';
 import {compareAmounts} from '../money';
+import {getAmountPrefix} from './amountPrefix';
 import type {EntryFilter} from './entryFilter';
-import {foldSearchText, getAmountPrefix, splitSearchTerms} from './searchText';
+import {createSubstringPattern} from './textPattern';
 
 export interface SearchRequest {
   /** Each word must occur in the note, the category, a label or the amount. */
@@ -18,16 +19,19 @@ export interface SearchCatalog {
   labelsById: ReadonlyMap<string, Label>;
 }
 
-/** `foldedNote` is the entry's note after `foldSearchText`. */
-export type EntryMatcher = (entry: Entry, foldedNote: string) => boolean;
+export type EntryMatcher = (entry: Entry) => boolean;
 
 function collectIds<T>(
   recordsById: ReadonlyMap<string, T>,
   isMatch: (record: T) => boolean,
 ): Set<string | null> {
-  return new Set(
-    [...recordsById].filter(([, record]) => isMatch(record)).map(([id]) => id),
-  );
+  const ids = new Set<string | null>();
+  recordsById.forEach((record, id) => {
+    if (isMatch(record)) {
+      ids.add(id);
+    }
+  });
+  return ids;
 }
 
 function hasAnyLabel(entry: Entry, labelIds: Set<string | null>): boolean {
@@ -39,21 +43,20 @@ function createTermMatcher(
   {getCategoryName}: SearchRequest,
   {categoriesById, labelsById}: SearchCatalog,
 ): EntryMatcher {
-  const hasTerm = (name: string): boolean =>
-    foldSearchText(name).includes(term);
+  const pattern = createSubstringPattern(term);
   const namedCategoryIds = collectIds(categoriesById, category =>
-    hasTerm(getCategoryName(category)),
+    pattern.test(getCategoryName(category)),
   );
   const categoryIds = collectIds(
     categoriesById,
     ({id, parentId}) =>
       namedCategoryIds.has(id) || namedCategoryIds.has(parentId),
   );
-  const labelIds = collectIds(labelsById, label => hasTerm(label.name));
+  const labelIds = collectIds(labelsById, label => pattern.test(label.name));
   const amountPrefix = getAmountPrefix(term);
-  return (entry, foldedNote) =>
-    foldedNote.includes(term) ||
-    categoryIds.has(entry.categoryId) ||
+  return entry =>
+    pattern.test(entry.note) ||
+    (categoryIds.size > 0 && categoryIds.has(entry.categoryId)) ||
     hasAnyLabel(entry, labelIds) ||
     (amountPrefix !== null && entry.amount.startsWith(amountPrefix));
 }
@@ -115,20 +118,18 @@ function createFilterMatchers(
   return matchers;
 }
 
-/** Resolves names to id sets once, so that a test of an entry folds no text. */
+/** Resolves names to id sets once, so that only the note is matched for each entry. */
 export function createEntryMatcher(
   request: SearchRequest,
   catalog: SearchCatalog,
 ): EntryMatcher {
+  const terms = request.query.match(/\S+/g) ?? [];
   const isLive: EntryMatcher = entry => !entry.deleted;
   return [
     ...createFilterMatchers(request.filter, catalog),
-    ...splitSearchTerms(request.query).map(term =>
-      createTermMatcher(term, request, catalog),
-    ),
+    ...terms.map(term => createTermMatcher(term, request, catalog)),
   ].reduceRight(
-    (matchesRest, matcher) => (entry, foldedNote) =>
-      matcher(entry, foldedNote) && matchesRest(entry, foldedNote),
+    (matchesRest, matcher) => entry => matcher(entry) && matchesRest(entry),
     isLive,
   );
 }

@@ -1,12 +1,15 @@
-import {sortBy} from 'lodash-es';
-import {type ReactElement, useMemo, useState} from 'react';
+import {sortBy, union} from 'lodash-es';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {SearchField} from '../../components/SearchField';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Text} from '../../components/Text';
-import {foldSearchText, foldSearchTexts} from '../../domain/search/searchText';
+import {
+  createExactPattern,
+  createSubstringPattern,
+} from '../../domain/search/textPattern';
 import {MAX_NAME_LENGTH, sanitizeText} from '../../domain/text';
 import {useAppSelector} from '../../store/hooks';
 import {selectLabels} from '../../store/records/catalogSelectors';
@@ -32,38 +35,26 @@ export function LabelPicker({
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const visibleLabels = useAppSelector(selectLabels);
-  const candidates = useMemo(() => {
-    const labels = [
-      ...selectedLabels.filter(label => label.deleted),
-      ...visibleLabels,
-    ];
-    const foldedNames = foldSearchTexts(labels.map(label => label.name));
-    return labels.map((label, index) => ({
-      label,
-      foldedName: foldedNames[index] ?? '',
-      isSelected: selectedLabels.includes(label),
-    }));
-  }, [selectedLabels, visibleLabels]);
+  // An entry keeps a label after that was hidden.
+  const labels = union(visibleLabels, selectedLabels);
   const name = sanitizeText(query, MAX_NAME_LENGTH);
-  const foldedQuery = foldSearchText(name);
+  const substringPattern = createSubstringPattern(name);
+  const exactPattern = createExactPattern(name);
+  const isSelected = (label: Label): boolean => selectedLabels.includes(label);
+  const hasTypedName = (label: Label): boolean => exactPattern.test(label.name);
 
   const renderKind = (kind: LabelKind): ReactElement => {
     const kindName = t(`common.labelKinds.${kind}`);
-    const matches = candidates.filter(
-      ({label, foldedName}) =>
-        label.kind === kind && foldedName.includes(foldedQuery),
+    const matches = labels.filter(
+      label => label.kind === kind && substringPattern.test(label.name),
     );
-    const canCreate =
-      onCreate &&
-      name !== '' &&
-      matches.every(({foldedName}) => foldedName !== foldedQuery);
+    const canCreate = onCreate && name !== '' && !matches.some(hasTypedName);
     const omittedCount = matches.length - MAX_CHIP_COUNT;
-    const shownMatches =
+    const shownLabels =
       omittedCount > 0
         ? sortBy(
             matches,
-            ({isSelected, foldedName}) =>
-              !isSelected && foldedName !== foldedQuery,
+            label => !isSelected(label) && !hasTypedName(label),
           ).slice(0, MAX_CHIP_COUNT)
         : matches;
     return (
@@ -76,12 +67,12 @@ export function LabelPicker({
           </Text>
         </SectionHeader>
         <View style={layout.wrappingRow}>
-          {shownMatches.map(({label, isSelected}) => (
+          {shownLabels.map(label => (
             <Chip
               key={label.id}
               label={label.name}
-              icon={isSelected ? 'check' : undefined}
-              isSelected={isSelected}
+              icon={isSelected(label) ? 'check' : undefined}
+              isSelected={isSelected(label)}
               onPress={() => {
                 onToggle(label);
                 setQuery('');

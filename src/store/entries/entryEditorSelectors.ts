@@ -1,8 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {
-  listNoteUsages,
-  findNoteUsage,
-  type NoteUsage,
+  findEntryByNote,
+  listNotedEntries,
 } from '../../domain/bookkeeping/noteSuggestions';
 import type {CategoryType, Entry, EntryType} from '../../types/records';
 import {selectAccounts, selectCategoryTree} from '../records/catalogSelectors';
@@ -33,11 +32,11 @@ const selectRecentEntries = createSelector(
   },
 );
 
-/** The distinct notes of the recent entries of one type, newest first. */
-export const selectNoteUsages = createSelector(
+/** The latest entry of each recent note of one type, newest first. */
+export const selectNotedEntries = createSelector(
   [selectRecentEntries, (_state: RootState, type: EntryType) => type],
-  (entries, type): NoteUsage[] =>
-    listNoteUsages(entries.filter(entry => entry.type === type)),
+  (entries, type): Entry[] =>
+    listNotedEntries(entries.filter(entry => entry.type === type)),
 );
 
 const selectVisibleCategoryIds = createSelector([selectCategoryTree], tree =>
@@ -52,9 +51,9 @@ export function selectNoteCategoryId(
   type: CategoryType,
   note: string,
 ): string | undefined {
-  const usage = findNoteUsage(selectNoteUsages(state, type), note);
+  const entry = findEntryByNote(selectNotedEntries(state, type), note);
   return selectVisibleCategoryIds(state, type).find(
-    id => id === usage?.categoryId,
+    id => id === entry?.categoryId,
   );
 }
 

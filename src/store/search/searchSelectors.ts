@@ -15,7 +15,6 @@ import {
   combineMonthResults,
   type SearchResult,
 } from '../../domain/search/searchResult';
-import {foldSearchTexts} from '../../domain/search/searchText';
 import type {Entry} from '../../types/records';
 import {
   selectCategoriesById,
@@ -31,10 +30,6 @@ import type {RootState} from '../types';
 /** Returns a month's matches, newest first, or null when it has none. */
 export type MonthSearch = (partition: readonly Entry[]) => EntryGroup | null;
 
-const getFoldedNotes = memoizeByPartition<Entry, string[]>(partition =>
-  foldSearchTexts(partition.map(entry => entry.note)),
-);
-
 const selectSearchCatalog = createSelector(
   [selectCategoriesById, selectLabelsById],
   (categoriesById, labelsById): SearchCatalog => ({categoriesById, labelsById}),
@@ -46,10 +41,7 @@ export const selectMonthSearch = createSelector(
   (catalog, request): MonthSearch => {
     const isMatch = createEntryMatcher(request, catalog);
     return memoizeByPartition(partition => {
-      const foldedNotes = getFoldedNotes(partition);
-      const entries = partition
-        .filter((entry, index) => isMatch(entry, foldedNotes[index] ?? ''))
-        .sort(compareEntriesNewestFirst);
+      const entries = partition.filter(isMatch).sort(compareEntriesNewestFirst);
       return entries[0]
         ? createEntryGroup(getMonth(entries[0].occurredAt), entries)
         : null;

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RowCard} from '../../../components/Card';
-import {getRecordTile, TRANSFER_TILE} from '../../../components/recordTiles';
+import {getEntryTile} from '../../../components/recordTiles';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
-import {suggestNotes} from '../../../domain/bookkeeping/noteSuggestions';
+import {suggestEntries} from '../../../domain/bookkeeping/noteSuggestions';
 import {useRecordNames} from '../../../hooks/useRecordNames';
-import {selectNoteUsages} from '../../../store/entries/entryEditorSelectors';
+import {selectNotedEntries} from '../../../store/entries/entryEditorSelectors';
 import {useAppSelector} from '../../../store/hooks';
 import {selectCategoriesById} from '../../../store/records/catalogSelectors';
 import type {EntryType} from '../../../types/records';
@@ -25,29 +25,28 @@ export function NoteSuggestions({
   const {t} = useTranslation();
   const {getCategoryName} = useRecordNames();
   const categoriesById = useAppSelector(selectCategoriesById);
-  const usages = useAppSelector(state => selectNoteUsages(state, type));
+  const entries = useAppSelector(state => selectNotedEntries(state, type));
   return (
     <>
-      {usages.length === 0 && (
+      {entries.length === 0 && (
         <Text variant="caption" color="textSecondary" align="center">
           {t('bookkeeping.editor.suggestionHint')}
         </Text>
       )}
       <RowCard>
-        {suggestNotes(usages, note).map(usage => (
+        {suggestEntries(entries, note).map(entry => (
           <Row
-            key={usage.foldedNote}
+            key={entry.id}
             isSingleLine
-            title={usage.note}
+            title={entry.note}
             value={
-              usage.categoryId ? getCategoryName(usage.categoryId) : undefined
+              entry.categoryId ? getCategoryName(entry.categoryId) : undefined
             }
-            tile={
-              usage.categoryId
-                ? getRecordTile(categoriesById.get(usage.categoryId))
-                : TRANSFER_TILE
-            }
-            onPress={() => onSelect(usage.note)}
+            tile={getEntryTile(
+              entry,
+              categoriesById.get(entry.categoryId ?? ''),
+            )}
+            onPress={() => onSelect(entry.note)}
           />
         ))}
       </RowCard>

@@ -1,0 +1,283 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createFakeServices} from '../../../dev/fakes/createFakeServices';
+import {
+  createAccount,
+  createCategory,
+  createEntry,
+  createLabel,
+} from '../../../test/factories';
+import type {StoreOptions, TestDevice} from '../../../test/openStore';
+import {
+  changeAppState,
+  fillField,
+  flushUpdates,
+  openTab,
+  press,
+  renderApp,
+} from '../../../test/renderApp';
+import {selectMonthEntries} from '../../store/records/entrySelectors';
+import {deleteEntries} from '../../store/entries/entryThunks';
+
+const ACCOUNTS = [
+  createAccount({id: 'checking', openingBalance: '500.00'}),
+  createAccount({id: 'cash', name: 'Wallet', kind: 'cash', sortIndex: 1}),
+];
+
+async function openBookkeeping(options?: StoreOptions) {
+  const device = await renderApp(options);
+  await openTab('Bookkeeping');
+  return device;
+}
+
+async function openEditor(options?: StoreOptions) {
+  const device = await openBookkeeping(options);
+  await press('Add entry');
+  return device;
+}
+
+async function pressKeys(...keys: string[]) {
+  for (const key of keys) {
+    await press(key);
+  }
+}
+
+function listEntries({store}: TestDevice) {
+  return selectMonthEntries(store.getState(), '2027-03');
+}
+
+async function runRowAction(name: RegExp, actionName: string) {
+  fireEvent(screen.getByRole('button', {name}), 'accessibilityAction', {
+    nativeEvent: {actionName},
+  });
+  await flushUpdates();
+}
+
+it('acceptance check 6: an expense of 120 takes a balance of 500 to 380, and deleting it restores 500', async () => {
+  await openEditor({records: {accounts: ACCOUNTS.slice(0, 1)}});
+  await pressKeys('1', '2', '0', 'Account, No account');
+  await press(/Checking/, 'radio');
+  await press('Save');
+  await openTab('Assets');
+  expect(screen.getByRole('button', {name: /Checking/})).toHaveTextContent(
+    /\$380\.00/,
+  );
+
+  await openTab('Bookkeeping');
+  await press(/Food/);
+  await press('Delete');
+  await openTab('Assets');
+  expect(screen.getByRole('button', {name: /Checking/})).toHaveTextContent(
+    /\$500\.00/,
+  );
+});
+
+describe('the editor', () => {
+  it('records an expense with "+", the digits and Save', async () => {
+    await openEditor();
+    await pressKeys('4', '2', 'Save');
+    expect(screen.getByRole('button', {name: /Food/})).toHaveTextContent(
+      /−\$42\.00/,
+    );
+  });
+
+  it.each(['Save', 'Save and add another'])(
+    'creates one entry on a double tap of "%s"',
+    async name => {
+      const device = await openEditor();
+      await press('5');
+      const button = screen.getByRole('button', {name});
+      fireEvent.press(button);
+      fireEvent.press(button);
+      await flushUpdates();
+      expect(listEntries(device)).toHaveLength(1);
+    },
+  );
+
+  it('shows a message and saves nothing for an amount of zero', async () => {
+    const device = await openEditor();
+    await pressKeys('0', 'Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Amount must be between 0.01 and 999,999,999.99.',
+    );
+    expect(listEntries(device)).toEqual([]);
+  });
+
+  it('starts the next entry with the last account and category, and no note', async () => {
+    const device = await openEditor({records: {accounts: ACCOUNTS}});
+    await press('Transport', 'radio');
+    await pressKeys('3', 'Account, No account');
+    await press(/Wallet/, 'radio');
+    await fillField('Note', 'Bus');
+    await press('Save and add another');
+    device.services.clock.advance(1000);
+    await pressKeys('4', 'Save');
+    const choices = {
+      accountId: 'cash',
+      categoryId: 'category.expense.transport',
+    };
+    expect(listEntries(device)).toMatchObject([
+      {...choices, amount: '4.00', note: ''},
+      {...choices, amount: '3.00', note: 'Bus'},
+    ]);
+  });
+
+  describe('with an earlier note', () => {
+    const records = {
+      entries: [
+        createEntry({note: 'Cinema', categoryId: 'category.expense.fun'}),
+      ],
+    };
+
+    it('fills in the category of a suggested note', async () => {
+      await openEditor({records});
+      fireEvent(screen.getByLabelText('Note'), 'focus');
+      await fillField('Note', 'cin');
+      await press(/Cinema/);
+      expect(screen.getByRole('radio', {name: 'Fun'})).toBeChecked();
+    });
+
+    it('keeps a category that the user chose', async () => {
+      await openEditor({records});
+      await press('Gifts', 'radio');
+      await fillField('Note', 'Cinema');
+      expect(screen.getByRole('radio', {name: 'Gifts'})).toBeChecked();
+    });
+  });
+
+  it('saves a subcategory', async () => {
+    const categories = [
+      createCategory({id: 'coffee', parentId: 'category.expense.food'}),
+    ];
+    const device = await openEditor({records: {categories}});
+    await press('Coffee', 'checkbox');
+    await pressKeys('3', 'Save');
+    expect(listEntries(device)).toMatchObject([{categoryId: 'coffee'}]);
+  });
+
+  it('replaces a member with one created on the spot', async () => {
+    await openEditor({records: {labels: [createLabel()]}});
+    await press('Labels, None');
+    await press('Sam', 'checkbox');
+    await fillField('Find or create a label', 'Alex');
+    await pressKeys('Member, Create “Alex”', 'Done');
+    expect(screen.getByRole('button', {name: 'Labels, Alex'})).toBeVisible();
+  });
+
+  it('refuses a transfer from an account to itself', async () => {
+    await openEditor({
+      records: {accounts: ACCOUNTS},
+      preferences: {lastAccountId: 'checking'},
+    });
+    await press('Transfer', 'radio');
+    await pressKeys('5', 'To, Choose');
+    await press(/Checking/, 'radio');
+    await press('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Choose two different accounts.',
+    );
+  });
+
+  it('saves a transfer between two accounts', async () => {
+    await openEditor({
+      records: {accounts: ACCOUNTS},
+      preferences: {lastAccountId: 'checking'},
+    });
+    await press('Transfer', 'radio');
+    await pressKeys('5', 'To, Choose');
+    await press(/Wallet/, 'radio');
+    await press('Save');
+    expect(screen.getByText('Checking → Wallet')).toBeVisible();
+  });
+
+  it.each(['Save', 'Save and add another'])(
+    'says that "%s" exceeded a budget',
+    async name => {
+      await openEditor({
+        records: {categories: [createCategory({budgetMonthly: '5.00'})]},
+      });
+      await press('Coffee', 'radio');
+      await pressKeys('7', name);
+      expect(
+        await screen.findByText('Coffee is $2.00 over its budget.'),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  it('keeps an edit when the entry is deleted elsewhere meanwhile', async () => {
+    const device = await openBookkeeping({
+      records: {entries: [createEntry({id: 'lunch'})]},
+    });
+    await press(/Food/);
+    act(() => {
+      device.store.dispatch(deleteEntries(['lunch']));
+    });
+    await pressKeys('5', 'Save');
+    expect(listEntries(device)).toMatchObject([
+      {id: 'lunch', amount: '105.00'},
+    ]);
+  });
+});
+
+describe('the tab', () => {
+  const records = {
+    entries: [
+      createEntry({note: 'Lunch', occurredAt: '2027-03-10T12:00:00'}),
+      createEntry({note: 'Rent', occurredAt: '2027-02-01T09:00:00'}),
+      createEntry({note: 'Hotel', ledgerId: 'ledger.travel'}),
+    ],
+  };
+
+  it('switches to a ledger, chosen by its latest entries', async () => {
+    await openBookkeeping({records});
+    await press('Daily, switch ledger');
+    await press(/Hotel/, 'radio');
+    expect(screen.getByRole('button', {name: /Hotel/})).toBeVisible();
+    expect(screen.queryByText('Lunch')).toBeNull();
+  });
+
+  it('steps to the previous month', async () => {
+    await openBookkeeping({records});
+    await press('Previous month');
+    expect(screen.getByText('Rent')).toBeVisible();
+  });
+
+  it('adds an entry on the day selected in the calendar', async () => {
+    const device = await openBookkeeping();
+    await press('Show calendar');
+    await press('Wed 3 Mar', 'radio');
+    await pressKeys('Add entry', '8', 'Save');
+    expect(listEntries(device)).toMatchObject([
+      {occurredAt: '2027-03-03T12:40:00'},
+    ]);
+  });
+
+  it('restores a deleted row with Undo', async () => {
+    await openBookkeeping({records});
+    await runRowAction(/Lunch/, 'Delete');
+    expect(screen.getByText('No entries yet')).toBeVisible();
+    await press('Undo');
+    expect(screen.getByText('Lunch')).toBeVisible();
+  });
+
+  it('duplicates a row to today', async () => {
+    await openBookkeeping({records});
+    await runRowAction(/Lunch/, 'Duplicate');
+    expect(screen.getByText('Today · Fri 12 Mar')).toBeVisible();
+  });
+
+  it('moves to the new month on resume', async () => {
+    const {services} = await openBookkeeping();
+    await changeAppState('background');
+    services.clock.setTime('2027-04-01T00:01');
+    await changeAppState('active');
+    expect(screen.getByText('April 2027')).toBeVisible();
+  });
+
+  it('moves to the new month at midnight', async () => {
+    const services = createFakeServices();
+    services.clock.setTime('2027-03-31T23:59:59.950');
+    await openBookkeeping({services});
+    services.clock.advance(50);
+    expect(await screen.findByText('April 2027')).toBeVisible();
+  });
+});
