@@ -54,7 +54,11 @@ export function SegmentedControl<Value extends string>({
               {segment.icon ? (
                 <Icon name={segment.icon} size={20} color={color} />
               ) : (
-                <Text shrinksToFit variant="captionStrong" color={color}>
+                <Text
+                  shrinksToFit
+                  variant="captionStrong"
+                  color={color}
+                  maxFontSizeMultiplier={1.2}>
                   {segment.label}
                 </Text>
               )}

@@ -35,7 +35,7 @@ function collectIds<T>(
 }
 
 function hasAnyLabel(entry: Entry, labelIds: Set<string | null>): boolean {
-  return labelIds.size > 0 && entry.labelIds.some(id => labelIds.has(id));
+  return entry.labelIds.some(id => labelIds.has(id));
 }
 
 function createTermMatcher(
@@ -54,9 +54,13 @@ function createTermMatcher(
   );
   const labelIds = collectIds(labelsById, label => pattern.test(label.name));
   const amountPrefix = getAmountPrefix(term);
+  const matchesNote: EntryMatcher = entry => pattern.test(entry.note);
+  if (categoryIds.size === 0 && labelIds.size === 0 && amountPrefix === null) {
+    return matchesNote;
+  }
   return entry =>
-    pattern.test(entry.note) ||
-    (categoryIds.size > 0 && categoryIds.has(entry.categoryId)) ||
+    matchesNote(entry) ||
+    categoryIds.has(entry.categoryId) ||
     hasAnyLabel(entry, labelIds) ||
     (amountPrefix !== null && entry.amount.startsWith(amountPrefix));
 }
@@ -124,12 +128,12 @@ export function createEntryMatcher(
   catalog: SearchCatalog,
 ): EntryMatcher {
   const terms = request.query.match(/\S+/g) ?? [];
-  const isLive: EntryMatcher = entry => !entry.deleted;
-  return [
+  const [firstMatcher = () => true, ...otherMatchers] = [
     ...createFilterMatchers(request.filter, catalog),
     ...terms.map(term => createTermMatcher(term, request, catalog)),
-  ].reduceRight(
-    (matchesRest, matcher) => entry => matcher(entry) && matchesRest(entry),
-    isLive,
+  ];
+  return otherMatchers.reduce(
+    (left, right) => entry => left(entry) && right(entry),
+    firstMatcher,
   );
 }

@@ -52,10 +52,13 @@ function getLetterSource(letter: string): string {
 }
 
 function getTextSource(text: string): string {
-  return foldLetters(text)
+  const foldedText = foldLetters(text);
+  const source = foldedText
     .split('ss')
     .map(part => Array.from(part, getLetterSource).join(''))
     .join(`(?:${getLetterSource('s').repeat(2)}|[ßẞ])`);
+  // Folding also changes characters that LETTERS_BY_BASE does not list.
+  return foldedText === text ? source : `(?:${source}|${escapeRegExp(text)})`;
 }
 
 /** Matches a string that contains `text`, ignoring case and accents. */

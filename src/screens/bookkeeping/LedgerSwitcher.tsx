@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AmountText} from '../../components/AmountText';
 import {Button} from '../../components/Button';
 import {Icon, IconTile} from '../../components/Icon';
 import {getRecordTile} from '../../components/recordTiles';
-import {AmountText} from '../../components/AmountText';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFormat} from '../../context/FormatContext';
@@ -85,7 +85,7 @@ function LedgerCard({
               <Icon name="check-circle" size={16} color="accentText" />
             )}
           </View>
-          <Text variant="caption" color="textSecondary">
+          <Text shrinksToFit variant="caption" color="textSecondary">
             {entryCount > 0
               ? t('common.entryCount', {count: entryCount})
               : t('bookkeeping.ledgers.noEntries')}

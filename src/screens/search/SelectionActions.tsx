@@ -101,7 +101,12 @@ export function SelectionActions({
       <View style={layout.centered}>
         <Icon name={icon} color={color} />
       </View>
-      <Text shrinksToFit variant="captionStrong" color={color} align="center">
+      <Text
+        shrinksToFit
+        variant="captionStrong"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Touchable>

@@ -5,6 +5,7 @@ import {
 } from '../../domain/bookkeeping/entryGroups';
 import {getMonth, MAX_DATE, MIN_DATE} from '../../domain/dates';
 import {compareEntriesNewestFirst} from '../../domain/entries';
+import {omitDeleted} from '../../domain/records';
 import type {EntryFilter} from '../../domain/search/entryFilter';
 import {
   createEntryMatcher,
@@ -41,7 +42,9 @@ export const selectMonthSearch = createSelector(
   (catalog, request): MonthSearch => {
     const isMatch = createEntryMatcher(request, catalog);
     return memoizeByPartition(partition => {
-      const entries = partition.filter(isMatch).sort(compareEntriesNewestFirst);
+      const entries = omitDeleted(partition.filter(isMatch)).sort(
+        compareEntriesNewestFirst,
+      );
       return entries[0]
         ? createEntryGroup(getMonth(entries[0].occurredAt), entries)
         : null;

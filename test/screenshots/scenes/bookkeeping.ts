@@ -100,14 +100,19 @@ export const scenes: Scene[] = [
     options: SAMPLE,
     async prepare(page, app) {
       await openTab(page, app);
-      await page.getByText('Lunch with the team').first().hover();
-      const box = await page
-        .getByText('Lunch with the team')
-        .first()
-        .boundingBox();
+      const row = page.getByText('Lunch with the team').first();
+      await row.hover();
+      const box = await row.boundingBox();
       await page.mouse.move(260, box?.y ?? 0);
       await page.mouse.down();
       await page.mouse.move(60, box?.y ?? 0, {steps: 10});
+      // Unlike a finger, a mouse clicks the row at the end of a drag.
+      await page.evaluate(() =>
+        window.addEventListener('click', event => event.stopPropagation(), {
+          capture: true,
+          once: true,
+        }),
+      );
       await page.mouse.up();
     },
   },

@@ -32,7 +32,12 @@ function AmountCaption({form}: {form: EntryForm}): ReactElement {
   const {expression} = form.values;
   if (expression === '' && form.previousSave) {
     return (
-      <Text aria-live="polite" shrinksToFit variant="caption" color="income">
+      <Text
+        aria-live="polite"
+        shrinksToFit
+        variant="caption"
+        color="income"
+        maxFontSizeMultiplier={1.2}>
         {t('bookkeeping.editor.savedAmount', {
           amount: formatMoney(form.previousSave.entry.amount),
         })}
@@ -73,7 +78,8 @@ export function AmountCard({
   const {expression, ledgerId, note} = form.values;
   const ledgerName = useRecordNames().getLedgerName(ledgerId);
   const {error} = form.getFieldProps('expression');
-  const message = error ?? form.previousSave?.budgetAlert;
+  const previousSave = expression === '' ? form.previousSave : null;
+  const message = error ?? previousSave?.budgetAlert;
   const amount = evaluateExpression(expression) ?? ZERO_AMOUNT;
 
   return (

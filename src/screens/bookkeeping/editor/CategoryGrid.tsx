@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useRef} from 'react';
+import {memo, type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type LayoutRectangle, ScrollView, View} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -26,7 +26,8 @@ interface CategoryGridProps {
   onSelect(categoryId: string): void;
 }
 
-export function CategoryGrid({
+/** Memoised, so that a key of the keypad does not render every cell again. */
+export const CategoryGrid = memo(function ({
   type,
   categoryId,
   isCompact,
@@ -134,7 +135,7 @@ export function CategoryGrid({
       )}
     </Card>
   );
-}
+});
 
 const useStyles = createStyles(({colors}) => ({
   card: {padding: 0, overflow: 'hidden'},

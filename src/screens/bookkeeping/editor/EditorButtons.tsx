@@ -34,7 +34,12 @@ function ActionKey({
     <Touchable
       onPress={() => onPress()}
       style={[layout.fill, styles.key, {backgroundColor: colors[fill]}]}>
-      <Text shrinksToFit variant="bodyStrong" color={color} align="center">
+      <Text
+        shrinksToFit
+        variant="bodyStrong"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Touchable>

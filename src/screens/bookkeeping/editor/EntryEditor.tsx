@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useCallback, useEffect, useState} from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -37,6 +37,7 @@ export function EntryEditor({
 }: EntryEditorProps): ReactElement {
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const form = useEntryForm(initialValues, storedEntry?.id);
+  const {changeValues} = form;
   const {type, expression, categoryIds, note} = form.values;
   // While the note is edited, the phone's keyboard takes the keypad's place.
   const [isEditingNote, setIsEditingNote] = useState(false);
@@ -52,6 +53,15 @@ export function EntryEditor({
     setIsEditingNote(false);
   }
 
+  const chooseCategory = useCallback(
+    (categoryId: string) =>
+      changeValues({
+        categoryIds: {...categoryIds, [type]: categoryId},
+        isCategoryChosen: true,
+      }),
+    [categoryIds, changeValues, type],
+  );
+
   const detailEditor =
     type === 'transfer' ? (
       <TransferAccounts form={form} isCompact={isCompact} />
@@ -61,12 +71,7 @@ export function EntryEditor({
         type={type}
         categoryId={getCategoryId(form.values)}
         isCompact={isCompact}
-        onSelect={categoryId =>
-          form.changeValues({
-            categoryIds: {...categoryIds, [type]: categoryId},
-            isCategoryChosen: true,
-          })
-        }
+        onSelect={chooseCategory}
       />
     );
   const suggestions = (
@@ -74,7 +79,7 @@ export function EntryEditor({
       type={type}
       note={note}
       onSelect={selectedNote => {
-        form.changeValues({note: selectedNote});
+        changeValues({note: selectedNote});
         endNote();
       }}
     />
@@ -110,7 +115,7 @@ export function EntryEditor({
             <View style={layout.inset}>
               <AmountKeypad
                 onKey={key =>
-                  form.changeValues({expression: applyKey(expression, key)})
+                  changeValues({expression: applyKey(expression, key)})
                 }
               />
             </View>

@@ -39,7 +39,7 @@ export function NoteSuggestions({
             key={entry.id}
             isSingleLine
             title={entry.note}
-            value={
+            subtitle={
               entry.categoryId ? getCategoryName(entry.categoryId) : undefined
             }
             tile={getEntryTile(

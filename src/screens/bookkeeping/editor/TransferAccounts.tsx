@@ -75,7 +75,7 @@ export function TransferAccounts({
   };
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View style={layout.row}>
         {renderAccount('accountId')}
         <IconButton
@@ -94,7 +94,7 @@ export function TransferAccounts({
           variant="caption"
           color={error ? 'error' : 'textSecondary'}
           align="center"
-          style={styles.message}>
+          style={isCompact ? styles.compactMessage : styles.message}>
           {error ?? t('bookkeeping.editor.transferHint')}
         </Text>
       )}
@@ -104,6 +104,9 @@ export function TransferAccounts({
 
 const styles = StyleSheet.create({
   card: {paddingVertical: 0},
+  // The error comes first, because the card's end may be scrolled out of view.
+  compactCard: {flexDirection: 'column-reverse'},
+  compactMessage: {paddingTop: SPACING.xs},
   account: {flex: 1, alignItems: 'center', paddingVertical: SPACING.sm},
   regularAccount: {gap: SPACING.xs, paddingVertical: SPACING.lg},
   message: {paddingBottom: SPACING.md},

@@ -10,6 +10,7 @@ import type {Amount} from '../../../domain/money';
 import {
   selectDefaultAccountId,
   selectDefaultCategoryId,
+  selectNoteCategoryId,
 } from '../../../store/entries/entryEditorSelectors';
 import {selectCurrentLedgerId} from '../../../store/records/catalogSelectors';
 import type {RootState} from '../../../store/types';
@@ -39,6 +40,15 @@ export function getCategoryId(values: EntryFormValues): string | null {
   return values.type === 'transfer'
     ? null
     : (values.noteCategoryId ?? values.categoryIds[values.type]);
+}
+
+export function findNoteCategoryId(
+  state: RootState,
+  {isCategoryChosen, type, note}: EntryFormValues,
+): string | null {
+  return isCategoryChosen || type === 'transfer' || note === ''
+    ? null
+    : (selectNoteCategoryId(state, type, note) ?? null);
 }
 
 export function createNewEntryValues(state: RootState): EntryFormValues {

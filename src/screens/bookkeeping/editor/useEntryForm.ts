@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   type ScreenForm,
@@ -11,7 +11,6 @@ import {useServices} from '../../../context/ServicesContext';
 import type {EntryDraft} from '../../../domain/bookkeeping/entryDraft';
 import {getDate, toLocalDateTime} from '../../../domain/dates';
 import {useRecordNames} from '../../../hooks/useRecordNames';
-import {selectNoteCategoryId} from '../../../store/entries/entryEditorSelectors';
 import {addEntry, updateEntry} from '../../../store/entries/entryThunks';
 import {useAppDispatch, useAppStore} from '../../../store/hooks';
 import {waitUntilSaved} from '../../../store/storageThunks';
@@ -22,6 +21,7 @@ import {
   createNewEntryValues,
   type EntryFormOutput,
   type EntryFormValues,
+  findNoteCategoryId,
   getCategoryId,
 } from './entryForm';
 
@@ -115,11 +115,18 @@ export function useEntryForm(
 
   const form = useScreenForm({schema, initialValues, onSubmit});
 
-  const findNoteCategoryId = (values: EntryFormValues): string | null =>
-    values.isCategoryChosen || values.type === 'transfer' || values.note === ''
-      ? null
-      : (selectNoteCategoryId(store.getState(), values.type, values.note) ??
-        null);
+  const {setValues} = form.formik;
+  const changeValues = useCallback(
+    (fields: Partial<EntryFormValues>) =>
+      setValues(current => {
+        const values = {...current, ...fields};
+        return {
+          ...values,
+          noteCategoryId: findNoteCategoryId(store.getState(), values),
+        };
+      }),
+    [setValues, store],
+  );
   const submit = (addsAnother: boolean): void => {
     addsAnotherRef.current = addsAnother;
     form.submit();
@@ -128,11 +135,7 @@ export function useEntryForm(
   return {
     ...form,
     previousSave,
-    changeValues: fields =>
-      form.formik.setValues(current => {
-        const values = {...current, ...fields};
-        return {...values, noteCategoryId: findNoteCategoryId(values)};
-      }),
+    changeValues,
     save: () => submit(false),
     saveAndAddAnother: () => submit(true),
   };
