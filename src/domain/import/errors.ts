@@ -17,6 +17,7 @@ export type ImportErrorCode =
   | 'notText'
   | 'notTable'
   | 'unclosedQuote'
+  | 'rowTooLong'
   | 'noRows'
   | 'noDateColumn'
   | 'noAmountColumn';

@@ -197,6 +197,7 @@ describe('refusals', () => {
     ['workbookTooLarge', createOversizedWorkbook],
     ['notText', () => Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex')],
     ['notTable', () => '<html><table><tr><td>1,2</td></tr></table>'],
+    ['rowTooLong', () => BILL + '"'.repeat(500_000)],
     ['noRows', () => 'Date,Note,Amount\n'],
     ['noDateColumn', () => 'Note,Amount\nRent,-5'],
     ['noAmountColumn', () => 'Date,Note\n2026-03-14,Rent'],

@@ -46,6 +46,8 @@ export const importing = {
       'The file has no rows and columns. If it is a web page, OFX or QIF file, export the bill as CSV or Excel. A Tallyjar backup opens under Export and backup.',
     unclosedQuote:
       'A quotation mark on line {{value}} is never closed, so the rows after it can’t be told apart. Fix that line, or download the file again.',
+    rowTooLong:
+      'Line {{value}} is far too long for a bill. It may have a quotation mark that is never closed.',
     noRows:
       'The file has column names but no transactions. Check the period that you exported.',
     noDateColumn: 'No column with dates was found.',

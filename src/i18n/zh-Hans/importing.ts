@@ -43,6 +43,7 @@ export const importing: Translations['importing'] = {
       '文件里没有表格。如果它是网页、OFX 或 QIF 文件，请把账单导出为 CSV 或 Excel。Tallyjar 备份请在“导出与备份”中打开。',
     unclosedQuote:
       '第 {{value}} 行的引号没有闭合，无法区分后面的各行。请修改这一行，或重新下载文件。',
+    rowTooLong: '第 {{value}} 行过长，不像账单明细。其中可能有没闭合的引号。',
     noRows: '文件只有表头，没有明细。请检查导出的时间范围。',
     noDateColumn: '没有找到日期列。',
     noAmountColumn: '没有找到金额列。',

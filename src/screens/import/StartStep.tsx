@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {RowCard} from '../../components/Card';
@@ -20,6 +21,7 @@ import {
 import {useAppSelector} from '../../store/hooks';
 import {selectImportBatches} from '../../store/import/importSelectors';
 import {selectIsPremium} from '../../store/premiumSelectors';
+import {SPACING} from '../../theme/tokens';
 
 interface StartStepProps {
   onChooseFile(): void;
@@ -57,14 +59,18 @@ export function StartStep({
         icon="file-table-outline"
         isCompact={batches.length > 0}
         title={t('importing.start.title')}
-        message={t('importing.start.message')}
-      />
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('importing.start.limits', {
-          megabytes: MAX_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE,
-          rowCount: MAX_ROW_COUNT,
-        })}
-      </Text>
+        message={t('importing.start.message')}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          style={styles.limits}>
+          {t('importing.start.limits', {
+            megabytes: MAX_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE,
+            rowCount: MAX_ROW_COUNT,
+          })}
+        </Text>
+      </EmptyState>
 
       {batches.length > 0 && (
         <>
@@ -98,3 +104,5 @@ export function StartStep({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({limits: {marginTop: SPACING.md}});

@@ -119,6 +119,13 @@ const reopenImport: Step[] = [
   (_page, app) => app.waitUntilIdle(),
   (_page, app) => app.navigate('Import'),
 ];
+/** Drops the next zero-delay timer, with which a running task would resume. */
+const suspendTask: Step = page =>
+  page.evaluate(`{
+  const setTimeout = window.setTimeout;
+  window.setTimeout = (callback, delayMs) =>
+    delayMs === 0 ? void (window.setTimeout = setTimeout) : setTimeout(callback, delayMs);
+}`);
 const scrollToEnd: Step = (page, {t}) =>
   page.getByText(t('importing.mapping.encoding')).scrollIntoViewIfNeeded();
 const records = {
@@ -183,8 +190,7 @@ export const scenes: Scene[] = [
     ...openBill(LARGE_BILL),
     press(t => t('importing.mapping.preview')),
     waitForText(t => t('importing.progress.checking')),
-    // Holds the task at its next pause.
-    page => page.evaluate('window.setTimeout = () => 0'),
+    suspendTask,
   ]),
   createScene('Import', 'preview', previewBill(BILL), {records}),
   createScene(

@@ -8,6 +8,8 @@ import {assertRowCount, scoreRows} from './findTable';
 
 const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
 const CHUNK_LENGTH = 64 * 1024;
+// Papa Parse scans an unfinished row again with every chunk, which is quadratic.
+const MAX_CHUNKS_PER_ROW = 4;
 const SCORED_ROW_COUNT = 100;
 
 /**
@@ -58,12 +60,18 @@ export function readDelimitedText(
   const text = fileText.replace(/\r\n?/g, '\n');
   const rows: TableRow[] = [];
   let lineNumber = 1;
+  let unfinishedChunkCount = 0;
 
   async function readChunk(
     chunk: ParseResult<string[]>,
     parser: Parser,
   ): Promise<void> {
     parser.pause();
+    unfinishedChunkCount =
+      chunk.data.length === 0 ? unfinishedChunkCount + 1 : 0;
+    if (unfinishedChunkCount > MAX_CHUNKS_PER_ROW) {
+      throw new ImportError('rowTooLong', lineNumber);
+    }
     lineNumber = appendRows(rows, chunk, lineNumber);
     await onProgress(chunk.meta.cursor / text.length);
     parser.resume();
