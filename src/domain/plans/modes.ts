@@ -26,10 +26,6 @@ export function isScheduledMode(mode: PlanMode): mode is ScheduledMode {
 /** Modes whose nth slot is n times the base amount. */
 export type ProgressiveMode = 'day365' | 'week52';
 
-export function isProgressiveMode(mode: PlanMode): mode is ProgressiveMode {
-  return mode === 'day365' || mode === 'week52';
-}
-
 export type PeriodUnit = 'day' | 'week' | 'month';
 
 export function getPeriodUnit(mode: PlanMode): PeriodUnit {

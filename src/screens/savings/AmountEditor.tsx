@@ -46,7 +46,7 @@ export function AmountEditor({
       applyKey(current ?? (keepsInitialAmount ? initialExpression : ''), key),
     );
   };
-  const submit = (): void => {
+  const submitAmount = (): void => {
     const result = parseExpression(expression);
     if (result.error) {
       setError(result.error);
@@ -90,7 +90,7 @@ export function AmountEditor({
         )}
         <Button
           label={t('common.actions.save')}
-          onPress={submit}
+          onPress={submitAmount}
           style={layout.fill}
         />
       </View>

@@ -16,21 +16,21 @@ type GetText = (t: PreviewDriver['t']) => string;
 const TODAY = '2027-03-12';
 const sample = {sample: true};
 
-const press =
+const pressControl =
   (getName: GetText, role: 'button' | 'radio' = 'button'): Step =>
   (page, {t}) =>
     page
       .getByRole(role, {name: getName(t), exact: true})
       .last()
       .click();
-const fill =
+const fillField =
   (getLabel: GetText, text: string): Step =>
   (page, {t}) =>
     page
       .getByRole('textbox', {name: getLabel(t)})
       .last()
       .fill(text);
-const open =
+const openRoute =
   (routeName: string, params?: object): Step =>
   (_page, {navigate}) =>
     navigate(routeName, params);
@@ -57,7 +57,7 @@ function createEditorScene(
 ): Scene {
   return {
     name: `create-${name}`,
-    prepare: runSteps(open('PlanEditor', {mode}), ...steps),
+    prepare: runSteps(openRoute('PlanEditor', {mode}), ...steps),
   };
 }
 
@@ -70,16 +70,16 @@ function createDetailScene(
   return {
     name: `detail-${name}`,
     records,
-    prepare: runSteps(open('PlanDetail', {planId}), ...steps),
+    prepare: runSteps(openRoute('PlanDetail', {planId}), ...steps),
   };
 }
 
 const fillGoal = (text: string): Step =>
-  fill(t => t('savings.editor.goal'), text);
-const submitPlan = press(t => t('savings.createPlan'));
+  fillField(t => t('savings.editor.goal'), text);
+const submitPlan = pressControl(t => t('savings.createPlan'));
 const scrollToPreview = scrollTo(t => t('savings.editor.preview'));
-const openSeriesForm = press(t => t('savings.editor.fill'));
-const openMenu = press(t => t('common.actions.more'));
+const openSeriesForm = pressControl(t => t('savings.editor.fill'));
+const openMenu = pressControl(t => t('common.actions.more'));
 
 const overdue = createScheduledPlan(
   {mode: 'day365', baseAmount: '1.00'},
@@ -196,32 +196,32 @@ export const scenes: Scene[] = [
   {
     name: 'tab-deposited',
     options: sample,
-    prepare: press(t =>
+    prepare: pressControl(t =>
       t('savings.card.depositInto', {amount: '$119.00', name: 'House deposit'}),
     ),
   },
   {
     name: 'tab-premium-required',
     options: sample,
-    prepare: press(t => t('savings.newPlan')),
+    prepare: pressControl(t => t('savings.newPlan')),
   },
-  {name: 'tab-mode-picker', prepare: open('PlanModePicker')},
+  {name: 'tab-mode-picker', prepare: openRoute('PlanModePicker')},
 
   createEditorScene(
     'day365',
     'day365',
-    fill(t => t('savings.editor.baseAmount'), '1'),
+    fillField(t => t('savings.editor.baseAmount'), '1'),
   ),
   createEditorScene(
     'week52',
     'week52',
-    fill(t => t('savings.editor.orGoal'), '5000'),
+    fillField(t => t('savings.editor.orGoal'), '5000'),
   ),
   createEditorScene('twelve', 'twelve', fillGoal('1000')),
   createEditorScene(
     'fixed-invalid',
     'fixed',
-    fill(t => t('savings.editor.dayCount'), '4000'),
+    fillField(t => t('savings.editor.dayCount'), '4000'),
     submitPlan,
   ),
   createEditorScene('flexible-empty', 'flexible'),
@@ -230,8 +230,8 @@ export const scenes: Scene[] = [
     'flexible',
     'flexible',
     openSeriesForm,
-    fill(t => t('savings.editor.firstAmount'), '5'),
-    fill(t => t('savings.editor.increase'), '0.5'),
+    fillField(t => t('savings.editor.firstAmount'), '5'),
+    fillField(t => t('savings.editor.increase'), '0.5'),
     openSeriesForm,
   ),
   createEditorScene('random', 'random', fillGoal('1000'), scrollToPreview),
@@ -243,17 +243,20 @@ export const scenes: Scene[] = [
   {
     name: 'detail-calendar',
     options: sample,
-    prepare: open('PlanDetail', {planId: 'house'}),
+    prepare: openRoute('PlanDetail', {planId: 'house'}),
   },
   createDetailScene('overdue', overdue),
   createDetailScene(
     'grid',
     overdue,
-    press(t => t('savings.detail.grid'), 'radio'),
+    pressControl(t => t('savings.detail.grid'), 'radio'),
     scrollTo(t => t('savings.streak')),
   ),
   createDetailScene('week52', week52),
   createDetailScene('twelve', twelve),
+  createDetailScene('ticked', random, page =>
+    page.getByRole('checkbox', {checked: false}).first().click(),
+  ),
   createDetailScene('not-started', flexible),
   createDetailScene('random', random),
   createDetailScene('largest', largest),
@@ -269,12 +272,12 @@ export const scenes: Scene[] = [
     'edit-flex-save',
     flexSave,
     openMenu,
-    press(t => t('savings.menu.edit')),
+    pressControl(t => t('savings.menu.edit')),
   ),
   createDetailScene(
     'add-deposit',
     anywhere,
-    press(t => t('savings.deposit.add')),
+    pressControl(t => t('savings.deposit.add')),
   ),
   createDetailScene('edit-deposit', free, page =>
     page.getByText('+$25.00').click(),
@@ -284,22 +287,25 @@ export const scenes: Scene[] = [
     'edit-locked',
     overdue,
     openMenu,
-    press(t => t('savings.menu.edit')),
+    pressControl(t => t('savings.menu.edit')),
   ),
   createDetailScene(
     'celebration',
     createFixedPlan(19),
-    press(t => t('savings.detail.deposit', {amount: '$12.00'})),
+    pressControl(t => t('savings.detail.deposit', {amount: '$12.00'})),
     page => page.getByRole('dialog').waitFor(),
   ),
   createDetailScene('complete', createFixedPlan(20)),
-  {name: 'detail-missing', prepare: open('PlanDetail', {planId: 'deleted'})},
+  {
+    name: 'detail-missing',
+    prepare: openRoute('PlanDetail', {planId: 'deleted'}),
+  },
 
-  {name: 'archive-empty', prepare: open('PlanArchive')},
-  {name: 'archive-list', options: sample, prepare: open('PlanArchive')},
+  {name: 'archive-empty', prepare: openRoute('PlanArchive')},
+  {name: 'archive-list', options: sample, prepare: openRoute('PlanArchive')},
   {
     name: 'archive-detail',
     options: sample,
-    prepare: open('PlanDetail', {planId: 'bike'}),
+    prepare: openRoute('PlanDetail', {planId: 'bike'}),
   },
 ];

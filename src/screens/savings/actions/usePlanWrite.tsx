@@ -35,7 +35,7 @@ export function usePlanWrite(): PlanWrite {
     function writePlan(planId, thunk, message) {
       const getProgress = (): PlanProgress | undefined =>
         selectPlanProgress(store.getState(), planId);
-      const celebrate = async (undoBatch: UndoBatch): Promise<void> => {
+      const showCelebration = async (undoBatch: UndoBatch): Promise<void> => {
         await store.dispatch(waitUntilSaved());
         const progress = getProgress();
         if (progress?.status !== 'complete') {
@@ -81,7 +81,7 @@ export function usePlanWrite(): PlanWrite {
       if (wasActive && getProgress()?.status === 'complete') {
         haptics.trigger('success');
         // Any sooner, the second tap of a double tap would land on the sheet.
-        setTimeout(() => celebrate(undoBatch), DOUBLE_TAP_INTERVAL_MS);
+        setTimeout(() => showCelebration(undoBatch), DOUBLE_TAP_INTERVAL_MS);
         return true;
       }
       haptics.trigger('selection');
