@@ -65,7 +65,9 @@ export function SwipeRow({
   };
 
   const renderActions = (): ReactElement => (
-    <View aria-hidden={!isOpen} style={styles.actions}>
+    <View
+      aria-hidden={!isOpen}
+      style={[styles.actions, runsOnSwipe && layout.fill]}>
       {actions.map(action => (
         <Touchable
           key={action.label}
@@ -75,6 +77,7 @@ export function SwipeRow({
           style={[
             layout.centered,
             styles.action,
+            runsOnSwipe && styles.fullWidthAction,
             {backgroundColor: colors[action.fill]},
           ]}>
           <Icon name={action.icon} size={22} color="onPrimary" />
@@ -89,16 +92,13 @@ export function SwipeRow({
   return (
     <Swipeable
       ref={swipeableRef}
-      overshootRight={runsOnSwipe}
+      overshootRight={false}
       rightThreshold={runsOnSwipe ? 96 : 40}
       renderRightActions={renderActions}
       onSwipeableWillOpen={() =>
         runsOnSwipe ? runAction(actions[0]) : setIsOpen(true)
       }
       onSwipeableWillClose={() => setIsOpen(false)}
-      containerStyle={
-        runsOnSwipe && actions[0] && {backgroundColor: colors[actions[0].fill]}
-      }
       childrenContainerStyle={styles.content}>
       {children}
     </Swipeable>
@@ -108,5 +108,10 @@ export function SwipeRow({
 const useStyles = createStyles(({colors}) => ({
   actions: {flexDirection: 'row'},
   action: {minWidth: 76, gap: 2, paddingHorizontal: SPACING.sm},
+  fullWidthAction: {
+    flex: 1,
+    alignItems: 'flex-end',
+    paddingHorizontal: SPACING.xl,
+  },
   content: {backgroundColor: colors.surface},
 }));
