@@ -8,7 +8,7 @@ export const debts = {
     lent: 'Lent',
     instalment: 'Instalment loans',
   },
-  swipeHint: 'Swipe left to settle a debt. Settling moves no account balance.',
+  swipeHint: 'Swipe left to settle. No account balance changes.',
   empty: {
     open: {
       title: 'No open debts',
@@ -52,7 +52,7 @@ export const debts = {
     title_one: 'Remove the last payment?',
     title_other: 'Remove the last {{count}} payments?',
     message:
-      'This debt is fully repaid. Restoring it takes back {{amount}}, also in the account that was used.',
+      'This debt is fully repaid. To reopen it, {{amount}} is removed from its history and from the account that was used.',
     confirm: 'Remove and restore',
   },
   payAheadDialog: {
@@ -69,7 +69,7 @@ export const debts = {
     overdue_one: 'Overdue by {{count, number}} day. It was due on {{date}}.',
     overdue_other: 'Overdue by {{count, number}} days. It was due on {{date}}.',
     overpaid:
-      'Overpaid by {{amount}}. A payment may have been recorded on two phones; open it to change or delete it.',
+      'Overpaid by {{amount}}. A payment may have been recorded on two phones. Tap it to change it.',
     deleted: 'This debt has been deleted.',
     history: 'History',
     schedule: 'Schedule',
@@ -111,10 +111,9 @@ export const debts = {
     },
     dueDate: 'Due date',
     firstDueDate: 'First instalment',
-    instalmentCount: 'Monthly instalments',
-    paidCount: 'Already paid',
-    paidCountHint:
-      'Instalments that you paid before today. They move no balance.',
+    instalmentCount: 'Number of monthly instalments',
+    paidCount: 'Instalments already paid',
+    paidCountHint: 'For a loan that has started. They move no balance.',
     bases: {total: 'Total to repay', instalment: 'Each instalment'},
     basisOptions: {total: 'By total', instalment: 'By instalment'},
     totalHint: 'Interest included.',

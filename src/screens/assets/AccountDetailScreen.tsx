@@ -29,20 +29,27 @@ function AccountDetail({account}: {account: Account}): ReactElement {
   const navigation = useNavigation();
   const {formatBalance} = useFormat();
   const {showMenu} = usePickers();
-  const {editBalance, editOpeningBalance, setHidden} =
+  const {editBalance, editOpeningBalance, moveToTop, setHidden} =
     useAccountActions(account);
   const accountId = account.id;
   const balance = useAppSelector(state => selectBalance(state, accountId));
 
-  const hideItem: MenuItem = {
-    title: t('assets.account.hide'),
-    subtitle: t('assets.account.hideHint'),
-    icon: 'archive-arrow-down-outline',
-    onPress: () => {
-      navigation.goBack();
-      setHidden(true);
+  const menuItems: MenuItem[] = [
+    {
+      title: t('assets.account.moveToTop'),
+      icon: 'format-vertical-align-top',
+      onPress: moveToTop,
     },
-  };
+    {
+      title: t('assets.account.hide'),
+      subtitle: t('assets.account.hideHint'),
+      icon: 'archive-arrow-down-outline',
+      onPress: () => {
+        navigation.goBack();
+        setHidden(true);
+      },
+    },
+  ];
 
   const summary = (
     <>
@@ -85,7 +92,7 @@ function AccountDetail({account}: {account: Account}): ReactElement {
             <IconButton
               icon="dots-vertical"
               label={t('common.actions.more')}
-              onPress={() => showMenu({title: account.name, items: [hideItem]})}
+              onPress={() => showMenu({title: account.name, items: menuItems})}
             />
           )}
         </StackHeader>

@@ -3,7 +3,11 @@ import {closeBefore} from '../../components/pickers/usePickers';
 import {useOverlays} from '../../context/OverlayContext';
 import type {Amount} from '../../domain/money';
 import {useUndoToast} from '../../hooks/useUndoToast';
-import {adjustBalance, updateAccount} from '../../store/assets/accountThunks';
+import {
+  adjustBalance,
+  moveAccountToTop,
+  updateAccount,
+} from '../../store/assets/accountThunks';
 import {useAppDispatch} from '../../store/hooks';
 import type {Account} from '../../types/records';
 import {BalanceForm, type BalanceFormProps} from './BalanceForm';
@@ -11,6 +15,7 @@ import {BalanceForm, type BalanceFormProps} from './BalanceForm';
 interface AccountActions {
   editBalance(balance: Amount): void;
   editOpeningBalance(): void;
+  moveToTop(): void;
   setHidden(isHidden: boolean): void;
 }
 
@@ -57,6 +62,11 @@ export function useAccountActions(account: Account): AccountActions {
             dispatch(updateAccount(account.id, {openingBalance})),
           ),
       }),
+    moveToTop: () =>
+      showUndoToast(
+        t('assets.account.movedToTop', {name: account.name}),
+        dispatch(moveAccountToTop(account.id)),
+      ),
     setHidden: isHidden =>
       showUndoToast(
         t(`assets.account.${isHidden ? 'hidden' : 'unhidden'}`, {

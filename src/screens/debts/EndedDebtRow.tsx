@@ -18,7 +18,7 @@ export function EndedDebtRow({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {restoreWithUndo} = useDebtActions(progress);
-  const {description} = useDebtDescription(progress);
+  const {description} = useDebtDescription(progress, {showsPrincipal: true});
   const {id: debtId, counterparty: name} = progress.debt;
   return (
     <View style={layout.row}>

@@ -11,17 +11,22 @@ interface RepaymentBarProps {
   color: string;
 }
 
-/** Absent while balances are hidden, because it carries the repaid percentage. */
+/** Counts a loan's instalments. Another debt's bar derives from amounts, so it hides with them. */
 export function RepaymentBar({
   progress,
   color,
 }: RepaymentBarProps): ReactElement | null {
   const {t} = useTranslation();
   const isHidden = useAppSelector(selectAreBalancesHidden);
-  return isHidden ? null : (
+  const {debt, paidAmount, paidCount} = progress;
+  return isHidden && debt.instalments === null ? null : (
     <ProgressBar
       label={t('debts.detail.progress')}
-      ratio={getRatio(progress.paidAmount, progress.debt.principal)}
+      ratio={
+        debt.instalments === null
+          ? getRatio(paidAmount, debt.principal)
+          : paidCount / debt.instalments
+      }
       color={color}
     />
   );

@@ -7,7 +7,10 @@ import {selectToday} from '../../store/clockSlice';
 import {useAppSelector} from '../../store/hooks';
 
 /** One line on a debt's state, such as "3 of 12 paid · next 1 Apr". */
-export function useDebtDescription(progress: DebtProgress): {
+export function useDebtDescription(
+  progress: DebtProgress,
+  {showsPrincipal = false} = {},
+): {
   description: string;
   isOverdue: boolean;
 } {
@@ -36,13 +39,16 @@ export function useDebtDescription(progress: DebtProgress): {
     });
   };
 
+  const kindName = t(`debts.kinds.${kind}`);
   const parts = [
     kind === 'instalment'
       ? t('debts.state.paidCount', {
           paidCount,
           instalmentCount: debt.instalments,
         })
-      : t(`debts.kinds.${kind}`),
+      : showsPrincipal
+        ? `${kindName} ${formatBalance(debt.principal)}`
+        : kindName,
     describeDate(),
     isPositive(overpaidAmount) &&
       t('debts.state.overpaid', {amount: formatBalance(overpaidAmount)}),

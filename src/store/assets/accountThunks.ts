@@ -39,6 +39,14 @@ export function updateAccount(
   };
 }
 
+export function moveAccountToTop(accountId: string): AppThunk<UndoBatch> {
+  return (dispatch, getState) => {
+    const [firstAccount] = selectAllAccounts(getState());
+    const sortIndex = (firstAccount?.sortIndex ?? 0) - 1;
+    return dispatch(updateAccount(accountId, {sortIndex}));
+  };
+}
+
 /** Records the difference as an adjustment. Returns null when there is none. */
 export function adjustBalance(
   accountId: string,
