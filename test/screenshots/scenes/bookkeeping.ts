@@ -146,6 +146,11 @@ export const scenes: Scene[] = [
   createEditorScene('editor-note', (page, {t}) =>
     page.getByRole('textbox', {name: t('common.fields.note')}).click(),
   ),
+  // What a 320 × 568 phone leaves visible above its keyboard.
+  createEditorScene('editor-above-keyboard', async (page, {t}) => {
+    await page.getByRole('textbox', {name: t('common.fields.note')}).fill('L');
+    await page.setViewportSize({width: 320, height: 315});
+  }),
   createEditorScene('editor-labels', async (page, {t}) => {
     await page
       .getByRole('button', {name: t('bookkeeping.labels.title')})

@@ -18,6 +18,9 @@ import {createStyles} from '../../../theme/useTheme';
 import type {Category, CategoryType} from '../../../types/records';
 import {CategoryCell} from './CategoryCell';
 
+// The space left before the preselected cell, which shows its neighbour.
+const REVEAL_MARGIN = 100;
+
 interface CategoryGridProps {
   type: CategoryType;
   categoryId: string | null;
@@ -59,11 +62,11 @@ export const CategoryGrid = memo(function ({
   // The grid opens at the preselected category, and stays put afterwards.
   const scrollViewRef = useRef<ScrollView>(null);
   const isPositionedRef = useRef(false);
-  const revealCell = ({x, y, width, height}: LayoutRectangle): void => {
+  const revealCell = ({x, y}: LayoutRectangle): void => {
     if (!isPositionedRef.current) {
       isPositionedRef.current = true;
       scrollViewRef.current?.scrollTo({
-        ...(isCompact ? {x: x - 1.5 * width} : {y: y - 1.5 * height}),
+        ...(isCompact ? {x: x - REVEAL_MARGIN} : {y: y - REVEAL_MARGIN}),
         animated: false,
       });
     }

@@ -25,6 +25,7 @@ export function EditorHeader({
       leaveAction="close"
       title={
         <SegmentedControl
+          isDense
           segments={zEntryType.options.map(value => ({
             value,
             label: t(`common.entryTypes.${value}`),
