@@ -43,13 +43,13 @@ function buildAmountAxis(values: readonly number[]): ValueAxis {
     min < 0 ? 1 : 0,
     max > 0 ? -1 : undefined,
   );
-  const threshold =
-    innerValues.length >= MIN_REGULAR_VALUE_COUNT
-      ? Math.max(...innerValues.map(Math.abs)) * OUTLIER_RATIO
-      : Infinity;
+  const threshold = Math.max(0, ...innerValues.map(Math.abs)) * OUTLIER_RATIO;
   const regularValues = sortedValues.filter(
     value => Math.abs(value) <= threshold,
   );
+  if (regularValues.length < MIN_REGULAR_VALUE_COUNT) {
+    return {ticks: listTicks(min, max), lowOutlier: null, highOutlier: null};
+  }
   // An outlier's side spans every regular magnitude, so that its bar is the longest.
   const magnitude = Math.max(0, ...regularValues.map(Math.abs));
   const ticks = listTicks(
