@@ -13,6 +13,8 @@ export const BACKGROUND_TIMEOUT_MS = 60_000;
 // About 0.5 s on Hermes. No count protects a million candidates from an offline
 // search; the keychain and the attempt limit do.
 const HASH_ITERATION_COUNT = 5000;
+// Each yield is a timer, which can wait for the next frame.
+const HASH_YIELD_INTERVAL_MS = 100;
 
 const pinSchema = z
   .string()
@@ -42,7 +44,8 @@ async function computeDigest(
   pin: string,
   {salt, iterationCount}: Pick<PinHash, 'salt' | 'iterationCount'>,
 ): Promise<string> {
-  return bytesToHex(await pbkdf2Async(sha256, pin, salt, {c: iterationCount}));
+  const options = {c: iterationCount, asyncTick: HASH_YIELD_INTERVAL_MS};
+  return bytesToHex(await pbkdf2Async(sha256, pin, salt, options));
 }
 
 export async function hashPin(pin: string): Promise<PinHash> {

@@ -61,8 +61,11 @@ export const lock = {
     message: 'Prove that this data is yours, or start again.',
     noOwner:
       'This data is not linked to an account, so the only way in is to erase it and start again.',
+    unknownOwner:
+      'Your data could not be opened, so we cannot tell whose account it belongs to. Restart or update Tallyjar before you erase anything.',
     signIn: 'Unlock by email',
     signInDetail: 'We send a code to your account. Everything is kept.',
-    resetDetail: 'Erases the data and the PIN on this phone only.',
+    resetDetail:
+      'Erases this phone’s data and its PIN. Your backups are not touched.',
   },
 };

@@ -58,8 +58,10 @@ export const lock: Translations['lock'] = {
     title: '忘记密码？',
     message: '验证这些数据属于你，或者重新开始。',
     noOwner: '这些数据没有关联账号，只能抹掉后重新开始。',
+    unknownOwner:
+      '数据无法打开，因此无法确认它属于哪个账号。抹掉之前，请先重启或更新 Tallyjar 再试。',
     signIn: '通过邮箱解锁',
     signInDetail: '向你的账号发送验证码，数据全部保留。',
-    resetDetail: '只抹掉本机的数据和密码。',
+    resetDetail: '抹掉本机的数据和密码，备份不受影响。',
   },
 };

@@ -11,7 +11,7 @@ export const premium: Translations['premium'] = {
   pitches: {
     general: {
       title: '让 Tallyjar 更好用',
-      message: '数据有备份，记账更省事，存钱不设限。',
+      message: '数据有备份，存钱记账不设限。',
     },
     sync: {
       title: '数据不怕丢',

@@ -18,6 +18,10 @@ export function ForgotPinScreen({onLeave}: {onLeave(): void}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const owner = useAppSelector(selectDataOwner);
+  // The owner is stored with the data, so it is unknown while that is unreadable.
+  const resetReason = useAppSelector(state =>
+    state.storage.status === 'ready' ? 'noOwner' : 'unknownOwner',
+  );
   const confirmErase = useEraseConfirmation();
   const [isSigningIn, setIsSigningIn] = useState(false);
   const goBack = isSigningIn ? (): void => setIsSigningIn(false) : onLeave;
@@ -47,7 +51,7 @@ export function ForgotPinScreen({onLeave}: {onLeave(): void}): ReactElement {
           <StatusHeading
             tile={{icon: 'lock-question', color: 'blue'}}
             title={t('lock.forgot.title')}
-            message={t(owner ? 'lock.forgot.message' : 'lock.forgot.noOwner')}
+            message={t(`lock.forgot.${owner ? 'message' : resetReason}`)}
           />
           <RowCard>
             {owner && (

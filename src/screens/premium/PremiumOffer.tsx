@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {StackHeader} from '../../components/Header';
 import {Notice} from '../../components/Notice';
@@ -27,6 +27,9 @@ import {getProductKind, ProductList} from './ProductList';
 import {STOREFRONT} from './storefront';
 import {useOpenLink} from './useOpenLink';
 import {useProducts} from './useProducts';
+
+// In text-scaled points. Below it, the benefits would push the prices and terms off screen.
+const MIN_HEIGHT_FOR_BENEFITS_FIRST = 720;
 
 type Outcome = PurchaseOutcome | RestoreOutcome;
 type Transaction = 'purchase' | 'restore';
@@ -86,6 +89,8 @@ export function PremiumOffer({
 }): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {height, fontScale} = useWindowDimensions();
+  const isShortWindow = height / fontScale < MIN_HEIGHT_FOR_BENEFITS_FIRST;
   const {products, reload} = useProducts();
   const [selectedId, setSelectedId] = useState<ProductId>(PRODUCT_IDS.yearly);
   const [transaction, setTransaction] = useState<Transaction | null>(null);
@@ -151,7 +156,7 @@ export function PremiumOffer({
           ledgerLimit: FREE_CUSTOM_LEDGER_LIMIT,
         })}
       />
-      <BenefitList firstFeature={feature} />
+      {!isShortWindow && <BenefitList firstFeature={feature} />}
       <ProductList
         products={products}
         selectedId={product?.id}
@@ -160,6 +165,7 @@ export function PremiumOffer({
         onRetry={reload}
       />
       <PurchaseTerms product={product} />
+      {isShortWindow && <BenefitList firstFeature={feature} />}
     </Screen>
   );
 }
