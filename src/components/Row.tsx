@@ -17,6 +17,8 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   /** A setting's current value. */
   value?: string;
   trailing?: ReactNode;
+  /** Under the subtitle. */
+  footer?: ReactNode;
   hasChevron?: boolean;
 }
 
@@ -30,6 +32,7 @@ export function Row({
   leading,
   value,
   trailing,
+  footer,
   hasChevron = false,
   style,
   ...touchableProps
@@ -50,6 +53,7 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {footer}
       </View>
       {value ? (
         <Text
