@@ -74,5 +74,5 @@ const useStyles = createStyles(({colors}) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  tab: {flexGrow: 1, minWidth: 56, height: 56, gap: 2},
+  tab: {flex: 1, height: 56, gap: 2},
 }));
