@@ -5,7 +5,6 @@ import {Card} from '../../components/Card';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../context/FormatContext';
-import {flattenEntryGroups} from '../../domain/bookkeeping/entryGroups';
 import {getMonth, type LocalDate, type Month} from '../../domain/dates';
 import {
   selectDayGroups,
@@ -40,13 +39,13 @@ export function CalendarView({
   const totals = useAppSelector(state =>
     selectMonthTotals(state, month, ledgerId),
   );
-  const items = useMemo(
-    () => flattenEntryGroups(dayGroups.filter(({key}) => key === selectedDate)),
+  const selectedGroups = useMemo(
+    () => dayGroups.filter(({key}) => key === selectedDate),
     [dayGroups, selectedDate],
   );
   return (
     <EntryList
-      items={items}
+      groups={selectedGroups}
       scrollResetKey={ledgerId}
       formatGroupKey={formatDayHeading}
       renderEntry={entry => <SwipeableEntryRow entry={entry} />}

@@ -1,16 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {type ReactElement, useEffect, useRef} from 'react';
+import {type ReactElement, useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AmountText} from '../../components/AmountText';
 import {ListCardItem} from '../../components/Card';
 import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingAddButton';
 import {SectionHeader} from '../../components/SectionHeader';
-import type {EntryListItem} from '../../domain/bookkeeping/entryGroups';
+import {
+  type EntryGroup,
+  type EntryListItem,
+  flattenEntryGroups,
+} from '../../domain/bookkeeping/entryGroups';
 import type {EntryTotals} from '../../domain/entries';
 import {type Amount, isZero, negateAmount} from '../../domain/money';
 import {layout} from '../../theme/layout';
 import {SPACING} from '../../theme/tokens';
 import type {Entry} from '../../types/records';
+
+// FlashList keeps a layout for every item that it is given, so it gets them in pages.
+const PAGE_ITEM_COUNT = 50;
 
 /** The income and the expense with their signs, without the ones that are zero. */
 export function listSignedTotals({income, expense}: EntryTotals): Amount[] {
@@ -44,30 +52,44 @@ function GroupHeader({
 }
 
 interface EntryListProps {
-  items: EntryListItem[];
+  groups: readonly EntryGroup[];
   formatGroupKey(key: string): string;
   renderEntry(entry: Entry): ReactElement;
   header?: ReactElement;
   emptyState?: ReactElement;
   /** The list returns to its top when this value changes. */
   scrollResetKey: unknown;
-  onEndReached?(): void;
 }
 
 /** A virtualised list of entries in cards, each under a heading with its totals. */
 export function EntryList({
-  items,
+  groups,
   formatGroupKey,
   renderEntry,
   header,
   emptyState,
   scrollResetKey,
-  onEndReached,
 }: EntryListProps): ReactElement {
   const listRef = useRef<FlashListRef<EntryListItem>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [scrollResetKey]);
+
+  const navigation = useNavigation();
+  const [paging, setPaging] = useState({scrollResetKey, pageCount: 1});
+  const pageCount =
+    paging.scrollResetKey === scrollResetKey ? paging.pageCount : 1;
+  const maxItemCount = pageCount * PAGE_ITEM_COUNT;
+  const items = useMemo(
+    () => flattenEntryGroups(groups, maxItemCount),
+    [groups, maxItemCount],
+  );
+  const showNextPage = (): void => {
+    // The rows of a hidden screen can measure zero, which would reach every page's end.
+    if (items.length === maxItemCount && navigation.isFocused()) {
+      setPaging({scrollResetKey, pageCount: pageCount + 1});
+    }
+  };
 
   return (
     <FlashList
@@ -86,7 +108,8 @@ export function EntryList({
       }
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      onEndReached={onEndReached}
+      onEndReached={showNextPage}
+      onEndReachedThreshold={2}
       // The default would keep a newly added first row out of view.
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"

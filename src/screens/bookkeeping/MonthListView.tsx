@@ -1,11 +1,10 @@
-import {type ReactElement, useMemo} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {MonthNavigator} from '../../components/MonthNavigator';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useFormat} from '../../context/FormatContext';
-import {flattenEntryGroups} from '../../domain/bookkeeping/entryGroups';
 import {getWeekRange, type LocalDate, type Month} from '../../domain/dates';
 import {
   selectDayGroups,
@@ -42,7 +41,6 @@ export function MonthListView({
   const totals = useAppSelector(state =>
     selectMonthTotals(state, month, ledgerId),
   );
-  const items = useMemo(() => flattenEntryGroups(groups), [groups]);
   const formatWeek = (monday: LocalDate): string =>
     formatDateRange(getWeekRange(monday));
 
@@ -62,7 +60,7 @@ export function MonthListView({
         />
       </View>
       <EntryList
-        items={items}
+        groups={groups}
         scrollResetKey={`${ledgerId} ${month} ${grouping}`}
         formatGroupKey={isByWeek ? formatWeek : formatDayHeading}
         renderEntry={entry => (

@@ -1,4 +1,4 @@
-import {type ReactElement, useCallback, useMemo, useState} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
@@ -7,7 +7,6 @@ import {EntryRow} from '../../components/EntryRow';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../context/FormatContext';
-import {flattenEntryGroups} from '../../domain/bookkeeping/entryGroups';
 import type {SearchRequest} from '../../domain/search/entryMatcher';
 import type {SearchResult} from '../../domain/search/searchResult';
 import {layout} from '../../theme/layout';
@@ -17,9 +16,6 @@ import type {Entry} from '../../types/records';
 import {EntryList} from '../bookkeeping/EntryList';
 import {SwipeableEntryRow} from '../bookkeeping/SwipeableEntryRow';
 import {TotalsRow} from '../bookkeeping/TotalsRow';
-
-// The list lays out every item that it is given, so it gets them in pages.
-const PAGE_ITEM_COUNT = 200;
 
 interface SearchResultsProps {
   request: SearchRequest;
@@ -40,22 +36,10 @@ export function SearchResults({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {formatMonth} = useFormat();
-  const [paging, setPaging] = useState({request, pageCount: 1});
-  const pageCount = paging.request === request ? paging.pageCount : 1;
-  const items = useMemo(
-    () => flattenEntryGroups(result.groups, pageCount * PAGE_ITEM_COUNT),
-    [pageCount, result],
-  );
   const startSelection = useCallback(
     (entryId: string) => onChangeSelection(new Set([entryId])),
     [onChangeSelection],
   );
-
-  const showNextPage = (): void => {
-    if (items.length === pageCount * PAGE_ITEM_COUNT) {
-      setPaging({request, pageCount: pageCount + 1});
-    }
-  };
 
   const renderEntry = (entry: Entry): ReactElement => {
     if (!selectedIds) {
@@ -128,12 +112,11 @@ export function SearchResults({
 
   return (
     <EntryList
-      items={items}
+      groups={result.groups}
       scrollResetKey={request}
       formatGroupKey={formatMonth}
       renderEntry={renderEntry}
       header={summary}
-      onEndReached={showNextPage}
     />
   );
 }
