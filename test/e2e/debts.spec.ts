@@ -1,8 +1,18 @@
+import type {Locator} from '@playwright/test';
+
 import {createDebt, createDebtPayment} from '../factories';
-import {dragLeft} from '../support/dragLeft';
 import {expect, test} from '../support/fixtures';
 
 const OPEN_ROW_NAME = /Sam.*\$250\.00/;
+
+async function swipeLeft(row: Locator): Promise<void> {
+  const {mouse} = row.page();
+  await row.hover();
+  const {x, y, height} = (await row.boundingBox())!;
+  await mouse.down();
+  await mouse.move(x + 20, y + height / 2, {steps: 12});
+  await mouse.up();
+}
 
 test.beforeEach(async ({app, page}) => {
   await app.open({onboarded: true});
@@ -21,8 +31,7 @@ test('acceptance check 8: a debt settled by a swipe is restored with its remaini
 }) => {
   const row = page.getByRole('button', {name: OPEN_ROW_NAME});
 
-  await dragLeft(row, 150);
-  await page.mouse.up();
+  await swipeLeft(row);
   await expect(page.getByText('No open debts')).toBeVisible();
   await page.getByRole('radio', {name: 'Ended'}).click();
   await page.getByRole('button', {name: 'Restore Sam'}).click();
@@ -34,13 +43,11 @@ test('acceptance check 8: a debt settled by a swipe is restored with its remaini
 
 test('undoes a swipe, and can swipe the row again', async ({page}) => {
   const row = page.getByRole('button', {name: OPEN_ROW_NAME});
-  await dragLeft(row, 150);
-  await page.mouse.up();
+  await swipeLeft(row);
 
   await page.getByRole('button', {name: 'Undo'}).click();
   await expect(row).toBeInViewport({ratio: 1});
-  await dragLeft(row, 150);
-  await page.mouse.up();
+  await swipeLeft(row);
 
   await expect(page.getByText('No open debts')).toBeVisible();
 });

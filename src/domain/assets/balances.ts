@@ -32,7 +32,8 @@ export function getEntryAmounts(entry: Entry): AccountAmount[] {
   if (accountId !== null) {
     amounts.push({
       accountId,
-      amount: type === 'income' ? amount : negateAmount(amount),
+      // An entry's amount is positive. This runs for every entry at launch.
+      amount: type === 'income' ? amount : `-${amount}`,
     });
   }
   if (type === 'transfer' && toAccountId !== null) {
@@ -81,9 +82,12 @@ export function sumByAccount(
 ): AccountAmount[] {
   const amountsByAccount = new Map<string, Amount[]>();
   for (const {accountId, amount} of movements) {
-    const amounts = amountsByAccount.get(accountId) ?? [];
-    amounts.push(amount);
-    amountsByAccount.set(accountId, amounts);
+    const amounts = amountsByAccount.get(accountId);
+    if (amounts) {
+      amounts.push(amount);
+    } else {
+      amountsByAccount.set(accountId, [amount]);
+    }
   }
   return Array.from(amountsByAccount, ([accountId, amounts]) => ({
     accountId,

@@ -1,5 +1,6 @@
 export const debts = {
   title: 'Debts',
+  owedByUser: 'Left to repay',
   owedToUser: 'Owed to you',
   tabs: {open: 'Open', ended: 'Ended'},
   kinds: {borrowed: 'Borrowed', lent: 'Lent', instalment: 'Instalments'},

@@ -2,6 +2,7 @@ import type {Translations} from '../en';
 
 export const debts: Translations['debts'] = {
   title: '债务',
+  owedByUser: '待还',
   owedToUser: '待收回',
   tabs: {open: '进行中', ended: '已结束'},
   kinds: {borrowed: '借入', lent: '借出', instalment: '分期'},

@@ -12,6 +12,7 @@ import type {Account} from '../../types/records';
 import {BalanceText} from './BalanceText';
 import {HistoryRow} from './HistoryRow';
 import {SectionedList} from './SectionedList';
+import {useAmountLayout} from './useAmountLayout';
 
 const FIRST_PAGE_SIZE = 100;
 
@@ -27,6 +28,7 @@ export function AccountHistoryList({
   onEditOpeningBalance,
 }: AccountHistoryListProps): ReactElement {
   const {t} = useTranslation();
+  const getAmountProps = useAmountLayout();
   const {formatDayHeading, formatFullDate} = useFormat();
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const {items, isComplete} = useAppSelector(state =>
@@ -48,7 +50,7 @@ export function AccountHistoryList({
             date: formatFullDate(account.openedOn),
           })}
           tile={{icon: 'flag-outline', color: 'grey'}}
-          trailing={<BalanceText amount={account.openingBalance} />}
+          {...getAmountProps(<BalanceText amount={account.openingBalance} />)}
           onPress={() => onEditOpeningBalance()}
         />
       </RowCard>

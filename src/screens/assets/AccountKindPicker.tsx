@@ -42,6 +42,7 @@ export function AccountKindPicker({
             />
             <Text
               shrinksToFit
+              maxFontSizeMultiplier={1.1}
               variant={isSelected ? 'captionStrong' : 'caption'}
               color={isSelected ? 'text' : 'textSecondary'}
               style={styles.label}>

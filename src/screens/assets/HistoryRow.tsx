@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EntryRow} from '../../components/EntryRow';
 import {usePickers} from '../../components/pickers/usePickers';
-import {Row} from '../../components/Row';
+import {Row, type RowProps} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../context/FormatContext';
 import type {HistoryItem} from '../../domain/assets/history';
@@ -16,6 +16,7 @@ import {useAppDispatch} from '../../store/hooks';
 import type {BalanceAdjustment} from '../../types/records';
 import {DEBT_TILES} from '../debts/debtTiles';
 import {BalanceText} from './BalanceText';
+import {useAmountLayout} from './useAmountLayout';
 
 function HistoryAmounts({movement, balance}: HistoryItem): ReactElement {
   const {t} = useTranslation();
@@ -42,10 +43,9 @@ function HistoryAmounts({movement, balance}: HistoryItem): ReactElement {
 
 function AdjustmentRow({
   adjustment,
-  trailing,
-}: {
+  ...amountProps
+}: Pick<RowProps, 'trailing' | 'footer'> & {
   adjustment: BalanceAdjustment;
-  trailing: ReactElement;
 }): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
@@ -68,7 +68,7 @@ function AdjustmentRow({
       title={title}
       subtitle={getTime(adjustment.occurredAt)}
       tile={{icon: 'scale-balance', color: 'grey'}}
-      trailing={trailing}
+      {...amountProps}
       onPress={() => showMenu({title, items: [deleteItem]})}
     />
   );
@@ -77,15 +77,16 @@ function AdjustmentRow({
 export function HistoryRow({item}: {item: HistoryItem}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const getAmountProps = useAmountLayout();
   const {movement} = item;
-  const trailing = <HistoryAmounts {...item} />;
+  const amountProps = getAmountProps(<HistoryAmounts {...item} />);
 
   if (movement.kind === 'entry') {
     return (
       <EntryRow
         entry={movement.entry}
         showsAccount={false}
-        trailing={trailing}
+        {...amountProps}
         onPress={() =>
           navigation.navigate('EntryEditor', {entryId: movement.entry.id})
         }
@@ -93,9 +94,7 @@ export function HistoryRow({item}: {item: HistoryItem}): ReactElement {
     );
   }
   if (movement.kind === 'adjustment') {
-    return (
-      <AdjustmentRow adjustment={movement.adjustment} trailing={trailing} />
-    );
+    return <AdjustmentRow adjustment={movement.adjustment} {...amountProps} />;
   }
   const {debt} = movement;
   const debtKind = getDebtKind(debt);
@@ -109,7 +108,7 @@ export function HistoryRow({item}: {item: HistoryItem}): ReactElement {
           : `assets.history.payments.${debtKind}`,
       )}
       tile={DEBT_TILES[debtKind]}
-      trailing={trailing}
+      {...amountProps}
       onPress={() => navigation.navigate('DebtDetail', {debtId: debt.id})}
     />
   );

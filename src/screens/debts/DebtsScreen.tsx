@@ -46,7 +46,7 @@ export function DebtsScreen({navigation}: ScreenProps<'Debts'>): ReactElement {
           isOnSummary
           stats={[
             {
-              label: t('assets.owed'),
+              label: t('debts.owedByUser'),
               value: formatBalance(sumRemaining(openDebts, 'borrowed')),
             },
             {

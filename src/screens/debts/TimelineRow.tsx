@@ -15,6 +15,7 @@ import {type Amount, clampToZero, subtractAmounts} from '../../domain/money';
 import {useRecordNames} from '../../hooks/useRecordNames';
 import {selectToday} from '../../store/clockSlice';
 import {useAppSelector} from '../../store/hooks';
+import {useAmountLayout} from '../assets/useAmountLayout';
 import {DEBT_TILES} from './debtTiles';
 import {usePaymentSheet} from './usePaymentSheet';
 
@@ -35,6 +36,7 @@ interface TimelineRowProps {
 
 export function TimelineRow({progress, item}: TimelineRowProps): ReactElement {
   const {t} = useTranslation();
+  const getAmountProps = useAmountLayout();
   const {formatDate} = useFormat();
   const today = useAppSelector(selectToday);
   const {getAccountName} = useRecordNames();
@@ -120,7 +122,7 @@ export function TimelineRow({progress, item}: TimelineRowProps): ReactElement {
   return (
     <Row
       {...rowProps}
-      trailing={<AmountText isBalance amount={amount} />}
+      {...getAmountProps(<AmountText isBalance amount={amount} />)}
       onPress={debt.deleted ? undefined : onPress}
     />
   );
