@@ -1,4 +1,4 @@
-import {groupBy} from 'lodash-es';
+import {flatten, groupBy} from 'lodash-es';
 import type {Entry} from '../../types/records';
 import {
   type DateRange,
@@ -8,6 +8,7 @@ import {
   type Month,
 } from '../dates';
 import {calculateEntryTotals, type EntryTotals} from '../entries';
+import {subtractAmounts, sumAmounts} from '../money';
 
 export interface EntryGroup {
   /** The day, the week's Monday, or the month. */
@@ -41,18 +42,20 @@ export function groupEntriesByDay(entries: readonly Entry[]): EntryGroup[] {
   ).map(([date, dayEntries]) => createEntryGroup(date, dayEntries));
 }
 
-/** Groups keep the order of `entries`. */
-export function groupEntriesByWeek(entries: readonly Entry[]): EntryGroup[] {
-  const daysByWeek = groupBy(
-    groupEntriesByDay(entries),
-    day => getWeekRange(day.key).startDate,
-  );
-  return Object.entries(daysByWeek).map(([monday, days]) =>
-    createEntryGroup(
-      monday,
-      days.flatMap(day => day.entries),
-    ),
-  );
+export function sumGroupTotals(groups: readonly EntryGroup[]): EntryTotals {
+  const income = sumAmounts(groups.map(group => group.totals.income));
+  const expense = sumAmounts(groups.map(group => group.totals.expense));
+  return {income, expense, balance: subtractAmounts(income, expense)};
+}
+
+/** Weeks keep the order of `days`. */
+export function groupDaysByWeek(days: readonly EntryGroup[]): EntryGroup[] {
+  const daysByWeek = groupBy(days, day => getWeekRange(day.key).startDate);
+  return Object.entries(daysByWeek).map(([monday, weekDays]) => ({
+    key: monday,
+    entries: flatten(weekDays.map(day => day.entries)),
+    totals: sumGroupTotals(weekDays),
+  }));
 }
 
 /** `month`, extended at both ends to whole weeks. */

@@ -1,7 +1,6 @@
 import {sumBy} from 'lodash-es';
-import type {EntryGroup} from '../bookkeeping/entryGroups';
+import {type EntryGroup, sumGroupTotals} from '../bookkeeping/entryGroups';
 import type {EntryTotals} from '../entries';
-import {subtractAmounts, sumAmounts} from '../money';
 
 export interface SearchResult {
   /** The months that have matches, newest first. */
@@ -14,11 +13,9 @@ export function combineMonthResults(
   monthResults: readonly (EntryGroup | null)[],
 ): SearchResult {
   const groups = monthResults.filter(group => group !== null);
-  const income = sumAmounts(groups.map(group => group.totals.income));
-  const expense = sumAmounts(groups.map(group => group.totals.expense));
   return {
     groups,
     entryCount: sumBy(groups, group => group.entries.length),
-    totals: {income, expense, balance: subtractAmounts(income, expense)},
+    totals: sumGroupTotals(groups),
   };
 }

@@ -3,22 +3,28 @@ import {groupBy} from 'lodash-es';
 import {
   type EntryGroup,
   getWholeWeeksRange,
+  groupDaysByWeek,
   groupEntriesByDay,
-  groupEntriesByWeek,
 } from '../../domain/bookkeeping/entryGroups';
-import type {Month} from '../../domain/dates';
+import {
+  getDate,
+  isDateInRange,
+  type Month,
+  shiftMonth,
+} from '../../domain/dates';
 import {
   calculateEntryTotals,
   compareEntriesNewestFirst,
   type EntryTotals,
 } from '../../domain/entries';
+import {omitDeleted} from '../../domain/records';
 import type {Entry, Ledger} from '../../types/records';
 import {selectLedgers} from '../records/catalogSelectors';
 import {
-  listEntriesInRange,
   selectEntryPartitions,
   selectMonthEntries,
 } from '../records/entrySelectors';
+import {getPartition} from '../records/partitionSelectors';
 import type {RootState} from '../types';
 
 const LATEST_ENTRY_COUNT = 2;
@@ -46,15 +52,43 @@ export const selectDayGroups = createSelector(
   groupEntriesByDay,
 );
 
+/** The selector returns the days of a neighbouring month that share a week with the given one. */
+function createAdjacentDaysSelector(
+  monthOffset: -1 | 1,
+): (state: RootState, month: Month, ledgerId: string) => EntryGroup[] {
+  return createSelector(
+    [
+      (state: RootState, month: Month) =>
+        getPartition(
+          selectEntryPartitions(state),
+          shiftMonth(month, monthOffset),
+        ),
+      getMonthArgument,
+      getLedgerIdArgument,
+    ],
+    (partition, month, ledgerId) => {
+      const range = getWholeWeeksRange(month);
+      const entries = partition.filter(
+        entry =>
+          isDateInRange(getDate(entry.occurredAt), range) &&
+          entry.ledgerId === ledgerId,
+      );
+      return groupEntriesByDay(
+        omitDeleted(entries).sort(compareEntriesNewestFirst),
+      );
+    },
+  );
+}
+
 /** A week that spans two months is listed whole in both, so its total is the week's. */
 export const selectWeekGroups = createSelector(
-  [selectEntryPartitions, getMonthArgument, getLedgerIdArgument],
-  (partitions, month, ledgerId): EntryGroup[] =>
-    groupEntriesByWeek(
-      listEntriesInRange(partitions, getWholeWeeksRange(month))
-        .filter(entry => entry.ledgerId === ledgerId)
-        .sort(compareEntriesNewestFirst),
-    ),
+  [
+    createAdjacentDaysSelector(1),
+    selectDayGroups,
+    createAdjacentDaysSelector(-1),
+  ],
+  (laterDays, days, earlierDays) =>
+    groupDaysByWeek([...laterDays, ...days, ...earlierDays]),
 );
 
 export interface LedgerSummary {
