@@ -4,7 +4,7 @@ import {
   changeAppState,
   launchApp,
   openTab,
-  press,
+  pressControl,
   renderApp,
 } from '../test/renderApp';
 import {countRecords} from './domain/records';
@@ -14,9 +14,9 @@ afterEach(() => jest.useRealTimers());
 
 it('acceptance check 1: shows empty states and holds no record after onboarding', async () => {
   const {store} = await launchApp(createFakeServices());
-  await press('Get started');
-  await press('Continue');
-  await press('Start using Tallyjar');
+  await pressControl('Get started');
+  await pressControl('Continue');
+  await pressControl('Start using Tallyjar');
 
   expect(screen.getByRole('button', {name: 'Create plan'})).toBeOnTheScreen();
   await openTab('Bookkeeping');

@@ -3,7 +3,12 @@ import {once} from 'lodash-es';
 import {hashPin} from '../src/domain/lock';
 import {waitUntilSaved} from '../src/store/storageThunks';
 import {openStore, type TestDevice} from './openStore';
-import {changeAppState, flushUpdates, launchApp, press} from './renderApp';
+import {
+  changeAppState,
+  flushUpdates,
+  launchApp,
+  pressControl,
+} from './renderApp';
 
 export const PIN = '2580';
 export const WRONG_PIN = '1111';
@@ -36,7 +41,7 @@ export async function enterWrongPins(attemptCount: number): Promise<void> {
 
 export async function choosePin(pin: string): Promise<void> {
   typeDigits(pin);
-  await press('Continue');
+  await pressControl('Continue');
   await enterPin(pin);
 }
 

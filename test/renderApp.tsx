@@ -44,13 +44,13 @@ export async function restartApp({
   return launchApp({...services});
 }
 
-export async function press(name: Name, role = 'button'): Promise<void> {
+export async function pressControl(name: Name, role = 'button'): Promise<void> {
   fireEvent.press(screen.getByRole(role, {name}));
   await flushUpdates();
 }
 
 export async function openTab(name: Name): Promise<void> {
-  await press(name, 'tab');
+  await pressControl(name, 'tab');
 }
 
 export async function fillField(label: Name, text: string): Promise<void> {
@@ -58,7 +58,7 @@ export async function fillField(label: Name, text: string): Promise<void> {
   await flushUpdates();
 }
 
-export async function navigate(
+export async function openScreen(
   ...route: Parameters<typeof navigationRef.navigate>
 ): Promise<void> {
   act(() => navigationRef.navigate(...route));

@@ -1,6 +1,6 @@
 import {getDevApiUrl} from './devApiUrl';
 
-test.each([
+it.each([
   [
     'a simulator',
     'http://localhost:8081/dev/phone/index.bundle?platform=ios',

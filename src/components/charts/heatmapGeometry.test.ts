@@ -10,15 +10,15 @@ const grid = createHeatmapGrid(
   280,
 );
 
-test('finds the leap day in its week and weekday', () => {
+it('finds the leap day in its week and weekday', () => {
   expect(findDateAt(grid, {x: 95, y: 15})).toBe('2028-02-29');
 });
 
-test('finds no date in a cell before the first day', () => {
+it('finds no date in a cell before the first day', () => {
   expect(findDateAt(grid, {x: 5, y: 5})).toBeNull();
 });
 
-test('keeps small values distinct beside an outlier', () => {
+it('keeps small values distinct beside an outlier', () => {
   const values = new Map([
     ['2028-01-01', 1],
     ['2028-01-02', 2],

@@ -3,7 +3,7 @@ import {createFormatter} from '../../i18n/createFormatter';
 import {createI18n} from '../../i18n/createI18n';
 import {buildValueAxis} from './valueAxis';
 
-test('rounds the axis outwards from zero', () => {
+it('rounds the axis outwards from zero', () => {
   expect(buildValueAxis([0, 74, 86.2, 21], 'amounts')).toEqual({
     ticks: [0, 50, 100],
     lowOutlier: null,
@@ -11,13 +11,13 @@ test('rounds the axis outwards from zero', () => {
   });
 });
 
-test('includes zero when every balance is negative', () => {
+it('includes zero when every balance is negative', () => {
   expect(buildValueAxis([-120, -30], 'amounts').ticks).toEqual([
     -150, -100, -50, 0,
   ]);
 });
 
-test('breaks the axis before a huge outlier', () => {
+it('breaks the axis before a huge outlier', () => {
   expect(buildValueAxis([12, 999_999_999.99, 30, 18], 'amounts')).toEqual({
     ticks: [0, 10, 20, 30],
     lowOutlier: null,
@@ -25,19 +25,19 @@ test('breaks the axis before a huge outlier', () => {
   });
 });
 
-test('breaks the axis on both sides for a salary and a rent', () => {
+it('breaks the axis on both sides for a salary and a rent', () => {
   expect(buildValueAxis([-1200, -12, -30, 4200, -18], 'amounts')).toMatchObject(
     {lowOutlier: -1200, highOutlier: 4200},
   );
 });
 
-test('gives an outlier at least the room of the opposite side', () => {
+it('gives an outlier at least the room of the opposite side', () => {
   expect(buildValueAxis([-7, -62, 4200, -67], 'amounts').ticks).toEqual([
     -100, -50, 0, 50, 100,
   ]);
 });
 
-test('keeps the axis whole for a single point', () => {
+it('keeps the axis whole for a single point', () => {
   expect(buildValueAxis([0, 5000, 0], 'amounts').highOutlier).toBeNull();
 });
 
@@ -77,7 +77,7 @@ describe.each(['en', 'zh-Hans'] as const)('in %s', language => {
       return {values, ...buildValueAxis(values, mode)};
     });
 
-  test('the axis covers every value, and each label states its tick exactly', () => {
+  it('the axis covers every value, and each label states its tick exactly', () => {
     fc.assert(
       fc.property(axes, ({values, ticks, lowOutlier, highOutlier}) => {
         expect(lowOutlier ?? ticks[0]).toBeLessThanOrEqual(Math.min(...values));

@@ -21,7 +21,7 @@ function listAmounts(items: {amount: string}[]) {
 }
 
 describe('instalments', () => {
-  test('splits 100 into 33.33, 33.33 and 33.34', () => {
+  it('splits 100 into 33.33, 33.33 and 33.34', () => {
     const {schedule} = getLoanProgress(
       calculateLoanTerms('total', '100.00', 3),
     );
@@ -29,7 +29,7 @@ describe('instalments', () => {
     expect(listAmounts(schedule)).toEqual(['33.33', '33.33', '33.34']);
   });
 
-  test('leaves 810 of twelve instalments of 90 after three', () => {
+  it('leaves 810 of twelve instalments of 90 after three', () => {
     const terms = calculateLoanTerms('instalment', '90.00', 12);
 
     expect(getLoanProgress(terms, 3)).toMatchObject({
@@ -39,7 +39,7 @@ describe('instalments', () => {
     });
   });
 
-  test('adds up to the principal for any terms', () => {
+  it('adds up to the principal for any terms', () => {
     fc.assert(
       fc.property(
         fc.integer({min: 600, max: 99_999_999_999}),
@@ -57,7 +57,7 @@ describe('instalments', () => {
     );
   });
 
-  test('clamps dates from the 31st to each month', () => {
+  it('clamps dates from the 31st to each month', () => {
     const debt = createDebt({dueDate: '2027-01-31'});
 
     expect([1, 2, 3].map(index => getInstalmentDueDate(debt, index))).toEqual([
@@ -67,12 +67,12 @@ describe('instalments', () => {
     ]);
   });
 
-  test('ends the loan with the last payment', () => {
+  it('ends the loan with the last payment', () => {
     expect(getLoanProgress({}, 11).status).toBe('open');
     expect(getLoanProgress({}, 12).status).toBe('ended');
   });
 
-  test('shortens the schedule after a larger payment', () => {
+  it('shortens the schedule after a larger payment', () => {
     const {debts} = createLoan({principal: '270.00', instalments: 3});
     const payment = createDebtPayment({id: 'loan:0', amount: '200.00'});
 
@@ -81,7 +81,7 @@ describe('instalments', () => {
     expect(listAmounts(schedule)).toEqual(['200.00', '70.00']);
   });
 
-  test('treats the highest of simultaneous instalments as the last payment', () => {
+  it('treats the highest of simultaneous instalments as the last payment', () => {
     const {debts, debtPayments} = createLoan({}, 12);
     const payments = debtPayments.map(payment => ({
       ...payment,
@@ -97,7 +97,7 @@ describe('instalments', () => {
 });
 
 describe('loan terms', () => {
-  test('applies a new instalment amount to the unpaid instalments only', () => {
+  it('applies a new instalment amount to the unpaid instalments only', () => {
     const existing = getLoanProgress({}, 3);
 
     expect(
@@ -109,7 +109,7 @@ describe('loan terms', () => {
     });
   });
 
-  test('keeps the terms when the typed values are unchanged', () => {
+  it('keeps the terms when the typed values are unchanged', () => {
     const terms = calculateLoanTerms('total', '100.00', 7);
     const existing = getLoanProgress(terms, 5);
 
@@ -118,7 +118,7 @@ describe('loan terms', () => {
     );
   });
 
-  test.each([
+  it.each([
     ['tooSmall', 'total', '0.05', 12, 0],
     ['tooLarge', 'instalment', '999999999.99', 2, 0],
     ['belowPaid', 'total', '200.00', 12, 3],
@@ -137,7 +137,7 @@ describe('loan terms', () => {
 });
 
 describe('progress', () => {
-  test('is overdue from the day after the due date', () => {
+  it('is overdue from the day after the due date', () => {
     const progress = calculateDebtProgress(
       createDebt({dueDate: '2027-03-12'}),
       [],
@@ -147,7 +147,7 @@ describe('progress', () => {
     expect(isDebtOverdue(progress, '2027-03-13')).toBe(true);
   });
 
-  test('is not overdue once settled', () => {
+  it('is not overdue once settled', () => {
     const debt = createDebt({
       dueDate: '2027-03-01',
       settledAt: '2027-03-05T10:00:00',
@@ -158,7 +158,7 @@ describe('progress', () => {
     );
   });
 
-  test('keeps an overpayment from a sync, with zero remaining', () => {
+  it('keeps an overpayment from a sync, with zero remaining', () => {
     const payments = [
       createDebtPayment({amount: '300.00'}),
       createDebtPayment({amount: '300.00'}),

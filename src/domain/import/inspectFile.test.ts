@@ -24,7 +24,7 @@ const listAmounts = ({entries}) =>
   entries.map(({type, amount}) => (type === 'expense' ? '-' : '') + amount);
 
 describe('a file saved another way', () => {
-  test.each([
+  it.each([
     [
       'semicolons and decimal commas',
       BILL.replaceAll(',', ';').replaceAll('.', ','),
@@ -55,7 +55,7 @@ describe('a file saved another way', () => {
     });
   });
 
-  test("takes the amount's Dr/Cr column when the balance's comes first", async () => {
+  it("takes the amount's Dr/Cr column when the balance's comes first", async () => {
     const result = await inspectText(
       'Dr/Cr,Balance,Dr/Cr,Amount,Date\nCR,90,DR,10,2026-03-14\nCR,95,CR,5,2026-03-15',
     );
@@ -65,13 +65,13 @@ describe('a file saved another way', () => {
 });
 
 describe('rows', () => {
-  test('skips a row whose unquoted thousands separator adds a cell', async () => {
+  it('skips a row whose unquoted thousands separator adds a cell', async () => {
     const {skippedRows} = await inspectText(`${BILL}2026-03-26,Sofa,-1,200.00`);
 
     expect(skippedRows).toMatchObject([{lineNumber: 4, reason: 'extraCells'}]);
   });
 
-  test.each([
+  it.each([
     ['decimal commas', 'Date,Amount,Note\n2026-03-14,-12,50,Tea'],
     [
       'a thousands separator before a blank cell',
@@ -83,7 +83,7 @@ describe('rows', () => {
     expect(skippedRows).toMatchObject([{reason: 'extraCells'}]);
   });
 
-  test('follows a direction column beside a lone cost column', async () => {
+  it('follows a direction column beside a lone cost column', async () => {
     const result = await inspectText(
       'Date,Type,Cost\n2026-03-14,Expense,5\n2026-03-15,Income,8',
     );
@@ -91,7 +91,7 @@ describe('rows', () => {
     expect(listAmounts(result)).toEqual(['-5.00', '8.00']);
   });
 
-  test('counts the lines inside quoted cells, across chunks', async () => {
+  it('counts the lines inside quoted cells, across chunks', async () => {
     const {skippedRows} = await inspectText(
       `${BILL}${'2026-03-26,"Two\nlines",-1.00\n'.repeat(3000)}2026-03-27,Gym,x`,
     );
@@ -99,7 +99,7 @@ describe('rows', () => {
     expect(skippedRows).toMatchObject([{lineNumber: 6004}]);
   });
 
-  test('reads a negative debit among positive ones as a reversal', async () => {
+  it('reads a negative debit among positive ones as a reversal', async () => {
     const result = await inspectText(
       'Date,Debit,Credit\n2026-03-14,10,\n2026-03-15,20,\n2026-03-16,-10,',
     );
@@ -112,7 +112,7 @@ describe('signs', () => {
   const createBill = (...rows) =>
     `Date,Description,Amount\n${rows.map(row => `2026-03-14,${row}`).join('\n')}`;
 
-  test("takes positive amounts as expenses when a card's repayment is negative", async () => {
+  it("takes positive amounts as expenses when a card's repayment is negative", async () => {
     const result = await inspectText(
       createBill('Shop,5', 'Cafe,3', 'PAYMENT - THANK YOU,-8'),
     );
@@ -120,7 +120,7 @@ describe('signs', () => {
     expect(listAmounts(result)).toEqual(['-5.00', '-3.00', '8.00']);
   });
 
-  test.each([
+  it.each([
     ['all amounts are unsigned', createBill('Shop,5', 'Cafe,3')],
     ['most amounts are positive', createBill('A,5', 'B,3', 'C,-8')],
     [
@@ -138,7 +138,7 @@ describe('a closed order', () => {
 2026-03-07 12:00:00,鞋铺,帆布鞋,支出,89.00,交易关闭,A1
 ${refund}`;
 
-  test.each([
+  it.each([
     [
       'its order number',
       '2026-03-09 12:00:00,鞋铺客服,退款-帆布鞋,不计收支,89.00,退款成功,A1_R1',
@@ -154,7 +154,7 @@ ${refund}`;
     ]);
   });
 
-  test('stays skipped when the refund belongs to another order', async () => {
+  it('stays skipped when the refund belongs to another order', async () => {
     const result = await inspectText(
       createBill(`2026-03-08 12:00:00,鞋铺,帆布鞋,支出,89.00,交易成功,A2
 2026-03-09 12:00:00,鞋铺,退款-帆布鞋,不计收支,89.00,退款成功,A2_R1`),
@@ -187,7 +187,7 @@ describe('refusals', () => {
     return zipSync({...parts, 'xl/worksheets/sheet1.xml': strToU8(sheetXml)});
   }
 
-  test.each([
+  it.each([
     ['empty', () => ''],
     ['empty', () => '\r\n ,,\r\n'],
     ['pdf', () => '%PDF-1.7\n'],
@@ -212,7 +212,7 @@ describe('refusals', () => {
     ).rejects.toMatchObject({code});
   });
 
-  test('names the line of a quote that would swallow the following rows', async () => {
+  it('names the line of a quote that would swallow the following rows', async () => {
     await expect(
       inspectText(BILL.replace('Rent', '"Rent')),
     ).rejects.toMatchObject({code: 'unclosedQuote', value: 2});

@@ -1,7 +1,7 @@
 import {LAYOUTS} from '../../../test/fixtures/import/layouts';
 import {inspectFile} from './inspectFile';
 
-test.each(LAYOUTS)(
+it.each(LAYOUTS)(
   'reads $name',
   async ({text, note, hasCents = true, skipReasons = []}) => {
     const result = await inspectFile(Buffer.from(text));

@@ -12,7 +12,7 @@ function readSample(name) {
   return readFileSync(path.join(SAMPLE_DIRECTORY, name));
 }
 
-test.each(sampleNames)('reads %s without manual mapping', async name => {
+it.each(sampleNames)('reads %s without manual mapping', async name => {
   const expected = JSON.parse(
     readSample(name.replace(/\w+$/, 'expected.json')).toString(),
   );
@@ -24,7 +24,7 @@ test.each(sampleNames)('reads %s without manual mapping', async name => {
   expect(result.ambiguousFields).toEqual(expected.ambiguousFields);
 });
 
-test.each([
+it.each([
   ['alipay_app.csv', '半山纸文具 · 绘图本'],
   ['credit_agricole.csv', 'Cotisation Offre de compte'],
   ['excel_sep_line.csv', 'Brot, Käse, Obst'],
@@ -43,7 +43,7 @@ test.each([
   );
 });
 
-test('gives each skipped row its line number and reason', async () => {
+it('gives each skipped row its line number and reason', async () => {
   const {skippedRows} = await inspectFile(readSample('invalid_rows.csv'));
 
   expect(
@@ -59,7 +59,7 @@ test('gives each skipped row its line number and reason', async () => {
   ]);
 });
 
-test('finds the bill on a later sheet of a workbook', async () => {
+it('finds the bill on a later sheet of a workbook', async () => {
   const {statement, entries} = await inspectFile(
     readSample('../twoSheets.xlsx'),
   );

@@ -1,6 +1,6 @@
 import {getComparisonRange, getPeriod, listBuckets, shiftDate} from './periods';
 
-test.each([
+it.each([
   ['a Monday', '2027-03-08', '2027-03-08', '2027-03-14'],
   [
     'a Sunday on which the clocks change',
@@ -14,7 +14,7 @@ test.each([
   expect(getPeriod('week', date)).toEqual({unit: 'week', startDate, endDate});
 });
 
-test.each([
+it.each([
   ['2027-02-10', 28],
   ['2028-02-10', 29],
   ['2100-02-10', 28],
@@ -22,7 +22,7 @@ test.each([
   expect(listBuckets(getPeriod('month', date))).toHaveLength(bucketCount);
 });
 
-test('ends the February bucket of a leap year on the 29th', () => {
+it('ends the February bucket of a leap year on the 29th', () => {
   expect(listBuckets(getPeriod('year', '2028-07-01'))[1]).toEqual({
     key: '2028-02',
     startDate: '2028-02-01',
@@ -30,11 +30,11 @@ test('ends the February bucket of a leap year on the 29th', () => {
   });
 });
 
-test('steps from 31 January into February', () => {
+it('steps from 31 January into February', () => {
   expect(shiftDate('2027-01-31', 'month', 1)).toBe('2027-02-28');
 });
 
-test.each([
+it.each([
   ['week', '2027-01-01', '2026-12-21', '2026-12-25'],
   ['month', '2027-03-12', '2027-02-01', '2027-02-12'],
   ['month', '2028-03-31', '2028-02-01', '2028-02-29'],
@@ -49,7 +49,7 @@ test.each([
   },
 );
 
-test('compares a finished February with all of January', () => {
+it('compares a finished February with all of January', () => {
   expect(
     getComparisonRange(getPeriod('month', '2027-02-10'), '2027-03-12'),
   ).toEqual({startDate: '2027-01-01', endDate: '2027-01-31'});

@@ -9,9 +9,9 @@ import {
 } from '../../../test/factories';
 import {
   fillField,
-  navigate,
+  openScreen,
   openTab,
-  press,
+  pressControl,
   renderApp,
   restartApp,
 } from '../../../test/renderApp';
@@ -25,29 +25,29 @@ function expectLabel(label: string) {
 }
 
 describe('accounts', () => {
-  test("stores a card's amount owed as a negative balance", async () => {
+  it("stores a card's amount owed as a negative balance", async () => {
     await renderApp();
     await openTab('Assets');
-    await press('Add account');
+    await pressControl('Add account');
 
-    await press('Card', 'radio');
+    await pressControl('Card', 'radio');
     await fillField('Name', 'Visa');
     await fillField('Amount owed', '642,4');
-    await press('Save');
+    await pressControl('Save');
 
     expectLabel('Net worth −$642.40');
   });
 
-  test('adjusts a balance, and keeps it when the account is renamed', async () => {
+  it('adjusts a balance, and keeps it when the account is renamed', async () => {
     await renderApp({records: {accounts: [BANK]}});
-    await navigate('AccountDetail', {accountId: 'bank'});
+    await openScreen('AccountDetail', {accountId: 'bank'});
 
-    await press('Adjust balance');
+    await pressControl('Adjust balance');
     await fillField('Balance', '450');
-    await press('Save');
-    await press('Edit account');
+    await pressControl('Save');
+    await pressControl('Edit account');
     await fillField('Name', 'Salary');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('heading', {name: 'Salary'})).toBeOnTheScreen();
     expect(
@@ -55,28 +55,28 @@ describe('accounts', () => {
     ).toBeOnTheScreen();
   });
 
-  test('hides an account and brings it back', async () => {
+  it('hides an account and brings it back', async () => {
     await renderApp({records: {accounts: [BANK]}});
     await openTab('Assets');
-    await press(/^Checking/);
+    await pressControl(/^Checking/);
 
-    await press('More');
-    await press(/^Hide account/);
+    await pressControl('More');
+    await pressControl(/^Hide account/);
     expect(screen.getByText('No accounts yet')).toBeOnTheScreen();
-    await press(/^Hidden accounts/);
-    await press(/^Checking/);
-    await press('Unhide');
-    await press('Back');
+    await pressControl(/^Hidden accounts/);
+    await pressControl(/^Checking/);
+    await pressControl('Unhide');
+    await pressControl('Back');
 
     expectLabel('Net worth $500.00');
   });
 
-  test('opens an entry of the history in the entry editor', async () => {
+  it('opens an entry of the history in the entry editor', async () => {
     const entry = createEntry({id: 'lunch', accountId: 'bank', note: 'Lunch'});
     await renderApp({records: {accounts: [BANK], entries: [entry]}});
-    await navigate('AccountDetail', {accountId: 'bank'});
+    await openScreen('AccountDetail', {accountId: 'bank'});
 
-    await press(/^Lunch/);
+    await pressControl(/^Lunch/);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'EntryEditor',
@@ -119,47 +119,47 @@ describe('hidden balances', () => {
       .filter(text => typeof text === 'string' && AMOUNT_PATTERN.test(text));
   }
 
-  const openAccount = () => navigate('AccountDetail', {accountId: 'bank'});
-  const openDebt = (debtId: string) => navigate('DebtDetail', {debtId});
+  const openAccount = () => openScreen('AccountDetail', {accountId: 'bank'});
+  const openDebt = (debtId: string) => openScreen('DebtDetail', {debtId});
 
   const ACTIONS_BY_SCREEN: Record<string, (() => Promise<void>)[]> = {
     'the tab': [() => openTab('Assets')],
     'an account and its adjustment sheet': [
       openAccount,
-      () => press('Adjust balance'),
+      () => pressControl('Adjust balance'),
     ],
     'the open debts and the toast of a payment': [
-      () => navigate('Debts'),
-      () => press(/^Pay/),
+      () => openScreen('Debts'),
+      () => pressControl(/^Pay/),
     ],
     'the ended debts and the question to restore': [
-      () => navigate('Debts'),
-      () => press('Ended', 'radio'),
-      () => press('Restore Priya'),
+      () => openScreen('Debts'),
+      () => pressControl('Ended', 'radio'),
+      () => pressControl('Restore Priya'),
     ],
     'an overpaid debt': [() => openDebt('overpaid')],
     'a refused repayment and the account picker': [
       () => openDebt('debt'),
-      () => press('Record repayment'),
+      () => pressControl('Record repayment'),
       () => fillField('Amount', '9000'),
-      () => press('Save'),
-      () => press(/^Paid into/),
+      () => pressControl('Save'),
+      () => pressControl(/^Paid into/),
     ],
     "a loan's schedule and its editor": [
       () => openDebt('loan'),
-      () => press('Edit debt'),
+      () => pressControl('Edit debt'),
     ],
-    "a debt's editor": [() => navigate('DebtEditor', {debtId: 'debt'})],
+    "a debt's editor": [() => openScreen('DebtEditor', {debtId: 'debt'})],
   };
 
-  test('the check finds amounts while balances are shown', async () => {
+  it('the check finds amounts while balances are shown', async () => {
     await renderApp({records});
-    await navigate('DebtEditor', {debtId: 'debt'});
+    await openScreen('DebtEditor', {debtId: 'debt'});
 
     expect(listRenderedAmounts()).toContain('400.00');
   });
 
-  test.each(Object.entries(ACTIONS_BY_SCREEN))(
+  it.each(Object.entries(ACTIONS_BY_SCREEN))(
     'renders no amount in %s',
     async (_name, actions) => {
       await renderApp({records, preferences: {hideBalances: true}});
@@ -171,10 +171,10 @@ describe('hidden balances', () => {
     },
   );
 
-  test('is remembered after a restart', async () => {
+  it('is remembered after a restart', async () => {
     const device = await renderApp({records: {accounts: [BANK]}});
     await openTab('Assets');
-    await press('Hide balances');
+    await pressControl('Hide balances');
 
     await restartApp(device);
     await openTab('Assets');
@@ -182,15 +182,15 @@ describe('hidden balances', () => {
     expectLabel('Net worth ****');
   });
 
-  test('keeps the amount of a debt that is saved with the masked field empty', async () => {
+  it('keeps the amount of a debt that is saved with the masked field empty', async () => {
     const {store} = await renderApp({
       records,
       preferences: {hideBalances: true},
     });
-    await navigate('DebtEditor', {debtId: 'debt'});
+    await openScreen('DebtEditor', {debtId: 'debt'});
 
     await fillField('Lent to', 'Samira');
-    await press('Save');
+    await pressControl('Save');
 
     expect(selectDebtProgress(store.getState(), 'debt')?.debt).toMatchObject({
       counterparty: 'Samira',

@@ -7,8 +7,8 @@ import {
   fillField,
   flushUpdates,
   launchApp,
-  navigate,
-  press,
+  openScreen,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import {createServer, EMAIL, openSignedInStore} from '../../../test/signIn';
@@ -34,7 +34,7 @@ beforeEach(() => {
 
 async function requestCode(email = EMAIL) {
   await fillField('Email', email);
-  await press('Send code');
+  await pressControl('Send code');
 }
 
 async function signInAs(email = EMAIL) {
@@ -60,7 +60,7 @@ describe('signing in', () => {
   beforeEach(async () => {
     phone = await renderApp({isPremium: true});
     phone.services.network.backend = server;
-    await navigate('SignIn');
+    await openScreen('SignIn');
   });
 
   it('ends on the Sync screen after the sixth digit', async () => {
@@ -118,7 +118,7 @@ describe('signing in', () => {
     );
     await signInAs();
     stop();
-    await press('Sign in');
+    await pressControl('Sign in');
     expect(screen.getByText('Up to date')).toBeOnTheScreen();
   });
 
@@ -129,7 +129,7 @@ describe('signing in', () => {
     ).toBeDisabled();
     phone.services.clock.advance(30_000);
     await screen.findByRole('button', {name: 'Send a new code'});
-    await press('Send a new code');
+    await pressControl('Send a new code');
     expect(screen.getByText(/A new code is on its way/)).toBeOnTheScreen();
   });
 });
@@ -138,7 +138,7 @@ it('restores an account from onboarding', async () => {
   await openSignedInStore(server, {records: {entries: [createEntry()]}});
   phone = await renderApp({preferences: {isOnboarded: false}});
   phone.services.network.backend = server;
-  await press('I already have an account');
+  await pressControl('I already have an account');
   await signInAs();
   expect(navigationRef.getRootState().routes.map(({name}) => name)).toEqual([
     'Tabs',
@@ -178,17 +178,17 @@ describe('while signed in', () => {
   });
 
   it('counts the pending changes until "Sync now" succeeds', async () => {
-    await navigate('Sync');
+    await openScreen('Sync');
     phone.services.network.backend = null;
     await saveEntryAndWait();
     expect(screen.getByText('1 change')).toBeOnTheScreen();
     phone.services.network.backend = server;
-    await press('Sync now');
+    await pressControl('Sync now');
     expect(screen.getByText('Nothing')).toBeOnTheScreen();
   });
 
   it('lists a rejected record', async () => {
-    await navigate('Sync');
+    await openScreen('Sync');
     await saveEntryAndWait({note: 'Lunch', labelIds: ['a', 'b', 'c', 'd']});
     expect(screen.getByText('Entry · Lunch')).toBeOnTheScreen();
   });
@@ -196,21 +196,21 @@ describe('while signed in', () => {
   it('prompts to sign in when the refresh is refused', async () => {
     interceptRequests(phone.services.network, '/', respondWith(401));
     await saveEntryAndWait();
-    await press('Sign in');
+    await pressControl('Sign in');
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
   });
 
   it('offers the paywall after a 403', async () => {
     interceptRequests(phone.services.network, '/sync', respondWith(403));
     await saveEntryAndWait();
-    await press('See Premium');
+    await pressControl('See Premium');
     expect(navigationRef.getCurrentRoute().name).toBe('Paywall');
   });
 
   it('deletes the account after a confirmation', async () => {
-    await navigate('Sync');
-    await press(/Delete account/);
-    await press('Delete');
+    await openScreen('Sync');
+    await pressControl(/Delete account/);
+    await pressControl('Delete');
     expect(() => server.listRecords(EMAIL)).toThrow('No user');
     expect(listEntries(phone)).toHaveLength(1);
   });
@@ -219,21 +219,21 @@ describe('while signed in', () => {
 describe('signing in as another account', () => {
   beforeEach(async () => {
     await launchSignedInApp();
-    await navigate('Sync');
-    await press(/Sign out/);
-    await press('Sign in');
+    await openScreen('Sync');
+    await pressControl(/Sign out/);
+    await pressControl('Sign in');
     await signInAs(OTHER_EMAIL);
   });
 
   it('can be cancelled', async () => {
-    await press('Cancel');
+    await pressControl('Cancel');
     expect(selectSignedInUser(phone.store.getState())).toBeNull();
     expect(listEntries(phone)).toHaveLength(1);
   });
 
   it('erases the phone after a confirmation', async () => {
-    await press('Erase and sign in');
-    await press('Erase');
+    await pressControl('Erase and sign in');
+    await pressControl('Erase');
     expect(selectSignedInUser(phone.store.getState()).email).toBe(OTHER_EMAIL);
     expect(listEntries(phone)).toEqual([]);
   });

@@ -12,7 +12,7 @@ import {
   fillField,
   flushUpdates,
   openTab,
-  press,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import {selectMonthEntries} from '../../store/records/entrySelectors';
@@ -31,13 +31,13 @@ async function openBookkeeping(options?: StoreOptions) {
 
 async function openEditor(options?: StoreOptions) {
   const device = await openBookkeeping(options);
-  await press('Add entry');
+  await pressControl('Add entry');
   return device;
 }
 
 async function pressKeys(...keys: string[]) {
   for (const key of keys) {
-    await press(key);
+    await pressControl(key);
   }
 }
 
@@ -55,16 +55,16 @@ async function runRowAction(name: RegExp, actionName: string) {
 it('acceptance check 6: an expense of 120 takes a balance of 500 to 380, and deleting it restores 500', async () => {
   await openEditor({records: {accounts: ACCOUNTS.slice(0, 1)}});
   await pressKeys('1', '2', '0', 'Account, No account');
-  await press(/Checking/, 'radio');
-  await press('Save');
+  await pressControl(/Checking/, 'radio');
+  await pressControl('Save');
   await openTab('Assets');
   expect(screen.getByRole('button', {name: /Checking/})).toHaveTextContent(
     /\$380\.00/,
   );
 
   await openTab('Bookkeeping');
-  await press(/Food/);
-  await press('Delete');
+  await pressControl(/Food/);
+  await pressControl('Delete');
   await openTab('Assets');
   expect(screen.getByRole('button', {name: /Checking/})).toHaveTextContent(
     /\$500\.00/,
@@ -84,7 +84,7 @@ describe('the editor', () => {
     'creates one entry on a double tap of "%s"',
     async name => {
       const device = await openEditor();
-      await press('5');
+      await pressControl('5');
       const button = screen.getByRole('button', {name});
       fireEvent.press(button);
       fireEvent.press(button);
@@ -104,11 +104,11 @@ describe('the editor', () => {
 
   it('starts the next entry with the last account and category, and no note', async () => {
     const device = await openEditor({records: {accounts: ACCOUNTS}});
-    await press('Transport', 'radio');
+    await pressControl('Transport', 'radio');
     await pressKeys('3', 'Account, No account');
-    await press(/Wallet/, 'radio');
+    await pressControl(/Wallet/, 'radio');
     await fillField('Note', 'Bus');
-    await press('Save and add another');
+    await pressControl('Save and add another');
     device.services.clock.advance(1000);
     await pressKeys('4', 'Save');
     const choices = {
@@ -132,13 +132,13 @@ describe('the editor', () => {
       await openEditor({records});
       fireEvent(screen.getByLabelText('Note'), 'focus');
       await fillField('Note', 'cin');
-      await press(/Cinema/);
+      await pressControl(/Cinema/);
       expect(screen.getByRole('radio', {name: 'Fun'})).toBeChecked();
     });
 
     it('keeps a category that the user chose', async () => {
       await openEditor({records});
-      await press('Gifts', 'radio');
+      await pressControl('Gifts', 'radio');
       await fillField('Note', 'Cinema');
       expect(screen.getByRole('radio', {name: 'Gifts'})).toBeChecked();
     });
@@ -149,15 +149,15 @@ describe('the editor', () => {
       createCategory({id: 'coffee', parentId: 'category.expense.food'}),
     ];
     const device = await openEditor({records: {categories}});
-    await press('Coffee', 'checkbox');
+    await pressControl('Coffee', 'checkbox');
     await pressKeys('3', 'Save');
     expect(listEntries(device)).toMatchObject([{categoryId: 'coffee'}]);
   });
 
   it('replaces a member with one created on the spot', async () => {
     await openEditor({records: {labels: [createLabel()]}});
-    await press('Labels, None');
-    await press('Sam', 'checkbox');
+    await pressControl('Labels, None');
+    await pressControl('Sam', 'checkbox');
     await fillField('Find or create a label', 'Alex');
     await pressKeys('Member, Create “Alex”', 'Done');
     expect(screen.getByRole('button', {name: 'Labels, Alex'})).toBeVisible();
@@ -168,10 +168,10 @@ describe('the editor', () => {
       records: {accounts: ACCOUNTS},
       preferences: {lastAccountId: 'checking'},
     });
-    await press('Transfer', 'radio');
+    await pressControl('Transfer', 'radio');
     await pressKeys('5', 'To, Choose');
-    await press(/Checking/, 'radio');
-    await press('Save');
+    await pressControl(/Checking/, 'radio');
+    await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Choose two different accounts.',
     );
@@ -182,10 +182,10 @@ describe('the editor', () => {
       records: {accounts: ACCOUNTS},
       preferences: {lastAccountId: 'checking'},
     });
-    await press('Transfer', 'radio');
+    await pressControl('Transfer', 'radio');
     await pressKeys('5', 'To, Choose');
-    await press(/Wallet/, 'radio');
-    await press('Save');
+    await pressControl(/Wallet/, 'radio');
+    await pressControl('Save');
     expect(screen.getByText('Checking → Wallet')).toBeVisible();
   });
 
@@ -195,7 +195,7 @@ describe('the editor', () => {
       await openEditor({
         records: {categories: [createCategory({budgetMonthly: '5.00'})]},
       });
-      await press('Coffee', 'radio');
+      await pressControl('Coffee', 'radio');
       await pressKeys('7', name);
       expect(
         await screen.findByText('Coffee is $2.00 over its budget.'),
@@ -207,7 +207,7 @@ describe('the editor', () => {
     const device = await openBookkeeping({
       records: {entries: [createEntry({id: 'lunch'})]},
     });
-    await press(/Food/);
+    await pressControl(/Food/);
     act(() => {
       device.store.dispatch(deleteEntries(['lunch']));
     });
@@ -229,22 +229,22 @@ describe('the tab', () => {
 
   it('switches to a ledger, chosen by its latest entries', async () => {
     await openBookkeeping({records});
-    await press('Daily, switch ledger');
-    await press(/Hotel/, 'radio');
+    await pressControl('Daily, switch ledger');
+    await pressControl(/Hotel/, 'radio');
     expect(screen.getByRole('button', {name: /Hotel/})).toBeVisible();
     expect(screen.queryByText('Lunch')).toBeNull();
   });
 
   it('steps to the previous month', async () => {
     await openBookkeeping({records});
-    await press('Previous month');
+    await pressControl('Previous month');
     expect(screen.getByText('Rent')).toBeVisible();
   });
 
   it('adds an entry on the day selected in the calendar', async () => {
     const device = await openBookkeeping();
-    await press('Show calendar');
-    await press('Wed 3 Mar', 'radio');
+    await pressControl('Show calendar');
+    await pressControl('Wed 3 Mar', 'radio');
     await pressKeys('Add entry', '8', 'Save');
     expect(listEntries(device)).toMatchObject([
       {occurredAt: '2027-03-03T12:40:00'},
@@ -255,7 +255,7 @@ describe('the tab', () => {
     await openBookkeeping({records});
     await runRowAction(/Lunch/, 'Delete');
     expect(screen.getByText('No entries yet')).toBeVisible();
-    await press('Undo');
+    await pressControl('Undo');
     expect(screen.getByText('Lunch')).toBeVisible();
   });
 

@@ -8,9 +8,9 @@ import {
 import {
   fillField,
   flushUpdates,
-  navigate,
+  openScreen,
   openTab,
-  press,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 
@@ -28,132 +28,132 @@ function expectRowAmount(name: string, amount: string) {
   expect(within(row).getByText(amount)).toBeOnTheScreen();
 }
 
-test('acceptance check 8: a settled debt returns to Open with its remaining amount', async () => {
+it('acceptance check 8: a settled debt returns to Open with its remaining amount', async () => {
   await renderApp({records: PARTLY_REPAID_RECORDS});
   await openTab('Assets');
-  await press('See all');
+  await pressControl('See all');
 
   fireEvent(screen.getByRole('button', {name: /^Sam/}), 'accessibilityAction', {
     nativeEvent: {actionName: 'Settle'},
   });
   await flushUpdates();
   expectText('No open debts');
-  await press('Ended', 'radio');
-  await press('Restore Sam');
-  await press('Open', 'radio');
+  await pressControl('Ended', 'radio');
+  await pressControl('Restore Sam');
+  await pressControl('Open', 'radio');
 
   expectRowAmount('Sam', '$250.00');
 });
 
-test('lends from an account', async () => {
+it('lends from an account', async () => {
   await renderApp({
     records: {accounts: [createAccount({openingBalance: '1000.00'})]},
   });
   await openTab('Assets');
-  await press(/^Add debt/);
+  await pressControl(/^Add debt/);
 
-  await press('Lent', 'radio');
+  await pressControl('Lent', 'radio');
   await fillField('Lent to', 'Sam');
   await fillField('Amount', '400');
-  await press(/^Paid from/);
-  await press(/^Checking/, 'radio');
-  await press('Save');
+  await pressControl(/^Paid from/);
+  await pressControl(/^Checking/, 'radio');
+  await pressControl('Save');
 
   expectRowAmount('Checking', '$600.00');
   expectRowAmount('Sam', '$400.00');
 });
 
-test('adds a started loan by its instalment amount', async () => {
+it('adds a started loan by its instalment amount', async () => {
   await renderApp();
-  await navigate('Debts');
-  await press('Add debt');
+  await openScreen('Debts');
+  await pressControl('Add debt');
 
-  await press('Instalments', 'radio');
+  await pressControl('Instalments', 'radio');
   await fillField('Loan name', 'Laptop');
-  await press('By instalment', 'radio');
+  await pressControl('By instalment', 'radio');
   await fillField('Each instalment', '90');
   await fillField('Instalments already paid', '3');
-  await press('Save');
+  await pressControl('Save');
 
   expectRowAmount('Laptop', '−$810.00');
 });
 
-test('refuses an overpayment beside the field', async () => {
+it('refuses an overpayment beside the field', async () => {
   await renderApp({records: PARTLY_REPAID_RECORDS});
-  await navigate('DebtDetail', {debtId: 'debt'});
-  await press('Record repayment');
+  await openScreen('DebtDetail', {debtId: 'debt'});
+  await pressControl('Record repayment');
 
   await fillField('Amount', '250.01');
-  await press('Save');
+  await pressControl('Save');
 
   expectText('That is more than is left to repay ($250.00).');
 });
 
-test('records a partial repayment in the history', async () => {
+it('records a partial repayment in the history', async () => {
   await renderApp({records: PARTLY_REPAID_RECORDS});
-  await navigate('DebtDetail', {debtId: 'debt'});
-  await press('Record repayment');
+  await openScreen('DebtDetail', {debtId: 'debt'});
+  await pressControl('Record repayment');
 
   await fillField('Amount', '30');
-  await press('Save');
+  await pressControl('Save');
 
   expectText('$30.00');
   expect(screen.getByLabelText('Still owed to you $220.00')).toBeOnTheScreen();
 });
 
-test('refuses a principal below what was repaid', async () => {
+it('refuses a principal below what was repaid', async () => {
   await renderApp({records: PARTLY_REPAID_RECORDS});
-  await navigate('DebtEditor', {debtId: 'debt'});
+  await openScreen('DebtEditor', {debtId: 'debt'});
 
   await fillField('Amount', '100');
-  await press('Save');
+  await pressControl('Save');
 
   expectText('That is less than has already been repaid.');
 });
 
-test('deletes a debt and undoes that', async () => {
+it('deletes a debt and undoes that', async () => {
   await renderApp({records: PARTLY_REPAID_RECORDS});
-  await navigate('Debts');
-  await press(/^Sam/);
+  await openScreen('Debts');
+  await pressControl(/^Sam/);
 
-  await press('More');
-  await press(/^Delete/);
+  await pressControl('More');
+  await pressControl(/^Delete/);
   expectText('No open debts');
-  await press('Undo');
+  await pressControl('Undo');
 
   expectRowAmount('Sam', '$250.00');
 });
 
-test('ends a loan with one tap on its last instalment', async () => {
+it('ends a loan with one tap on its last instalment', async () => {
   await renderApp({
     records: createLoan({principal: '270.00', instalments: 3}, 2),
   });
-  await navigate('Debts');
+  await openScreen('Debts');
 
-  await press('Pay $90.00 for Laptop');
+  await pressControl('Pay $90.00 for Laptop');
 
   expectText('No open debts');
 });
 
-test('asks before a second instalment is paid early on one day', async () => {
+it('asks before a second instalment is paid early on one day', async () => {
   await renderApp({records: createLoan({}, 3)});
-  await navigate('Debts');
+  await openScreen('Debts');
 
-  await press('Pay $90.00 for Laptop');
-  await press('Pay $90.00 for Laptop');
-  await press('Cancel');
+  await pressControl('Pay $90.00 for Laptop');
+  await pressControl('Pay $90.00 for Laptop');
+  await pressControl('Cancel');
 
   expectText('4 of 12 paid · next 1 May');
 });
 
-test('asks before restoring removes the last payment', async () => {
+it('asks before restoring removes the last payment', async () => {
   await renderApp({
     records: createLoan({principal: '180.00', instalments: 2}, 2),
   });
-  await navigate('DebtDetail', {debtId: 'loan'});
+  await openScreen('DebtDetail', {debtId: 'loan'});
 
-  await press('Restore');
-  await press('Remove and restore');
+  await pressControl('Restore');
+  await pressControl('Remove and restore');
 
   expectText('1 of 2 paid · overdue since 1 Feb');
 });

@@ -3,7 +3,12 @@ import {act, screen} from '@testing-library/react-native';
 import {createEntry} from '../../../test/factories';
 import {importFile} from '../../../test/importFile';
 import {openStore} from '../../../test/openStore';
-import {launchApp, navigate, press, renderApp} from '../../../test/renderApp';
+import {
+  launchApp,
+  openScreen,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import {omitDeleted} from '../../domain/records';
 
 const HEADER = 'Date,Note,Amount\n';
@@ -14,14 +19,14 @@ const listEntries = ({store}) =>
   omitDeleted(Object.values(store.getState().records.entries).flat());
 
 async function chooseFile({services}, content) {
-  await navigate('Import');
+  await openScreen('Import');
   services.files.setNextPickedFile('bill.csv', content);
-  await press('Choose a file');
+  await pressControl('Choose a file');
 }
 
 async function showPreview() {
   await screen.findByText('Check the columns');
-  await press('Preview');
+  await pressControl('Preview');
   await screen.findByText('To import');
 }
 
@@ -33,11 +38,11 @@ async function previewBill() {
 }
 
 async function confirmImport() {
-  await press(/^Import \d+ entr/);
+  await pressControl(/^Import \d+ entr/);
   await screen.findByText(/imported$/);
 }
 
-test('acceptance check 12: skips a row that was already imported as a duplicate', async () => {
+it('acceptance check 12: skips a row that was already imported as a duplicate', async () => {
   const {store, services} = await openStore({
     isPremium: true,
     preferences: {isOnboarded: true},
@@ -47,7 +52,7 @@ test('acceptance check 12: skips a row that was already imported as a duplicate'
 
   await chooseFile(device, BILL);
   await showPreview();
-  await press('Duplicates 1', 'radio');
+  await pressControl('Duplicates 1', 'radio');
   expect(
     screen.getByRole('checkbox', {name: 'Import line 2'}),
   ).not.toBeChecked();
@@ -60,13 +65,13 @@ test('acceptance check 12: skips a row that was already imported as a duplicate'
   ]);
 });
 
-test('waits for the date order, and imports the chosen reading', async () => {
+it('waits for the date order, and imports the chosen reading', async () => {
   const device = await renderApp({isPremium: true});
   await chooseFile(device, `${HEADER}03/04/2027,Rent,-900`);
   await screen.findByText('Which date is 03/04/2027?');
   expect(screen.getByRole('button', {name: 'Preview'})).toBeDisabled();
 
-  await press(/4 Mar 2027/, 'radio');
+  await pressControl(/4 Mar 2027/, 'radio');
   await showPreview();
   await confirmImport();
 
@@ -75,7 +80,7 @@ test('waits for the date order, and imports the chosen reading', async () => {
   ]);
 });
 
-test('imports a column that the user adds', async () => {
+it('imports a column that the user adds', async () => {
   const device = await renderApp({isPremium: true});
   await chooseFile(
     device,
@@ -83,21 +88,21 @@ test('imports a column that the user adds', async () => {
   );
   await screen.findByText('Check the columns');
 
-  await press('Add a column');
-  await press('Fee', 'radio');
-  await press(/Extra/, 'radio');
+  await pressControl('Add a column');
+  await pressControl('Fee', 'radio');
+  await pressControl(/Extra/, 'radio');
   await showPreview();
   await confirmImport();
 
   expect(listEntries(device)).toMatchObject([{amount: '204.00'}]);
 });
 
-test("sets the category of a payee's rows together", async () => {
+it("sets the category of a payee's rows together", async () => {
   const device = await previewBill();
 
-  await press(/Fare 1/);
-  await press('Transport', 'radio');
-  await press('All 2 rows like it');
+  await pressControl(/Fare 1/);
+  await pressControl('Transport', 'radio');
+  await pressControl('All 2 rows like it');
   await confirmImport();
 
   expect(
@@ -105,12 +110,12 @@ test("sets the category of a payee's rows together", async () => {
   ).toEqual(['other', 'transport', 'transport']);
 });
 
-test('returns to the preview, with nothing saved, when the import is cancelled', async () => {
+it('returns to the preview, with nothing saved, when the import is cancelled', async () => {
   const device = await previewBill();
   jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']});
 
-  await press('Import 3 entries');
-  await press('Cancel');
+  await pressControl('Import 3 entries');
+  await pressControl('Cancel');
   await act(() => jest.runAllTimersAsync());
   jest.useRealTimers();
 
@@ -118,22 +123,22 @@ test('returns to the preview, with nothing saved, when the import is cancelled',
   expect(listEntries(device)).toEqual([]);
 });
 
-test('undoes the whole import from its summary', async () => {
+it('undoes the whole import from its summary', async () => {
   const device = await previewBill();
   await confirmImport();
 
-  await press('Undo this import');
+  await pressControl('Undo this import');
 
   expect(listEntries(device)).toEqual([]);
 });
 
-test('names the cause of a refusal', async () => {
+it('names the cause of a refusal', async () => {
   await chooseFile(await renderApp({isPremium: true}), '%PDF-1.7');
 
   expect(await screen.findByText(/This is a PDF/)).toBeOnTheScreen();
 });
 
-test('does not open the file picker without premium', async () => {
+it('does not open the file picker without premium', async () => {
   const device = await renderApp();
 
   await chooseFile(device, BILL);
@@ -141,22 +146,22 @@ test('does not open the file picker without premium', async () => {
   expect(device.services.files.nextPickedFile).not.toBeNull();
 });
 
-test('saves a backup and restores it on another phone, without premium', async () => {
+it('saves a backup and restores it on another phone, without premium', async () => {
   const source = await renderApp({
     records: {entries: [createEntry({note: 'Lunch'})]},
   });
-  await navigate('Export');
-  await press(/Save a backup/);
+  await openScreen('Export');
+  await pressControl(/Save a backup/);
   await screen.findByText('Spreadsheet');
   const [{name, content}] = source.services.files.sharedFiles;
   screen.unmount();
 
   const target = await renderApp();
-  await navigate('Export');
+  await openScreen('Export');
   target.services.files.setNextPickedFile(name, content);
-  await press(/Restore from a backup/);
+  await pressControl(/Restore from a backup/);
   await screen.findByText('In this backup');
-  await press('Restore');
+  await pressControl('Restore');
   await screen.findByText('Restored 1 record');
 
   expect(listEntries(target)).toMatchObject([{note: 'Lunch'}]);

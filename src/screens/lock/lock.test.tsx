@@ -18,9 +18,9 @@ import {
   changeAppState,
   fillField,
   launchApp,
-  navigate,
+  openScreen,
   openTab,
-  press,
+  pressControl,
 } from '../../../test/renderApp';
 import {navigationRef} from '../../navigation/navigationRef';
 
@@ -73,7 +73,7 @@ describe('while locked', () => {
   it('hides an open sheet', async () => {
     phone = await launchUnlockedApp();
     await openTab('Settings');
-    await press(/^Currency/);
+    await pressControl(/^Currency/);
     await resumeAfter(phone, 60_000);
     expect(screen.queryByText('Euro')).toBeNull();
     expect(
@@ -83,7 +83,7 @@ describe('while locked', () => {
 
   it('keeps an unsaved form for after unlocking', async () => {
     phone = await launchUnlockedApp();
-    await navigate('SignIn');
+    await openScreen('SignIn');
     await fillField('Email', 'sam@exam');
     await resumeAfter(phone, 60_000);
     await enterPin(PIN);
@@ -100,7 +100,7 @@ describe('while locked', () => {
   it('keeps Android’s Back from the navigator', async () => {
     const subscribe = jest.spyOn(BackHandler, 'addEventListener');
     phone = await launchUnlockedApp();
-    await navigate('Privacy');
+    await openScreen('Privacy');
     Platform.OS = 'android';
     await resumeAfter(phone, 60_000);
     const [, handleBack] = subscribe.mock.lastCall!;
@@ -131,7 +131,7 @@ describe('while locked', () => {
     device.services.secureStorage.readError = new Error('Keychain error');
     phone = await launchLockedApp(device);
     device.services.secureStorage.readError = null;
-    await press('Try again');
+    await pressControl('Try again');
     expect(isLockShown()).toBe(true);
   });
 });
@@ -146,7 +146,7 @@ describe('the app switcher', () => {
   it('gets no snapshot only while the lock is on', async () => {
     phone = await launchUnlockedApp();
     expect(phone.services.screenPrivacy.isEnabled).toBe(true);
-    await navigate('PinEditor', {action: 'disable'});
+    await openScreen('PinEditor', {action: 'disable'});
     await enterPin(PIN);
     expect(phone.services.screenPrivacy.isEnabled).toBe(false);
   });
@@ -179,8 +179,8 @@ describe('biometrics', () => {
     device.services.biometrics.kind = 'fingerprint';
     phone = await launchLockedApp(device);
     await enterPin(PIN);
-    await navigate('LockSettings');
-    await press('Unlock with your fingerprint', 'switch');
+    await openScreen('LockSettings');
+    await pressControl('Unlock with your fingerprint', 'switch');
     await resumeAfter(phone, 60_000);
     expect(isLockShown()).toBe(false);
     expect(phone.services.biometrics.promptCount).toBe(2);

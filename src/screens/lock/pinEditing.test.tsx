@@ -15,8 +15,8 @@ import {
 import type {TestDevice} from '../../../test/openStore';
 import {
   fillField,
-  navigate,
-  press,
+  openScreen,
+  pressControl,
   renderApp,
   restartApp,
 } from '../../../test/renderApp';
@@ -31,17 +31,17 @@ let phone: TestDevice;
 describe('lock settings', () => {
   it('warn a signed-out user before setting a PIN', async () => {
     await renderApp();
-    await navigate('LockSettings');
-    await press('Lock with a PIN', 'switch');
+    await openScreen('LockSettings');
+    await pressControl('Lock with a PIN', 'switch');
     expect(screen.getByText('You are not signed in')).toBeOnTheScreen();
     expect(screen.getByText(/to erase this phone’s data/)).toBeOnTheScreen();
   });
 
   it('set a six-digit PIN that the next launch asks for', async () => {
     phone = await renderApp();
-    await navigate('LockSettings');
-    await press('Lock with a PIN', 'switch');
-    await press('Set a PIN');
+    await openScreen('LockSettings');
+    await pressControl('Lock with a PIN', 'switch');
+    await pressControl('Set a PIN');
     await choosePin('135790');
     await restartApp(phone);
     expect(isLockShown()).toBe(true);
@@ -51,9 +51,9 @@ describe('lock settings', () => {
 
   it('refuse a confirmation that differs', async () => {
     phone = await renderApp();
-    await navigate('PinEditor', {action: 'create'});
+    await openScreen('PinEditor', {action: 'create'});
     typeDigits(PIN);
-    await press('Continue');
+    await pressControl('Continue');
     await enterPin(WRONG_PIN);
     expect(screen.getByText(/The two PINs were different/)).toBeOnTheScreen();
     expect(phone.services.secureStorage.values.has('pinHash')).toBe(false);
@@ -61,8 +61,8 @@ describe('lock settings', () => {
 
   it('change the PIN after the current one', async () => {
     phone = await launchUnlockedApp();
-    await navigate('LockSettings');
-    await press('Change PIN');
+    await openScreen('LockSettings');
+    await pressControl('Change PIN');
     expect(screen.getByText('Enter your current PIN')).toBeOnTheScreen();
     await enterPin(PIN);
     await choosePin('97531');
@@ -73,8 +73,8 @@ describe('lock settings', () => {
 
   it('share the attempt limit when disabling', async () => {
     phone = await launchUnlockedApp();
-    await navigate('LockSettings');
-    await press('Lock with a PIN', 'switch');
+    await openScreen('LockSettings');
+    await pressControl('Lock with a PIN', 'switch');
     await enterWrongPins(5);
     await restartApp(phone);
     expect(isLockShown()).toBe(true);
@@ -91,15 +91,15 @@ describe('a forgotten PIN', () => {
       .sort();
 
   async function requestCode() {
-    await press('Forgot PIN?');
-    await press(/^Unlock by email/);
-    await press('Send code');
+    await pressControl('Forgot PIN?');
+    await pressControl(/^Unlock by email/);
+    await pressControl('Send code');
   }
 
   async function resetPhone() {
-    await press('Forgot PIN?');
-    await press(/^Reset this phone’s data/);
-    await press('Erase');
+    await pressControl('Forgot PIN?');
+    await pressControl(/^Reset this phone’s data/);
+    await pressControl('Erase');
   }
 
   /** A signed-out phone with one unsynced entry, whose account has another. */
@@ -135,8 +135,8 @@ describe('a forgotten PIN', () => {
 
   it('accepts no other address than the owner’s', async () => {
     await launchOwnedApp();
-    await press('Forgot PIN?');
-    await press(/^Unlock by email/);
+    await pressControl('Forgot PIN?');
+    await pressControl(/^Unlock by email/);
     expect(screen.getByText(/sam@example.com/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Email')).toBeNull();
   });
@@ -151,7 +151,7 @@ describe('a forgotten PIN', () => {
 
   it('offers only a reset when no account owns the data', async () => {
     phone = await launchLockedApp();
-    await press('Forgot PIN?');
+    await pressControl('Forgot PIN?');
     expect(screen.queryByText('Unlock by email')).toBeNull();
     expect(screen.getByText('Reset this phone’s data')).toBeOnTheScreen();
   });

@@ -8,8 +8,8 @@ import {
 import {
   fillField,
   flushUpdates,
-  navigate,
-  press,
+  openScreen,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import {createAutoEntry} from '../../domain/autoRules';
@@ -22,11 +22,11 @@ const listLedgers = store => selectLedgers(store.getState());
 
 it('acceptance check 7: 85 spent of a Food budget of 100 shows 85% in amber', async () => {
   await renderApp({records: {entries: [createEntry({amount: '85.00'})]}});
-  await navigate('Budgets');
-  await press('Add budget');
-  await press(/Food/, 'radio');
+  await openScreen('Budgets');
+  await pressControl('Add budget');
+  await pressControl(/Food/, 'radio');
   await fillField('Monthly budget', '100');
-  await press('Save');
+  await pressControl('Save');
 
   const bar = screen.getByRole('progressbar', {
     name: 'Food budget, nearly used',
@@ -64,10 +64,10 @@ it('acceptance check 11: a daily rule last run 3 days ago adds exactly 3 entries
 
 it('records the first entry of a new rule that starts today', async () => {
   const {store} = await renderApp({isPremium: true});
-  await navigate('AutoRules');
-  await press('Add rule');
+  await openScreen('AutoRules');
+  await pressControl('Add rule');
   await fillField('Amount', '12,5');
-  await press('Save');
+  await pressControl('Save');
   expect(selectMonthEntries(store.getState(), '2027-03')).toMatchObject([
     {amount: '12.50', source: 'auto'},
   ]);
@@ -75,17 +75,17 @@ it('records the first entry of a new rule that starts today', async () => {
 
 it('says that rules are paused without premium', async () => {
   await renderApp({records: {autoRules: [createAutoRule()]}});
-  await navigate('AutoRules');
+  await openScreen('AutoRules');
   expect(screen.getByText(/rules are paused/)).toBeOnTheScreen();
 });
 
 it('keeps a built-in name translated when only the colour changes', async () => {
   const {store} = await renderApp();
-  await navigate('LedgerEditor', {ledgerId: 'ledger.daily'});
-  await press('Icon and colour');
-  await press('Pink', 'radio');
-  await press('Done');
-  await press('Save');
+  await openScreen('LedgerEditor', {ledgerId: 'ledger.daily'});
+  await pressControl('Icon and colour');
+  await pressControl('Pink', 'radio');
+  await pressControl('Done');
+  await pressControl('Save');
   expect(listLedgers(store)[0]).toMatchObject({name: null, color: 'pink'});
 });
 
@@ -98,24 +98,24 @@ it('explains why the last ledger cannot be hidden', async () => {
       })),
     },
   });
-  await navigate('LedgerEditor', {ledgerId: 'ledger.daily'});
-  await press('Hide ledger');
+  await openScreen('LedgerEditor', {ledgerId: 'ledger.daily'});
+  await pressControl('Hide ledger');
   expect(screen.getByText('This is your last ledger')).toBeOnTheScreen();
 });
 
 it('brings a hidden ledger back with Undo', async () => {
   const {store} = await renderApp();
-  await navigate('LedgerEditor', {ledgerId: 'ledger.daily'});
-  await press('Hide ledger');
-  await press('Undo');
+  await openScreen('LedgerEditor', {ledgerId: 'ledger.daily'});
+  await pressControl('Hide ledger');
+  await pressControl('Undo');
   expect(listLedgers(store)).toHaveLength(9);
 });
 
 it('reorders ledgers', async () => {
   const {store} = await renderApp();
-  await navigate('Ledgers');
-  await press('Reorder');
-  await press('Move Family up');
+  await openScreen('Ledgers');
+  await pressControl('Reorder');
+  await pressControl('Move Family up');
   expect(listLedgers(store)[0].id).toBe('ledger.family');
 });
 
@@ -123,8 +123,8 @@ it('opens the paywall for a fourth custom ledger', async () => {
   await renderApp({
     records: {ledgers: [createLedger(), createLedger(), createLedger()]},
   });
-  await navigate('Ledgers');
-  await press('Add ledger');
+  await openScreen('Ledgers');
+  await pressControl('Add ledger');
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Paywall',
     params: {feature: 'ledgers'},
@@ -133,16 +133,16 @@ it('opens the paywall for a fourth custom ledger', async () => {
 
 it('keeps the typed text when the user declines to discard it', async () => {
   await renderApp();
-  await navigate('LedgerEditor');
+  await openScreen('LedgerEditor');
   await fillField('Name', 'Club');
-  await press('Close');
-  await press('Keep editing');
+  await pressControl('Close');
+  await pressControl('Keep editing');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Club');
 });
 
 it('creates one ledger on a double tap', async () => {
   const {store} = await renderApp();
-  await navigate('LedgerEditor');
+  await openScreen('LedgerEditor');
   await fillField('Name', 'Club');
   const saveButton = screen.getByRole('button', {name: 'Save'});
 

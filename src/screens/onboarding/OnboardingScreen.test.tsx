@@ -1,13 +1,18 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../../dev/fakes/createFakeServices';
-import {fillField, launchApp, press, restartApp} from '../../../test/renderApp';
+import {
+  fillField,
+  launchApp,
+  pressControl,
+  restartApp,
+} from '../../../test/renderApp';
 import {selectSettings} from '../../store/syncedSettings';
 
 async function openCurrencyStep(currencyCodes = ['USD']) {
   const services = createFakeServices();
   services.locale.getCurrencyCodes = () => currencyCodes;
   const device = await launchApp(services);
-  await press('Get started');
+  await pressControl('Get started');
   return device;
 }
 
@@ -29,10 +34,10 @@ it('finds currencies by name', async () => {
 
 it('keeps the chosen currency and first tab after a restart', async () => {
   const device = await openCurrencyStep();
-  await press(/Japanese yen/, 'radio');
-  await press('Continue');
-  await press(/Bookkeeping/, 'radio');
-  await press('Start using Tallyjar');
+  await pressControl(/Japanese yen/, 'radio');
+  await pressControl('Continue');
+  await pressControl(/Bookkeeping/, 'radio');
+  await pressControl('Start using Tallyjar');
 
   const {store} = await restartApp(device);
 

@@ -4,7 +4,7 @@ import {openStore} from '../../../test/openStore';
 import {
   flushUpdates,
   launchApp,
-  press,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import {saveRecords} from '../../store/records/recordThunks';
@@ -22,14 +22,14 @@ it('opens the data when a retry succeeds', async () => {
   await launchApp({...services});
 
   services.storage.readError = null;
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByRole('tab', {name: 'Savings'})).toBeOnTheScreen();
 });
 
 it('exports the records outside a corrupt chunk as a backup', async () => {
   const {services} = await launchWithCorruptChunk();
-  await press('Save readable data as a backup');
+  await pressControl('Save readable data as a backup');
   expect(
     JSON.parse(services.files.sharedFiles[0].content).records.entries,
   ).toHaveLength(3);
@@ -37,7 +37,7 @@ it('exports the records outside a corrupt chunk as a backup', async () => {
 
 it('exports a corrupt chunk unchanged in the raw data', async () => {
   const {services} = await launchWithCorruptChunk();
-  await press('Export raw data');
+  await pressControl('Export raw data');
   expect(JSON.parse(services.files.sharedFiles[0].content)['entries/0']).toBe(
     '{"records":[{"id"',
   );
@@ -45,8 +45,8 @@ it('exports a corrupt chunk unchanged in the raw data', async () => {
 
 it('starts again from onboarding after a reset', async () => {
   await launchWithCorruptChunk();
-  await press('Reset this phone’s data');
-  await press('Erase');
+  await pressControl('Reset this phone’s data');
+  await pressControl('Erase');
   expect(screen.getByText('Welcome to Tallyjar')).toBeOnTheScreen();
 });
 
@@ -60,7 +60,7 @@ it('shows a failed write until a retry succeeds', async () => {
   expect(screen.getByText(/not saved yet/)).toBeOnTheScreen();
 
   services.storage.capacity = Infinity;
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.queryByText(/not saved yet/)).toBeNull();
 });

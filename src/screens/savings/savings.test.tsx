@@ -5,7 +5,12 @@ import {
   createAdHocPlan,
   createScheduledPlan,
 } from '../../../test/planFactories';
-import {fillField, navigate, press, renderApp} from '../../../test/renderApp';
+import {
+  fillField,
+  openScreen,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import {sumAmounts} from '../../domain/money';
 import {selectPlanProgresses} from '../../store/plans/planSelectors';
 import {deletePlan} from '../../store/plans/planThunks';
@@ -32,20 +37,20 @@ const listCellLabels = (role: string) =>
 
 async function openNewPlanForm(modeTitle: RegExp) {
   const device = await renderApp();
-  await press('Create plan');
-  await press(modeTitle);
+  await pressControl('Create plan');
+  await pressControl(modeTitle);
   return device;
 }
 
 async function openPlan(records: RecordBatch) {
   const device = await renderApp({records});
-  await navigate('PlanDetail', {planId: 'plan'});
+  await openScreen('PlanDetail', {planId: 'plan'});
   return device;
 }
 
 async function chooseMenuItem(title: string) {
-  await press('More');
-  await press(new RegExp(`^${title}`));
+  await pressControl('More');
+  await pressControl(new RegExp(`^${title}`));
 }
 
 describe('acceptance', () => {
@@ -54,11 +59,11 @@ describe('acceptance', () => {
     await fillField('Base amount', '1');
     expect(screen.getByLabelText('Total $66,795.00')).toBeOnTheScreen();
 
-    await press('Create plan');
+    await pressControl('Create plan');
     expect(
       screen.getByRole('button', {name: 'Deposit $1.00'}),
     ).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('Today $1.00')).toBeOnTheScreen();
   });
 
@@ -69,11 +74,11 @@ describe('acceptance', () => {
         {startDate: '2027-02-19'},
       ),
     );
-    await press(/^Week 1,/, 'checkbox');
-    await press(/^Week 2,/, 'checkbox');
-    await press(/^Week 3,/, 'checkbox');
+    await pressControl(/^Week 1,/, 'checkbox');
+    await pressControl(/^Week 2,/, 'checkbox');
+    await pressControl(/^Week 3,/, 'checkbox');
     expect(screen.getByLabelText('Saved $60.00')).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('Today $40.00')).toBeOnTheScreen();
   });
 
@@ -81,17 +86,17 @@ describe('acceptance', () => {
     const device = await openNewPlanForm(/^Random deposit/);
     await fillField('Goal', '1000');
     await fillField('Number of days', '30');
-    await press('Create plan');
+    await pressControl('Create plan');
     expect(listSlotAmounts(device)).toHaveLength(30);
     expect(sumAmounts(listSlotAmounts(device))).toBe('1000.00');
   });
 
   it('acceptance check 5: lists an archived plan in Archive, with slots that cannot be edited', async () => {
     await renderApp({records: createFixedPlan({doneCount: 3})});
-    await press('Archive Bike');
+    await pressControl('Archive Bike');
     fireEvent.press(screen.getByLabelText('Archive'));
-    await press(/Archived 12 Mar/);
-    await press(/^Day 1,/, 'checkbox');
+    await pressControl(/Archived 12 Mar/);
+    await pressControl(/^Day 1,/, 'checkbox');
     expect(
       screen.getAllByRole('checkbox', {checked: true, disabled: true}),
     ).toHaveLength(3);
@@ -103,8 +108,8 @@ describe('the Savings tab', () => {
     const {services} = await renderApp({records: createDay365()});
     // The guard reads the real clock, which a slow render would advance.
     const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-    await press(/^Deposit \$/);
-    await press(/^Deposit \$/);
+    await pressControl(/^Deposit \$/);
+    await pressControl(/^Deposit \$/);
     now.mockRestore();
     expect(screen.getByLabelText('Total saved $1.00')).toBeOnTheScreen();
     expect(services.haptics.triggered).toEqual(['selection']);
@@ -112,15 +117,15 @@ describe('the Savings tab', () => {
 
   it('undoes a deposit', async () => {
     await renderApp({records: createDay365()});
-    await press(/^Deposit \$/);
+    await pressControl(/^Deposit \$/);
     expect(screen.getByText('Today is done')).toBeOnTheScreen();
-    await press('Undo');
+    await pressControl('Undo');
     expect(screen.getByLabelText('Total saved $0.00')).toBeOnTheScreen();
   });
 
   it('adds a one-tap amount to an anywhere plan', async () => {
     await renderApp({records: createAdHocPlan({mode: 'anywhere'})});
-    await press('Deposit $5.00 into Rainy day');
+    await pressControl('Deposit $5.00 into Rainy day');
     expect(screen.getByLabelText('Total saved $5.00')).toBeOnTheScreen();
   });
 
@@ -128,9 +133,9 @@ describe('the Savings tab', () => {
     await renderApp({
       records: {plans: [createPlan(), createPlan(), createPlan()]},
     });
-    await press('New plan');
-    await press(/^Subscribe/);
-    await press('Continue');
+    await pressControl('New plan');
+    await pressControl(/^Subscribe/);
+    await pressControl('Continue');
     expect(screen.getByText('How do you want to save?')).toBeOnTheScreen();
   });
 });
@@ -145,7 +150,7 @@ describe('the plan form', () => {
   it('keeps what was typed when it refuses a value', async () => {
     await openNewPlanForm(/^Random deposit/);
     await fillField('Goal', '31');
-    await press('Create plan');
+    await pressControl('Create plan');
     expect(screen.getByRole('alert')).toHaveTextContent(
       /nearest that works is 30\.00/,
     );
@@ -156,9 +161,9 @@ describe('the plan form', () => {
     const device = await openNewPlanForm(/^Random deposit/);
     await fillField('Goal', '900');
     const firstLabels = listCellLabels('group');
-    await press('Reshuffle');
+    await pressControl('Reshuffle');
     const labels = listCellLabels('group');
-    await press('Create plan');
+    await pressControl('Create plan');
     expect(labels).not.toEqual(firstLabels);
     expect(listSlotAmounts(device)).toEqual(
       labels.map(label => label.split('$')[1]),
@@ -167,17 +172,17 @@ describe('the plan form', () => {
 
   it('saves a filled and edited flexible list', async () => {
     const device = await openNewPlanForm(/^Flexible deposit/);
-    await press('Fill the list');
+    await pressControl('Fill the list');
     await fillField('First amount', '5');
     await fillField('Daily increase (optional)', '1');
     await fillField('Number of days', '3');
-    await press('Fill the list');
-    await press(/^Day 2,/);
-    await press('Delete');
-    await press('Add a day');
-    await press('9');
-    await press('Save');
-    await press('Create plan');
+    await pressControl('Fill the list');
+    await pressControl(/^Day 2,/);
+    await pressControl('Delete');
+    await pressControl('Add a day');
+    await pressControl('9');
+    await pressControl('Save');
+    await pressControl('Create plan');
     expect(listSlotAmounts(device)).toEqual(['5.00', '7.00', '9.00']);
   });
 
@@ -185,7 +190,7 @@ describe('the plan form', () => {
     await openPlan(createFixedPlan());
     await chooseMenuItem('Edit plan');
     await fillField('Number of days', '2');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('of $10.00')).toBeOnTheScreen();
   });
 
@@ -194,7 +199,7 @@ describe('the plan form', () => {
     await chooseMenuItem('Edit plan');
     expect(screen.queryByLabelText('Daily amount')).toBeNull();
     await fillField('Name', 'Tandem');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('heading', {name: 'Tandem'})).toBeOnTheScreen();
   });
 });
@@ -207,13 +212,13 @@ describe('plan detail', () => {
     're-renders only the ticked slot and the totals in the %s of 365 slots',
     async (view, cellCount) => {
       await openPlan(createDay365());
-      await press(view, 'radio');
+      await pressControl(view, 'radio');
       // A host element gets a new props object exactly when its component renders.
       const listCellProps = () =>
         screen.getAllByRole('checkbox').map(cell => cell.props);
       const previousProps = listCellProps();
 
-      await press(/^Day 5,/, 'checkbox');
+      await pressControl(/^Day 5,/, 'checkbox');
 
       const renderedProps = listCellProps().filter(
         props => !previousProps.includes(props),
@@ -229,16 +234,16 @@ describe('plan detail', () => {
   it('catches up on the overdue slots', async () => {
     await openPlan(createFixedPlan());
     expect(screen.getByText('2 missed · $10.00')).toBeOnTheScreen();
-    await press('Catch up');
+    await pressControl('Catch up');
     expect(screen.getByText('On track')).toBeOnTheScreen();
   });
 
   it('celebrates completion and offers to archive', async () => {
     const {services} = await openPlan(createFixedPlan({doneCount: 2}));
-    await press('Deposit $5.00');
+    await pressControl('Deposit $5.00');
     await screen.findByText('You did it!');
     expect(services.haptics.triggered).toEqual(['success']);
-    await press('Archive plan');
+    await pressControl('Archive plan');
     expect(screen.getByText('Archived 12 Mar')).toBeOnTheScreen();
   });
 
@@ -246,8 +251,8 @@ describe('plan detail', () => {
     await openPlan(
       createFixedPlan({doneCount: 3, archivedAt: '2027-03-12T09:00:00'}),
     );
-    await press('Restore plan');
-    await press(/^Day 3,/, 'checkbox');
+    await pressControl('Restore plan');
+    await pressControl(/^Day 3,/, 'checkbox');
     expect(
       screen.getByRole('button', {name: 'Deposit $5.00'}),
     ).toBeOnTheScreen();
@@ -257,7 +262,7 @@ describe('plan detail', () => {
     await openPlan(createFixedPlan({doneCount: 1}));
     await chooseMenuItem('Delete plan');
     expect(screen.getByText('Start your first plan')).toBeOnTheScreen();
-    await press('Undo');
+    await pressControl('Undo');
     expect(screen.getByLabelText('Total saved $5.00')).toBeOnTheScreen();
   });
 
@@ -274,8 +279,8 @@ describe('plan detail', () => {
         ['2027-03-02', '12.50'],
       ]),
     );
-    await press('Add deposit');
-    await press('Save');
+    await pressControl('Add deposit');
+    await pressControl('Save');
     expect(screen.getByLabelText('Saved $28.00')).toBeOnTheScreen();
   });
 
@@ -283,10 +288,10 @@ describe('plan detail', () => {
     await openPlan(
       createAdHocPlan({mode: 'anywhere'}, [['2027-03-01', '3.00', 'Coins']]),
     );
-    await press(/Coins/);
-    await press('8');
+    await pressControl(/Coins/);
+    await pressControl('8');
     await fillField('Note', 'Refund');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('button', {name: /Refund/})).toHaveTextContent(
       /\+\$8\.00/,
     );
@@ -294,8 +299,8 @@ describe('plan detail', () => {
 
   it('deletes a deposit', async () => {
     await openPlan(createAdHocPlan({}, [['2027-03-01', '3.00']]));
-    await press(/1 Mar/);
-    await press('Delete');
+    await pressControl(/1 Mar/);
+    await pressControl('Delete');
     expect(screen.getByLabelText('Saved $0.00')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createEntry} from '../../../test/factories';
-import {fillField, navigate, press, renderApp} from '../../../test/renderApp';
+import {
+  fillField,
+  openScreen,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import {getEntries} from '../../store/entries/entryThunks';
 import type {SearchParamList} from './routes';
 
@@ -22,7 +27,7 @@ const ENTRIES = [
 
 async function openSearch(params?: SearchParamList['Search']) {
   const {store} = await renderApp({records: {entries: ENTRIES}});
-  await navigate('Search', params);
+  await openScreen('Search', params);
   return {
     listEntries: () => store.dispatch(getEntries(ENTRIES.map(({id}) => id))),
   };
@@ -31,8 +36,8 @@ async function openSearch(params?: SearchParamList['Search']) {
 async function selectMatches(query: string) {
   const search = await openSearch();
   await fillField('Search entries', query);
-  await press('Select');
-  await press('Select all');
+  await pressControl('Select');
+  await pressControl('Select all');
   return search;
 }
 
@@ -56,15 +61,15 @@ it('opens with a filter and its title', async () => {
 
 it('takes a new filter while it is open', async () => {
   await openSearch({filter: {type: 'income'}});
-  await navigate('Search', {filter: {type: 'expense'}});
+  await openScreen('Search', {filter: {type: 'expense'}});
   expect(screen.getByText('2 entries')).toBeVisible();
 });
 
 it('filters by an amount typed with a decimal comma', async () => {
   await openSearch();
-  await press('Amount', 'checkbox');
+  await pressControl('Amount', 'checkbox');
   await fillField('Maximum', '4,5');
-  await press('Done');
+  await pressControl('Done');
   expect(screen.getByLabelText('Expense $4.50')).toBeVisible();
 });
 
@@ -72,17 +77,17 @@ it.each(['.', '1e3', '0', '1.005'])(
   'shows a message beside the amount "%s"',
   async text => {
     await openSearch();
-    await press('Amount', 'checkbox');
+    await pressControl('Amount', 'checkbox');
     await fillField('Minimum', text);
-    await press('Done');
+    await pressControl('Done');
     expect(screen.getByRole('alert')).toHaveTextContent(/^Minimum must be/);
   },
 );
 
 it('recategorises the selected entries', async () => {
   const {listEntries} = await selectMatches('cafe');
-  await press('Recategorise');
-  await press('Fun', 'radio');
+  await pressControl('Recategorise');
+  await pressControl('Fun', 'radio');
   expect(listEntries().map(entry => entry.categoryId)).toEqual([
     'category.expense.fun',
     'category.expense.fun',
@@ -92,15 +97,15 @@ it('recategorises the selected entries', async () => {
 
 it('explains why expenses and income cannot be recategorised together', async () => {
   await selectMatches('a');
-  await press('Recategorise');
+  await pressControl('Recategorise');
   expect(screen.getByText('Select expenses or income')).toBeOnTheScreen();
 });
 
 it('moves an entry selected by a long press', async () => {
   const {listEntries} = await openSearch({filter: {type: 'expense'}});
   fireEvent(screen.getByRole('button', {name: /latte/}), 'longPress');
-  await press('Move');
-  await press('Travel', 'radio');
+  await pressControl('Move');
+  await pressControl('Travel', 'radio');
   expect(listEntries().map(entry => entry.ledgerId)).toEqual([
     'ledger.travel',
     'ledger.work',
@@ -110,8 +115,8 @@ it('moves an entry selected by a long press', async () => {
 
 it('restores the deleted selection with Undo', async () => {
   await selectMatches('cafe');
-  await press('Delete');
+  await pressControl('Delete');
   expect(screen.getByText('No matching entries')).toBeVisible();
-  await press('Undo');
+  await pressControl('Undo');
   expect(screen.getByText('2 entries')).toBeVisible();
 });

@@ -6,9 +6,9 @@ import type {TestDevice} from '../../../test/openStore';
 import {
   changeAppState,
   flushUpdates,
-  navigate,
+  openScreen,
   openTab,
-  press,
+  pressControl,
   renderApp,
   restartApp,
 } from '../../../test/renderApp';
@@ -31,8 +31,8 @@ it('acceptance check 9: switching to EUR changes the symbol and no number', asyn
   const amountCount = screen.getAllByText(/\$1,234\.50/).length;
 
   await openTab('Settings');
-  await press(/^Currency/);
-  await press(/Euro/, 'radio');
+  await pressControl(/^Currency/);
+  await pressControl(/Euro/, 'radio');
   await openTab('Bookkeeping');
 
   expect(screen.getAllByText(/€1,234\.50/)).toHaveLength(amountCount);
@@ -42,15 +42,15 @@ it('acceptance check 9: switching to EUR changes the symbol and no number', asyn
 describe('general settings', () => {
   it('swap the first two tabs', async () => {
     await openSettings();
-    await press(/^Bottom bar/);
-    await press(/^Bookkeeping/, 'radio');
+    await pressControl(/^Bottom bar/);
+    await pressControl(/^Bookkeeping/, 'radio');
     expect(screen.getAllByRole('tab')[0]).toHaveAccessibleName('Bookkeeping');
   });
 
   it('keep the theme across a restart', async () => {
     await openSettings();
-    await press(/^Theme/);
-    await press('Dark', 'radio');
+    await pressControl(/^Theme/);
+    await pressControl('Dark', 'radio');
     await restartApp(phone);
     await openTab('Settings');
     expect(screen.getByText('Dark')).toBeVisible();
@@ -58,8 +58,8 @@ describe('general settings', () => {
 
   it('change the language at once', async () => {
     await openSettings();
-    await press(/^Language/);
-    await press('简体中文', 'radio');
+    await pressControl(/^Language/);
+    await pressControl('简体中文', 'radio');
     expect(screen.getByText('每日提醒')).toBeOnTheScreen();
   });
 
@@ -71,8 +71,8 @@ describe('general settings', () => {
       records: {entries: [createEntry()]},
       preferences: {entryReminderTime: '21:00'},
     });
-    await press('Reset this phone’s data');
-    await press('Erase');
+    await pressControl('Reset this phone’s data');
+    await pressControl('Erase');
     expect(listEntries(phone)).toEqual([]);
     expect(services.notifier.scheduled.size).toBe(0);
   });
@@ -80,8 +80,8 @@ describe('general settings', () => {
 
 describe('reminders', () => {
   async function enableDepositReminder() {
-    await press(/^Deposit reminder/);
-    await press('Done');
+    await pressControl(/^Deposit reminder/);
+    await pressControl('Done');
   }
 
   async function pressNotification(id: ReminderId) {
@@ -105,8 +105,8 @@ describe('reminders', () => {
 
   it('are cancelled when turned off', async () => {
     await enableDepositReminder();
-    await press(/^Deposit reminder/);
-    await press('Turn off');
+    await pressControl(/^Deposit reminder/);
+    await pressControl('Turn off');
     expect(phone.services.notifier.scheduled.size).toBe(0);
   });
 
@@ -120,7 +120,7 @@ describe('reminders', () => {
   it('link to system settings when permission is denied', async () => {
     phone.services.notifier.promptResponse = 'denied';
     await enableDepositReminder();
-    await press(/^Notifications off/, 'link');
+    await pressControl(/^Notifications off/, 'link');
     expect(phone.services.notifier.openSettingsCount).toBe(1);
   });
 
@@ -140,7 +140,7 @@ describe('reminders', () => {
   });
 
   it('open Savings from the deposit notification', async () => {
-    await navigate('Privacy');
+    await openScreen('Privacy');
     await pressNotification('deposit');
     expect(getRouteName()).toBe('Savings');
     expect(navigationRef.getRootState()?.routes).toHaveLength(1);
@@ -158,7 +158,7 @@ describe('reminders', () => {
 describe('the paywall', () => {
   beforeEach(async () => {
     await openSettings();
-    await press(/^Import bills/);
+    await pressControl(/^Import bills/);
   });
 
   it('states the store’s price and the renewal terms', () => {
@@ -168,14 +168,14 @@ describe('the paywall', () => {
   });
 
   it('continues to the requested screen after a purchase', async () => {
-    await press(/^Lifetime/, 'radio');
-    await press('Buy for $39.99');
-    await press('Continue');
+    await pressControl(/^Lifetime/, 'radio');
+    await pressControl('Buy for $39.99');
+    await pressControl('Continue');
     expect(getRouteName()).toBe('Import');
   });
 
   it('returns to Settings when closed', async () => {
-    await press('Close');
+    await pressControl('Close');
     expect(getRouteName()).toBe('Settings');
   });
 
@@ -185,13 +185,13 @@ describe('the paywall', () => {
     ['pending', /waiting for approval/],
   ] as const)('explains the outcome %s', async (outcome, message) => {
     phone.services.billing.outcome = outcome;
-    await press(/^Subscribe/);
+    await pressControl(/^Subscribe/);
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
   it('grants a pending purchase that was approved', async () => {
     phone.services.billing.outcome = 'pending';
-    await press(/^Subscribe/);
+    await pressControl(/^Subscribe/);
     phone.services.billing.approvePendingPurchases();
     await changeAppState('active');
     expect(screen.getByText(/Paid until 11 Mar 2028/)).toBeOnTheScreen();
@@ -201,28 +201,28 @@ describe('the paywall', () => {
     const purchase = jest
       .spyOn(phone.services.billing, 'purchase')
       .mockReturnValue(new Promise(() => {}));
-    await press(/^Subscribe/);
-    await press(/^Subscribe/);
+    await pressControl(/^Subscribe/);
+    await pressControl(/^Subscribe/);
     expect(purchase).toHaveBeenCalledTimes(1);
   });
 
   it('says when there is nothing to restore', async () => {
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
     expect(screen.getByText(/no active Premium purchase/)).toBeOnTheScreen();
   });
 
   it('loads the prices again after a failure', async () => {
-    await press('Close');
+    await pressControl('Close');
     phone.services.billing.outcome = 'unavailable';
-    await press(/^Import bills/);
+    await pressControl(/^Import bills/);
     phone.services.billing.outcome = 'succeed';
-    await press('Try again');
+    await pressControl('Try again');
     expect(screen.getByText('$39.99')).toBeOnTheScreen();
   });
 
   it('links to the store’s subscription page', async () => {
-    await press(/^Subscribe/);
-    await press('Manage subscription');
+    await pressControl(/^Subscribe/);
+    await pressControl('Manage subscription');
     expect(Linking.openURL).toHaveBeenCalledWith(
       'https://apps.apple.com/account/subscriptions',
     );
@@ -248,7 +248,7 @@ describe('an error thrown in a screen', () => {
   });
 
   it('offers a restart that opens the first tab', async () => {
-    await press('Restart');
+    await pressControl('Restart');
     expect(screen.getByRole('tab', {name: 'Savings'})).toBeSelected();
   });
 });

@@ -6,7 +6,12 @@ import {
   createLabel,
 } from '../../../test/factories';
 import {createScheduledPlan} from '../../../test/planFactories';
-import {flushUpdates, openTab, press, renderApp} from '../../../test/renderApp';
+import {
+  flushUpdates,
+  openTab,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import {navigationRef} from '../../navigation/navigationRef';
 import {saveRecords} from '../../store/records/recordThunks';
 import type {RecordBatch} from '../../types/records';
@@ -58,19 +63,19 @@ async function layOutChart() {
 
 afterEach(() => jest.restoreAllMocks());
 
-test.each([
+it.each([
   ['Bookkeeping', ['$40.00', '$120.00', '$320.00']],
   ['Savings', ['$30.00', '$65.00', '$66.00']],
 ])(
   'draws %s for every period as a line and as bars',
   async (subject, totals) => {
     await openStatistics();
-    await press(subject, 'radio');
+    await pressControl(subject, 'radio');
     await layOutChart();
     for (const [index, unit] of ['Week', 'Month', 'Year'].entries()) {
-      await press(unit, 'radio');
+      await pressControl(unit, 'radio');
       for (const kind of ['Line chart', 'Bar chart']) {
-        await press(kind, 'radio');
+        await pressControl(kind, 'radio');
         expect(getChart()).toHaveAccessibleName(
           new RegExp(`^${kind} .* Total \\${totals[index]}\\.`),
         );
@@ -79,34 +84,34 @@ test.each([
   },
 );
 
-test('states the change from the same days of the previous week', async () => {
+it('states the change from the same days of the previous week', async () => {
   await openStatistics();
   expect(
     screen.getByLabelText('Down 50% from the same days last week'),
   ).toBeOnTheScreen();
 });
 
-test('steps to the previous week', async () => {
+it('steps to the previous week', async () => {
   await openStatistics();
-  await press('Previous week');
+  await pressControl('Previous week');
   expect(getChart()).toHaveAccessibleName(/1–7 Mar\. Total \$80\.00/);
 });
 
-test('adds up all ledgers on request', async () => {
+it('adds up all ledgers on request', async () => {
   await openStatistics();
-  await press('Ledger: Daily');
-  await press('All ledgers', 'radio');
+  await pressControl('Ledger: Daily');
+  await pressControl('All ledgers', 'radio');
   expect(getChart()).toHaveAccessibleName(/Total \$45\.00/);
 });
 
-test('shows a negative balance', async () => {
+it('shows a negative balance', async () => {
   await openStatistics();
-  await press('Show: Expense');
-  await press('Balance', 'radio');
+  await pressControl('Show: Expense');
+  await pressControl('Balance', 'radio');
   expect(getChart()).toHaveAccessibleName(/Total −\$40\.00/);
 });
 
-test('lets a screen reader step through the points', async () => {
+it('lets a screen reader step through the points', async () => {
   await openStatistics();
   fireEvent(getChart(), 'accessibilityAction', {
     nativeEvent: {actionName: 'decrement'},
@@ -114,34 +119,34 @@ test('lets a screen reader step through the points', async () => {
   expect(getChart()).toHaveAccessibilityValue({text: /Thu 11 Mar \$10\.00/});
 });
 
-test('opens the subcategories of a category, and then their entries', async () => {
+it('opens the subcategories of a category, and then their entries', async () => {
   await openStatistics();
-  await press(/^Food, \$40\.00, 100%/);
-  await press(/^Coffee, \$10\.00, 25%/);
+  await pressControl(/^Food, \$40\.00, 100%/);
+  await pressControl(/^Coffee, \$10\.00, 25%/);
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Search',
     params: {title: 'Coffee', filter: {...WEEK_FILTER, categoryId: 'coffee'}},
   });
 });
 
-test('opens the entries without a label', async () => {
+it('opens the entries without a label', async () => {
   await openStatistics();
-  await press(/^No label, \$10\.00, 25%/);
+  await pressControl(/^No label, \$10\.00, 25%/);
   expect(navigationRef.getCurrentRoute()?.params).toMatchObject({
     filter: {...WEEK_FILTER, missingLabelKind: 'member'},
   });
 });
 
-test('opens one of the largest entries in the editor', async () => {
+it('opens one of the largest entries in the editor', async () => {
   await openStatistics();
-  await press(/Lunch/);
+  await pressControl(/Lunch/);
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'EntryEditor',
     params: {entryId: 'lunch'},
   });
 });
 
-test('replaces the empty state with a chart when an entry arrives', async () => {
+it('replaces the empty state with a chart when an entry arrives', async () => {
   const {store} = await openStatistics({});
   expect(screen.getByText('No expenses in this period')).toBeOnTheScreen();
   act(() => {
@@ -151,7 +156,7 @@ test('replaces the empty state with a chart when an entry arrives', async () => 
   expect(getChart()).toHaveAccessibleName(/Total \$10\.00/);
 });
 
-test('reports a chart that fails, and keeps the rest of the screen', async () => {
+it('reports a chart that fails, and keeps the rest of the screen', async () => {
   const {services} = await openStatistics();
   const captureError = jest.spyOn(services.crashReporter, 'captureError');
   jest.spyOn(console, 'error').mockImplementation();

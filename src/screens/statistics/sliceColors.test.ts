@@ -1,6 +1,6 @@
 import {assignSliceColors} from './sliceColors';
 
-test('replaces a repeated colour with one that no other slice prefers', () => {
+it('replaces a repeated colour with one that no other slice prefers', () => {
   expect(assignSliceColors(['pink', 'pink', 'blue', undefined])).toEqual([
     'pink',
     'teal',

@@ -31,7 +31,7 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-test('finishes a fetch event only after the task has settled', async () => {
+it('finishes a fetch event only after the task has settled', async () => {
   const {task} = registerTask('ios');
   task.mockResolvedValue(undefined);
 
@@ -42,7 +42,7 @@ test('finishes a fetch event only after the task has settled', async () => {
   expect(mockFetch.finish.mock.calls).toEqual([['task-1']]);
 });
 
-test('reports and finishes a headless task that fails', async () => {
+it('reports and finishes a headless task that fails', async () => {
   const error = new Error('storage failure');
   const {captureError} = registerTask(
     'android',
@@ -58,7 +58,7 @@ test('reports and finishes a headless task that fails', async () => {
   expect(mockFetch.finish).toHaveBeenCalledWith('task-1');
 });
 
-test('finishes a headless timeout without running the task', async () => {
+it('finishes a headless timeout without running the task', async () => {
   const {task} = registerTask('android');
 
   await mockFetch.registerHeadlessTask.mock.lastCall[0]({
@@ -70,7 +70,7 @@ test('finishes a headless timeout without running the task', async () => {
   expect(mockFetch.finish).toHaveBeenCalledWith('task-1');
 });
 
-test('schedules the Android job only once the app is active', () => {
+it('schedules the Android job only once the app is active', () => {
   registerTask('android');
   expect(mockFetch.configure).not.toHaveBeenCalled();
 

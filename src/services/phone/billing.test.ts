@@ -34,7 +34,7 @@ function setUpBilling({
   return {nativeModule, billing: createBilling({nativeModule, store, clock})};
 }
 
-test.each(['getProducts', 'purchase', 'restore', 'getEntitlement'] as const)(
+it.each(['getProducts', 'purchase', 'restore', 'getEntitlement'] as const)(
   '%s rejects when the native module is not linked',
   async method => {
     const billing = createBilling({
@@ -50,7 +50,7 @@ test.each(['getProducts', 'purchase', 'restore', 'getEntitlement'] as const)(
 );
 
 describe('getProducts', () => {
-  test("returns the store's price of each product type", async () => {
+  it("returns the store's price of each product type", async () => {
     const {billing, nativeModule} = setUpBilling();
     nativeModule.getProduct.mockImplementation(async (id, isSubscription) => ({
       id,
@@ -63,7 +63,7 @@ describe('getProducts', () => {
     ]);
   });
 
-  test('omits a product that the store does not offer', async () => {
+  it('omits a product that the store does not offer', async () => {
     const {billing, nativeModule} = setUpBilling();
     nativeModule.getProduct
       .mockResolvedValueOnce(null)
@@ -74,7 +74,7 @@ describe('getProducts', () => {
     ]);
   });
 
-  test('rejects when the store offers no product', async () => {
+  it('rejects when the store offers no product', async () => {
     const {billing, nativeModule} = setUpBilling();
     nativeModule.getProduct.mockResolvedValue(null);
 
@@ -83,20 +83,20 @@ describe('getProducts', () => {
 });
 
 describe('getEntitlement', () => {
-  test('grants nothing without a purchase', async () => {
+  it('grants nothing without a purchase', async () => {
     expect(await setUpBilling().billing.getEntitlement()).toEqual(
       NO_ENTITLEMENT,
     );
   });
 
-  test('rejects when the store is unavailable', async () => {
+  it('rejects when the store is unavailable', async () => {
     const {billing, nativeModule} = setUpBilling();
     nativeModule.getPurchases.mockRejectedValue(new Error('unavailable'));
 
     await expect(billing.getEntitlement()).rejects.toThrow('unavailable');
   });
 
-  test('grants lifetime access with its proof', async () => {
+  it('grants lifetime access with its proof', async () => {
     const {billing} = setUpBilling({purchases: [createPurchase()]});
 
     expect(await billing.getEntitlement()).toEqual({
@@ -108,7 +108,7 @@ describe('getEntitlement', () => {
     });
   });
 
-  test.each<Partial<StorePurchase>>([
+  it.each<Partial<StorePurchase>>([
     {state: 'pending'},
     {state: 'revoked'},
     {productId: 'app.tallyjar.unknown'},
@@ -121,7 +121,7 @@ describe('getEntitlement', () => {
     expect(nativeModule.finishPurchase).not.toHaveBeenCalled();
   });
 
-  test('grants an App Store subscription until its expiry', async () => {
+  it('grants an App Store subscription until its expiry', async () => {
     const {billing} = setUpBilling({
       store: 'appStore',
       purchases: [
@@ -135,7 +135,7 @@ describe('getEntitlement', () => {
     });
   });
 
-  test.each([NOW, undefined])(
+  it.each([NOW, undefined])(
     'grants nothing for an App Store subscription with expiresAt %p',
     async expiresAt => {
       const {billing} = setUpBilling({
@@ -147,7 +147,7 @@ describe('getEntitlement', () => {
     },
   );
 
-  test.each([
+  it.each([
     ['2027-03-12T12:00Z', '2028-03-12T12:00Z'],
     ['2024-06-01T08:00Z', '2027-06-01T08:00Z'],
     ['2026-03-12T12:00Z', '2028-03-12T12:00Z'],
@@ -170,7 +170,7 @@ describe('getEntitlement', () => {
     },
   );
 
-  test('finishes only the unfinished purchases', async () => {
+  it('finishes only the unfinished purchases', async () => {
     const {billing, nativeModule} = setUpBilling({
       purchases: [
         createPurchase({id: 'finished', isFinished: true}),
@@ -183,7 +183,7 @@ describe('getEntitlement', () => {
     expect(nativeModule.finishPurchase.mock.calls).toEqual([['unfinished']]);
   });
 
-  test('grants a paid purchase whose acknowledgement fails', async () => {
+  it('grants a paid purchase whose acknowledgement fails', async () => {
     const {billing, nativeModule} = setUpBilling({
       purchases: [createPurchase()],
     });
@@ -192,7 +192,7 @@ describe('getEntitlement', () => {
     expect((await billing.getEntitlement()).lifetime).toBe(true);
   });
 
-  test('never triggers the sign-in prompt of a sync', async () => {
+  it('never triggers the sign-in prompt of a sync', async () => {
     const {billing, nativeModule} = setUpBilling();
 
     await billing.getEntitlement();
@@ -208,7 +208,7 @@ describe('purchase', () => {
   };
   const lifetimeResult = {status: 'purchased', entitlement: {lifetime: true}};
 
-  test('grants a purchase that the store does not list yet', async () => {
+  it('grants a purchase that the store does not list yet', async () => {
     const {billing} = setUpBilling({result: completed});
 
     expect(await billing.purchase(PRODUCT_IDS.lifetime)).toMatchObject(
@@ -216,7 +216,7 @@ describe('purchase', () => {
     );
   });
 
-  test('grants a purchase when listing fails afterwards', async () => {
+  it('grants a purchase when listing fails afterwards', async () => {
     const {billing, nativeModule} = setUpBilling({result: completed});
     nativeModule.getPurchases.mockRejectedValue(new Error('disconnected'));
 
@@ -225,7 +225,7 @@ describe('purchase', () => {
     );
   });
 
-  test('finishes a purchase once when the store also lists it', async () => {
+  it('finishes a purchase once when the store also lists it', async () => {
     const {billing, nativeModule} = setUpBilling({
       result: completed,
       purchases: completed.purchases,
@@ -236,7 +236,7 @@ describe('purchase', () => {
     expect(nativeModule.finishPurchase.mock.calls).toEqual([['purchase-1']]);
   });
 
-  test.each(['cancelled', 'pending'] as const)(
+  it.each(['cancelled', 'pending'] as const)(
     'reports the status %s',
     async status => {
       const {billing} = setUpBilling({result: {status, purchases: []}});
@@ -245,7 +245,7 @@ describe('purchase', () => {
     },
   );
 
-  test('reports a completed Play flow with an unpaid purchase as pending', async () => {
+  it('reports a completed Play flow with an unpaid purchase as pending', async () => {
     const {billing} = setUpBilling({
       result: {
         status: 'completed',
@@ -258,7 +258,7 @@ describe('purchase', () => {
     });
   });
 
-  test('grants a product that the account already owns', async () => {
+  it('grants a product that the account already owns', async () => {
     const {billing} = setUpBilling({
       result: {status: 'alreadyOwned', purchases: []},
       purchases: [createPurchase()],
@@ -269,7 +269,7 @@ describe('purchase', () => {
     );
   });
 
-  test('rejects a completed flow without a purchase', async () => {
+  it('rejects a completed flow without a purchase', async () => {
     const {billing} = setUpBilling({
       result: {status: 'completed', purchases: []},
     });
@@ -280,7 +280,7 @@ describe('purchase', () => {
   });
 });
 
-test('restore lists the purchases after syncing with the store', async () => {
+it('restore lists the purchases after syncing with the store', async () => {
   const {billing, nativeModule} = setUpBilling();
   nativeModule.syncPurchases.mockImplementation(async () => {
     nativeModule.getPurchases.mockResolvedValue([createPurchase()]);

@@ -1,12 +1,12 @@
 import {parseReleaseApiUrl} from './buildSettings';
 
-test('removes the trailing slash of an https URL', () => {
+it('removes the trailing slash of an https URL', () => {
   expect(parseReleaseApiUrl('https://api.example.com/v1/')).toBe(
     'https://api.example.com/v1',
   );
 });
 
-test.each([
+it.each([
   undefined,
   '',
   'http://api.example.com',

@@ -73,13 +73,13 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-test('does not start Sentry without a DSN', () => {
+it('does not start Sentry without a DSN', () => {
   createCrashReporter(undefined).captureError(new Error('failure'));
 
   expect(nativeSentry.initNativeSdk).not.toHaveBeenCalled();
 });
 
-test('sends neither the amount nor the note of a thrown error', async () => {
+it('sends neither the amount nor the note of a thrown error', async () => {
   const crashReporter = createCrashReporter(DSN);
   addBreadcrumb({message: 'Saving Dentist 1234.56'});
   setExtra('entry', {amount: '1234.56', note: 'Dentist'});
@@ -98,7 +98,7 @@ test('sends neither the amount nor the note of a thrown error', async () => {
   expect(await readOutgoingEnvelope()).not.toMatch(/1234\.56|Dentist/);
 });
 
-test('sends no line of a note that resembles a stack frame', async () => {
+it('sends no line of a note that resembles a stack frame', async () => {
   createCrashReporter(DSN).captureError(
     createHermesError('Invalid note\n at Dentist (bills/1234.56:1:2)'),
   );
@@ -106,13 +106,13 @@ test('sends no line of a note that resembles a stack frame', async () => {
   expect(await readOutgoingEnvelope()).not.toMatch(/1234\.56|Dentist/);
 });
 
-test('sends nothing from a thrown record', async () => {
+it('sends nothing from a thrown record', async () => {
   createCrashReporter(DSN).captureError({amount: '1234.56', note: 'Dentist'});
 
   expect(await readOutgoingEnvelope()).not.toMatch(/1234\.56|Dentist/);
 });
 
-test('keeps the error type, the stack and the release', async () => {
+it('keeps the error type, the stack and the release', async () => {
   createCrashReporter(DSN).captureError(createHermesError('first'));
 
   expect(await readOutgoingEvent()).toMatchObject({
@@ -130,7 +130,7 @@ test('keeps the error type, the stack and the release', async () => {
   });
 });
 
-test('keeps the phone model and system version, but not the phone name', async () => {
+it('keeps the phone model and system version, but not the phone name', async () => {
   createCrashReporter(DSN).captureError(createHermesError('second'));
 
   expect((await readOutgoingEvent()).contexts).toEqual({
@@ -139,7 +139,7 @@ test('keeps the phone model and system version, but not the phone name', async (
   });
 });
 
-test('turns off the native reports, which bypass the allowlist', () => {
+it('turns off the native reports, which bypass the allowlist', () => {
   createCrashReporter(DSN);
 
   expect(nativeSentry.initNativeSdk).toHaveBeenCalledWith(

@@ -40,46 +40,46 @@ beforeEach(() => {
 });
 
 describe('pickFile', () => {
-  test('resolves null when the user cancels', async () => {
+  it('resolves null when the user cancels', async () => {
     (pick as jest.Mock).mockRejectedValue({code: 'OPERATION_CANCELED'});
 
     expect(await files.pickFile()).toBeNull();
   });
 
-  test('returns bytes that are not UTF-8 unchanged', async () => {
+  it('returns bytes that are not UTF-8 unchanged', async () => {
     const file = await pickThreeByteFile(3);
 
     expect(await file.readBytes(3)).toEqual(Uint8Array.of(0xd6, 0xd0, 0x0a));
   });
 
-  test('deletes the local copy by its decoded path', async () => {
+  it('deletes the local copy by its decoded path', async () => {
     await (await pickThreeByteFile(3)).readBytes(3);
 
     expect(unlink).toHaveBeenCalledWith('/my caches/1');
   });
 
-  test('refuses an oversized file without copying it', async () => {
+  it('refuses an oversized file without copying it', async () => {
     const file = await pickThreeByteFile(3);
 
     expect(await file.readBytes(2)).toBeNull();
     expect(keepLocalCopy).not.toHaveBeenCalled();
   });
 
-  test('refuses an oversized file of unreported size without reading it', async () => {
+  it('refuses an oversized file of unreported size without reading it', async () => {
     const file = await pickThreeByteFile(null);
 
     expect(await file.readBytes(2)).toBeNull();
     expect(readFile).not.toHaveBeenCalled();
   });
 
-  test('rejects when the copy fails', async () => {
+  it('rejects when the copy fails', async () => {
     const file = await pickThreeByteFile(3);
     (keepLocalCopy as jest.Mock).mockResolvedValue(FAILED_COPY);
 
     await expect(file.readBytes(3)).rejects.toThrow('No data was copied');
   });
 
-  test('reads an empty file, which Android cannot copy', async () => {
+  it('reads an empty file, which Android cannot copy', async () => {
     const file = await pickThreeByteFile(0);
     (keepLocalCopy as jest.Mock).mockResolvedValue(FAILED_COPY);
 
@@ -94,7 +94,7 @@ describe('shareFile', () => {
     content: '餐\ud83d',
   };
 
-  test('writes UTF-8, replacing a lone surrogate', async () => {
+  it('writes UTF-8, replacing a lone surrogate', async () => {
     await files.shareFile(sharedFile);
 
     expect(writeFile).toHaveBeenCalledWith(
@@ -104,7 +104,7 @@ describe('shareFile', () => {
     );
   });
 
-  test('shares an encoded file URL and accepts cancellation', async () => {
+  it('shares an encoded file URL and accepts cancellation', async () => {
     await files.shareFile(sharedFile);
 
     expect(Share.open).toHaveBeenCalledWith({
@@ -114,7 +114,7 @@ describe('shareFile', () => {
     });
   });
 
-  test('deletes the previous export', async () => {
+  it('deletes the previous export', async () => {
     await files.shareFile(sharedFile);
 
     expect(unlink).toHaveBeenCalledWith('/caches/export');

@@ -30,13 +30,13 @@ beforeEach(() => {
 describe('secure storage', () => {
   const secureStorage = createSecureStorage();
 
-  test('resolves null for a missing item', async () => {
+  it('resolves null for a missing item', async () => {
     mockKeychain.getGenericPasswordForOptions.mockResolvedValue(false);
 
     expect(await secureStorage.getItem('pinHash')).toBeNull();
   });
 
-  test('rejects on a keychain error instead of reporting a missing item', async () => {
+  it('rejects on a keychain error instead of reporting a missing item', async () => {
     mockKeychain.getGenericPasswordForOptions.mockRejectedValue(
       new Error('I/O error'),
     );
@@ -44,7 +44,7 @@ describe('secure storage', () => {
     await expect(secureStorage.getItem('pinHash')).rejects.toThrow('I/O error');
   });
 
-  test('stores each key on this phone only, readable in the background', async () => {
+  it('stores each key on this phone only, readable in the background', async () => {
     await secureStorage.setItem('authTokens', 'tokens');
 
     expect(mockKeychain.setGenericPasswordForOptions).toHaveBeenCalledWith(
@@ -58,7 +58,7 @@ describe('secure storage', () => {
     );
   });
 
-  test('rejects when the keychain stores nothing', async () => {
+  it('rejects when the keychain stores nothing', async () => {
     mockKeychain.setGenericPasswordForOptions.mockResolvedValue(false);
 
     await expect(secureStorage.setItem('pinHash', 'hash')).rejects.toThrow(
@@ -71,7 +71,7 @@ describe('biometrics', () => {
   const biometrics = createBiometrics();
   const prompt = {title: 'Unlock Tallyjar', cancel: 'Use PIN'};
 
-  test.each([
+  it.each([
     ['FaceID', 'face'],
     ['Fingerprint', 'fingerprint'],
     [null, null],
@@ -81,7 +81,7 @@ describe('biometrics', () => {
     expect(await biometrics.getKind()).toBe(expectedKind);
   });
 
-  test('succeeds on iOS by reading an item that biometry protects', async () => {
+  it('succeeds on iOS by reading an item that biometry protects', async () => {
     mockKeychain.getGenericPasswordForOptions.mockResolvedValue({
       password: 'protected',
     });
@@ -92,7 +92,7 @@ describe('biometrics', () => {
     ).toBe('BiometryAny');
   });
 
-  test('fails on iOS when the user cancels', async () => {
+  it('fails on iOS when the user cancels', async () => {
     mockKeychain.getGenericPasswordForOptions.mockRejectedValue({
       code: 'E_AUTH_CANCELED',
     });
@@ -100,13 +100,13 @@ describe('biometrics', () => {
     expect(await biometrics.authenticate(prompt)).toBe(false);
   });
 
-  test('fails on iOS when the protected item is missing', async () => {
+  it('fails on iOS when the protected item is missing', async () => {
     mockKeychain.getGenericPasswordForOptions.mockResolvedValue(false);
 
     expect(await biometrics.authenticate(prompt)).toBe(false);
   });
 
-  test.each([true, false])(
+  it.each([true, false])(
     "returns the Android prompt's result %p",
     async isAuthenticated => {
       Platform.OS = 'android';

@@ -45,7 +45,7 @@ beforeEach(() => {
 });
 
 describe('schedule', () => {
-  test.each([
+  it.each([
     [
       'later today',
       '2027-03-12T12:40-05:00',
@@ -80,7 +80,7 @@ describe('schedule', () => {
     ).toBe(Date.parse(expectedStart));
   });
 
-  test('repeats daily with an alarm that needs no exact-alarm permission', async () => {
+  it('repeats daily with an alarm that needs no exact-alarm permission', async () => {
     await createNotifier().schedule('entry', '21:00', TEXT);
 
     expect(mockNotifee.createTriggerNotification.mock.lastCall).toMatchObject([
@@ -97,7 +97,7 @@ describe('schedule', () => {
   });
 });
 
-test.each([
+it.each([
   [AuthorizationStatus.AUTHORIZED, false, 'granted'],
   [AuthorizationStatus.PROVISIONAL, false, 'granted'],
   [AuthorizationStatus.NOT_DETERMINED, false, 'undetermined'],
@@ -115,7 +115,7 @@ test.each([
   },
 );
 
-test('opens the system settings through Linking on iOS', async () => {
+it('opens the system settings through Linking on iOS', async () => {
   Platform.OS = 'ios';
 
   await createNotifier().openSettings();
@@ -124,7 +124,7 @@ test('opens the system settings through Linking on iOS', async () => {
 });
 
 describe('subscribeToPresses', () => {
-  test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
+  it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
     'reports a press from %s',
     async method => {
       const listener = jest.fn();
@@ -136,7 +136,7 @@ describe('subscribeToPresses', () => {
     },
   );
 
-  test('ignores the delivery of a reminder', async () => {
+  it('ignores the delivery of a reminder', async () => {
     const listener = jest.fn();
     createNotifier().subscribeToPresses(listener);
 
@@ -149,7 +149,7 @@ describe('subscribeToPresses', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
-  test('reports the launching press to the first subscriber only', async () => {
+  it('reports the launching press to the first subscriber only', async () => {
     mockNotifee.getInitialNotification.mockResolvedValue({
       notification: {id: 'deposit'},
     });
@@ -165,7 +165,7 @@ describe('subscribeToPresses', () => {
     expect(listener.mock.calls).toEqual([['deposit']]);
   });
 
-  test('reports a launching press once when it also arrives as an event', async () => {
+  it('reports a launching press once when it also arrives as an event', async () => {
     mockNotifee.getInitialNotification.mockResolvedValue({
       notification: {id: 'deposit'},
     });

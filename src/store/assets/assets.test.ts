@@ -43,7 +43,7 @@ function createExpense(amount: string, date: string) {
 }
 
 describe('accounts', () => {
-  test('keeps 105,000 after adjusting 105,500 and renaming, without an entry', async () => {
+  it('keeps 105,000 after adjusting 105,500 and renaming, without an entry', async () => {
     const store = await openWith({
       accounts: [{...BANK, openingBalance: '106000.00'}],
       entries: [createExpense('500.00', '2027-02-01')],
@@ -59,7 +59,7 @@ describe('accounts', () => {
     expect(store.getState().records.entries).toBe(entries);
   });
 
-  test('records no adjustment for an unchanged balance', async () => {
+  it('records no adjustment for an unchanged balance', async () => {
     const store = await openWith();
 
     store.dispatch(adjustBalance('bank', '1000.00'));
@@ -67,7 +67,7 @@ describe('accounts', () => {
     expect(store.getState().records.balanceAdjustments).toEqual({});
   });
 
-  test('moves an account to the top', async () => {
+  it('moves an account to the top', async () => {
     const store = await openWith({accounts: [BANK, CARD]});
 
     store.dispatch(moveAccountToTop('card'));
@@ -78,7 +78,7 @@ describe('accounts', () => {
     ]);
   });
 
-  test("reuses other months' totals after an entry is saved", async () => {
+  it("reuses other months' totals after an entry is saved", async () => {
     const store = await openWith({
       entries: [createExpense('5.00', '2027-01-05')],
     });
@@ -93,7 +93,7 @@ describe('accounts', () => {
 });
 
 describe('net worth', () => {
-  test('is the accounts plus lent minus borrowed', async () => {
+  it('is the accounts plus lent minus borrowed', async () => {
     const store = await openWith({
       accounts: [BANK, CARD],
       debts: [
@@ -110,14 +110,14 @@ describe('net worth', () => {
     });
   });
 
-  test('is unchanged by a transfer', async () => {
+  it('is unchanged by a transfer', async () => {
     const store = await openWith({accounts: [BANK, CARD], entries: [TRANSFER]});
 
     expect(selectBalance(store.getState(), 'card')).toBe('-50.00');
     expect(selectNetWorth(store.getState()).total).toBe('800.00');
   });
 
-  test.each([{includeInNet: false}, {deleted: true}])(
+  it.each([{includeInNet: false}, {deleted: true}])(
     'omits an account with %o',
     async fields => {
       const store = await openWith({accounts: [BANK, {...CARD, ...fields}]});
@@ -135,7 +135,7 @@ describe('trend', () => {
     );
   }
 
-  test('covers twelve months and carries earlier records into the first', async () => {
+  it('covers twelve months and carries earlier records into the first', async () => {
     const trend = await getTrend({
       accounts: [{...BANK, openedOn: '2020-01-01'}],
       entries: [createExpense('100.00', '2021-06-01')],
@@ -145,7 +145,7 @@ describe('trend', () => {
     expect(trend[0]).toBe('2026-04 900.00');
   });
 
-  test('starts the opening balance before an entry that predates the account', async () => {
+  it('starts the opening balance before an entry that predates the account', async () => {
     const trend = await getTrend({
       entries: [createExpense('100.00', '2026-12-31')],
     });
@@ -153,13 +153,13 @@ describe('trend', () => {
     expect(trend[0]).toBe('2026-12 900.00');
   });
 
-  test('counts a future entry in the last point only', async () => {
+  it('counts a future entry in the last point only', async () => {
     expect(
       await getTrend({entries: [createExpense('100.00', '2027-05-01')]}),
     ).toEqual(['2027-01 1000.00', '2027-02 1000.00', '2027-03 900.00']);
   });
 
-  test('follows a debt through a repayment and its settlement', async () => {
+  it('follows a debt through a repayment and its settlement', async () => {
     expect(
       await getTrend({
         debts: [
@@ -195,7 +195,7 @@ describe('history', () => {
     return {rows, isComplete};
   }
 
-  test('lists every kind of movement, newest first, with the running balance', async () => {
+  it('lists every kind of movement, newest first, with the running balance', async () => {
     const {rows} = await getHistory({
       entries: [TRANSFER, createExpense('20.00', '2027-01-10')],
       balanceAdjustments: [
@@ -222,7 +222,7 @@ describe('history', () => {
     ]);
   });
 
-  test('shows a transfer as positive in the receiving account', async () => {
+  it('shows a transfer as positive in the receiving account', async () => {
     const {rows} = await getHistory(
       {accounts: [BANK, CARD], entries: [TRANSFER]},
       100,
@@ -232,7 +232,7 @@ describe('history', () => {
     expect(rows).toEqual([['entry', '150.00', '-50.00']]);
   });
 
-  test('gives no running balance to an entry that the balance already included', async () => {
+  it('gives no running balance to an entry that the balance already included', async () => {
     const {rows} = await getHistory({
       entries: [
         {...createExpense('30.00', '2027-03-02'), affectsBalance: false},
@@ -246,7 +246,7 @@ describe('history', () => {
     ]);
   });
 
-  test('is incomplete when the limit ends at a month boundary', async () => {
+  it('is incomplete when the limit ends at a month boundary', async () => {
     const entries = [
       createExpense('1.00', '2027-03-01'),
       createExpense('2.00', '2027-02-01'),

@@ -36,7 +36,7 @@ async function openBank(records: RecordBatch = {}) {
 
 const LENT_DEBT = createDebt({id: 'debt', accountId: 'bank'});
 
-test('restores 250 after lending 400, a repayment of 150 and settling', async () => {
+it('restores 250 after lending 400, a repayment of 150 and settling', async () => {
   const {dispatch, getProgress} = await openBank({debts: [LENT_DEBT]});
   dispatch(savePayment(createDebtPayment({amount: '150.00'})));
 
@@ -47,7 +47,7 @@ test('restores 250 after lending 400, a repayment of 150 and settling', async ()
   expect(getProgress()).toMatchObject({status: 'open', remaining: '250.00'});
 });
 
-test('takes a bank of 1,000 to 600 by lending 400, and back by deleting the debt', async () => {
+it('takes a bank of 1,000 to 600 by lending 400, and back by deleting the debt', async () => {
   const {dispatch, getBalance} = await openBank({debts: [LENT_DEBT]});
   expect(getBalance()).toBe('600.00');
 
@@ -56,7 +56,7 @@ test('takes a bank of 1,000 to 600 by lending 400, and back by deleting the debt
   expect(getBalance()).toBe('1000.00');
 });
 
-test('reverses the payments of a deleted debt', async () => {
+it('reverses the payments of a deleted debt', async () => {
   const {dispatch, getBalance} = await openBank({
     debts: [LENT_DEBT],
     debtPayments: [createDebtPayment({accountId: 'bank'})],
@@ -73,7 +73,7 @@ describe.each([
 ] as const)('a $direction debt with an account', expected => {
   const debts = [{...LENT_DEBT, direction: expected.direction}];
 
-  test('leaves net worth unchanged', async () => {
+  it('leaves net worth unchanged', async () => {
     const {getBalance, getNetWorth} = await openBank({debts});
 
     expect([getBalance(), getNetWorth()]).toEqual([
@@ -82,7 +82,7 @@ describe.each([
     ]);
   });
 
-  test('leaves net worth unchanged by a repayment', async () => {
+  it('leaves net worth unchanged by a repayment', async () => {
     const {dispatch, getBalance, getNetWorth} = await openBank({debts});
 
     dispatch(savePayment(createDebtPayment({accountId: 'bank'})));
@@ -94,7 +94,7 @@ describe.each([
   });
 });
 
-test('moves no balance by settling', async () => {
+it('moves no balance by settling', async () => {
   const {dispatch, getBalance} = await openBank({debts: [LENT_DEBT]});
 
   dispatch(settleDebt('debt'));
@@ -102,7 +102,7 @@ test('moves no balance by settling', async () => {
   expect(getBalance()).toBe('600.00');
 });
 
-test('refuses an overpayment', async () => {
+it('refuses an overpayment', async () => {
   const {dispatch} = await openBank({debts: [LENT_DEBT]});
 
   expect(() =>
@@ -110,7 +110,7 @@ test('refuses an overpayment', async () => {
   ).toThrow(OverpaymentError);
 });
 
-test('lets an edited payment grow to the full principal, which ends the debt', async () => {
+it('lets an edited payment grow to the full principal, which ends the debt', async () => {
   const payment = createDebtPayment({amount: '300.00'});
   const {dispatch, getProgress} = await openBank({
     debts: [LENT_DEBT],
@@ -122,7 +122,7 @@ test('lets an edited payment grow to the full principal, which ends the debt', a
   expect(getProgress().status).toBe('ended');
 });
 
-test('removes the last payment when restoring a repaid loan', async () => {
+it('removes the last payment when restoring a repaid loan', async () => {
   const {dispatch, getProgress} = await openBank(createLoan({}, 12));
 
   dispatch(restoreDebt('loan'));
@@ -134,7 +134,7 @@ test('removes the last payment when restoring a repaid loan', async () => {
   });
 });
 
-test('removes both payments when two phones each repaid in full', async () => {
+it('removes both payments when two phones each repaid in full', async () => {
   const {dispatch, getProgress} = await openBank({
     debts: [LENT_DEBT],
     debtPayments: [
@@ -148,7 +148,7 @@ test('removes both payments when two phones each repaid in full', async () => {
   expect(getProgress()).toMatchObject({status: 'open', remaining: '400.00'});
 });
 
-test('ends the loan again when restoring is undone', async () => {
+it('ends the loan again when restoring is undone', async () => {
   const {dispatch, getProgress} = await openBank(createLoan({}, 12));
 
   dispatch(saveRecords(dispatch(restoreDebt('loan'))));
@@ -156,7 +156,7 @@ test('ends the loan again when restoring is undone', async () => {
   expect(getProgress('loan').status).toBe('ended');
 });
 
-test("moves a loan's account by its payments only", async () => {
+it("moves a loan's account by its payments only", async () => {
   const {dispatch, getProgress, getBalance} = await openBank(
     createLoan({accountId: 'bank'}),
   );
@@ -171,7 +171,7 @@ test("moves a loan's account by its payments only", async () => {
   expect(getBalance()).toBe('910.00');
 });
 
-test('gives an instalment payment the same id on every phone', async () => {
+it('gives an instalment payment the same id on every phone', async () => {
   const {dispatch, getProgress} = await openBank(createLoan({}, 3));
 
   const draft = dispatch(
@@ -181,7 +181,7 @@ test('gives an instalment payment the same id on every phone', async () => {
   expect(draft.id).toBe('loan:3');
 });
 
-test('proposes no account for a payment when the account is hidden', async () => {
+it('proposes no account for a payment when the account is hidden', async () => {
   const {dispatch} = await openBank({
     accounts: [createAccount({id: 'bank', deleted: true})],
     debts: [LENT_DEBT],
@@ -195,7 +195,7 @@ describe('a new loan with paid instalments', () => {
     accountId: 'bank',
   }).debts[0]!;
 
-  test('counts them without moving a balance', async () => {
+  it('counts them without moving a balance', async () => {
     const {dispatch, getProgress, getBalance} = await openBank();
 
     const debt = dispatch(addDebt(fields, 3));
@@ -206,7 +206,7 @@ describe('a new loan with paid instalments', () => {
     ]);
   });
 
-  test("satisfies the server's schemas", async () => {
+  it("satisfies the server's schemas", async () => {
     const {dispatch, getProgress} = await openBank();
 
     const {debt, payments} = getProgress(dispatch(addDebt(fields, 3)).id);

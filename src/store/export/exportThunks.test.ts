@@ -125,7 +125,7 @@ async function restoreText({store}, text) {
 }
 
 describe('CSV', () => {
-  test('has a byte order mark, numeric amounts and notes that stay text', async () => {
+  it('has a byte order mark, numeric amounts and notes that stay text', async () => {
     const device = await openStore({
       records: {entries: [createEntry({note: '=1+1'})]},
     });
@@ -136,7 +136,7 @@ describe('CSV', () => {
     );
   });
 
-  test.each(['en', 'zh-Hans'])(
+  it.each(['en', 'zh-Hans'])(
     'in %s imports on an empty phone with the same values',
     async language => {
       await fc.assert(
@@ -161,7 +161,7 @@ describe('CSV', () => {
     },
   );
 
-  test('adds nothing to the phone that exported it', async () => {
+  it('adds nothing to the phone that exported it', async () => {
     const entries = fc.sample(entryArbitrary, PROPERTY_OPTIONS);
     const device = await openStore({
       isPremium: true,
@@ -173,7 +173,7 @@ describe('CSV', () => {
     ).toBe(0);
   });
 
-  test('can be limited to a ledger and a period', async () => {
+  it('can be limited to a ledger and a period', async () => {
     const occurredAt = '2027-02-28T23:59:59';
     const entries = [
       createEntry({id: 'match', occurredAt}),
@@ -193,7 +193,7 @@ describe('CSV', () => {
 });
 
 describe('backup', () => {
-  test('followed by restore gives equal records, deleted ones included', async () => {
+  it('followed by restore gives equal records, deleted ones included', async () => {
     await fc.assert(
       fc.asyncProperty(
         fc.array(fc.tuple(entryArbitrary, fc.boolean())),
@@ -216,7 +216,7 @@ describe('backup', () => {
     );
   });
 
-  test('of format version 1 restores every record', async () => {
+  it('of format version 1 restores every record', async () => {
     const device = await openStore();
 
     await restoreText(device, VERSION_1_BACKUP);
@@ -226,7 +226,7 @@ describe('backup', () => {
     );
   });
 
-  test('does not replace a later change', async () => {
+  it('does not replace a later change', async () => {
     const entry = createEntry();
     const device = await openStore({records: {entries: [entry]}});
     const backup = await exportBackup(device);
@@ -236,7 +236,7 @@ describe('backup', () => {
     expect(listRecords(device).entries).toMatchObject([{note: 'Later'}]);
   });
 
-  test('holds no PIN, token or entitlement', async () => {
+  it('holds no PIN, token or entitlement', async () => {
     const device = await openStore({isPremium: true});
     await device.services.secureStorage.setItem('pinHash', 'secret');
     await device.services.secureStorage.setItem('authTokens', 'secret');
@@ -244,7 +244,7 @@ describe('backup', () => {
     expect(await exportBackup(device)).not.toMatch(/secret|lifetime|premium/i);
   });
 
-  test.each([
+  it.each([
     ['another kind of file', 'notBackup', 'Date,Amount'],
     ['other JSON', 'notBackup', '{"records": []}'],
     [

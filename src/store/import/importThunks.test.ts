@@ -39,7 +39,7 @@ function importAllRows(store, preview, onProgress = ignoreProgress) {
 }
 
 describe('duplicates', () => {
-  test('imports two equal fares under ids that later releases must keep', async () => {
+  it('imports two equal fares under ids that later releases must keep', async () => {
     const store = await openPremiumStore();
 
     await importFile(store, FARES);
@@ -52,14 +52,14 @@ describe('duplicates', () => {
     ]);
   });
 
-  test('adds nothing when the file is imported again', async () => {
+  it('adds nothing when the file is imported again', async () => {
     const store = await openPremiumStore();
     await importFile(store, FARES);
 
     expect((await importFile(store, FARES)).entryCount).toBe(0);
   });
 
-  test('tells apart notes that differ only after 200 characters', async () => {
+  it('tells apart notes that differ only after 200 characters', async () => {
     const store = await openPremiumStore();
     await importFile(store, createBill(`2027-03-04,${'x'.repeat(200)}a,-1`));
 
@@ -71,7 +71,7 @@ describe('duplicates', () => {
     ).toEqual(['new']);
   });
 
-  test('tells a refund from its purchase', async () => {
+  it('tells a refund from its purchase', async () => {
     const store = await openPremiumStore();
     await importFile(store, FARES);
 
@@ -80,7 +80,7 @@ describe('duplicates', () => {
     ).toEqual(['new', 'duplicate']);
   });
 
-  test('recognises a row whose entry was edited or deleted', async () => {
+  it('recognises a row whose entry was edited or deleted', async () => {
     const store = await openPremiumStore();
     await importFile(store, FARES);
     const [first, second] = listEntries(store);
@@ -96,7 +96,7 @@ describe('duplicates', () => {
     expect(await listStatuses(store, FARES)).toEqual(['duplicate', 'deleted']);
   });
 
-  test('gives a selected duplicate the next free occurrence index', async () => {
+  it('gives a selected duplicate the next free occurrence index', async () => {
     const store = await openPremiumStore();
     await importFile(store, createBill(FARE));
 
@@ -109,7 +109,7 @@ describe('duplicates', () => {
     ).toEqual(['0', '1', '2']);
   });
 
-  test.each([
+  it.each([
     ['three days before', {occurredAt: '2027-03-01T23:00:00'}, true],
     [
       'three days after',
@@ -146,7 +146,7 @@ describe('duplicates', () => {
 });
 
 describe('saving', () => {
-  test.each([
+  it.each([
     [true, '94.20'],
     [false, '100.00'],
   ])(
@@ -162,7 +162,7 @@ describe('saving', () => {
     },
   );
 
-  test('stores a large import in one write', async () => {
+  it('stores a large import in one write', async () => {
     const device = await openStore({isPremium: true});
     const writeCount = device.services.storage.writes.length;
 
@@ -172,7 +172,7 @@ describe('saving', () => {
     expect(listEntries((await reopenStore(device)).store)).toHaveLength(1200);
   });
 
-  test('saves nothing when cancelled at the last moment', async () => {
+  it('saves nothing when cancelled at the last moment', async () => {
     const store = await openPremiumStore();
     const cancelAtEnd = async fraction => {
       if (fraction === 1) {
@@ -186,7 +186,7 @@ describe('saving', () => {
     expect(listStoredEntries(store)).toEqual([]);
   });
 
-  test('stores a long note with control characters as a record that the server accepts', async () => {
+  it('stores a long note with control characters as a record that the server accepts', async () => {
     const store = await openPremiumStore();
 
     await importFile(
@@ -199,7 +199,7 @@ describe('saving', () => {
     );
   });
 
-  test('needs premium', async () => {
+  it('needs premium', async () => {
     const {store} = await openStore();
 
     await expect(importFile(store, FARES)).rejects.toMatchObject({
@@ -212,7 +212,7 @@ describe('undo', () => {
   const NAMED_BILL =
     'Date,Payee,Category,Account,Amount\n2027-03-04,Hollowmere,Books,Visa,-9';
 
-  test('makes the rows new again, and importable', async () => {
+  it('makes the rows new again, and importable', async () => {
     const store = await openPremiumStore();
     store.dispatch(undoImport((await importFile(store, FARES)).batchId));
 
@@ -221,7 +221,7 @@ describe('undo', () => {
     expect(listEntries(store)).toHaveLength(2);
   });
 
-  test('removes the records that the import created, unless another entry uses them', async () => {
+  it('removes the records that the import created, unless another entry uses them', async () => {
     const store = await openPremiumStore();
     const {batchId} = await importFile(store, NAMED_BILL);
     store.dispatch(
@@ -250,7 +250,7 @@ describe('categories', () => {
     return selectCategoriesById(store.getState()).get(categoryId);
   }
 
-  test.each([
+  it.each([
     ['COFFEE', 'coffee'],
     ['Pets', 'category.expense.pets'],
     ['餐饮美食', 'category.expense.food'],
@@ -263,13 +263,13 @@ describe('categories', () => {
     expect((await importCategory(store, `Shop,${name}`)).id).toBe(id);
   });
 
-  test('an unknown name creates a category', async () => {
+  it('an unknown name creates a category', async () => {
     expect(
       await importCategory(await openPremiumStore(), 'Shop,Books'),
     ).toMatchObject({name: 'Books', type: 'expense'});
   });
 
-  test("a row without a usable name takes the payee's latest category", async () => {
+  it("a row without a usable name takes the payee's latest category", async () => {
     const store = await openPremiumStore({
       entries: [
         createEntry({

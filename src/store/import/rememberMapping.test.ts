@@ -16,7 +16,7 @@ async function rememberChoices(text, fields) {
   return store;
 }
 
-test('answers the questions of a later file with the same header', async () => {
+it('answers the questions of a later file with the same header', async () => {
   const store = await rememberChoices(createBill('03/04/2027,Pay,5'), {
     dateOrder: 'MDY',
     sign: 'positiveIsIncome',
@@ -28,7 +28,7 @@ test('answers the questions of a later file with the same header', async () => {
   });
 });
 
-test('yields to a file that shows another format', async () => {
+it('yields to a file that shows another format', async () => {
   const store = await rememberChoices(createBill('03/04/2027,Tea,5'), {
     dateOrder: 'MDY',
     sign: 'positiveIsExpense',
@@ -42,14 +42,14 @@ test('yields to a file that shows another format', async () => {
   });
 });
 
-test('keeps changed columns', async () => {
+it('keeps changed columns', async () => {
   const columns = {date: 0, merchant: 1, amount: 2};
   const store = await rememberChoices(FARE_BILL, {columns});
 
   expect((await openText(store, FARE_BILL)).mapping.columns).toEqual(columns);
 });
 
-test('keeps a changed encoding', async () => {
+it('keeps a changed encoding', async () => {
   const {store} = await openStore();
   store.dispatch(
     rememberMapping(

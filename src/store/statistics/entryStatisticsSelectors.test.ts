@@ -58,7 +58,7 @@ async function loadWeekTrend(entries: Entry[]) {
 }
 
 describe('trend', () => {
-  test('counts 31 December and 2 January in one week and in two years', async () => {
+  it('counts 31 December and 2 January in one week and in two years', async () => {
     const state = await loadState({
       entries: [
         createDatedEntry('2018-12-31', '10.00'),
@@ -72,7 +72,7 @@ describe('trend', () => {
     expect(getTotal('year', '2019-01-02')).toBe('20.00');
   });
 
-  test('divides a leap year by 366 days', async () => {
+  it('divides a leap year by 366 days', async () => {
     const state = await loadState({
       entries: [createDatedEntry('2024-02-29', '732.00')],
     });
@@ -84,7 +84,7 @@ describe('trend', () => {
     expect(elapsed?.dailyAverage).toBe('2.00');
   });
 
-  test('leaves future days empty unless they have an entry', async () => {
+  it('leaves future days empty unless they have an entry', async () => {
     const {points} = await loadWeekTrend([
       createDatedEntry('2027-03-09', '5.00'),
       createDatedEntry('2027-03-14', '7.00'),
@@ -100,7 +100,7 @@ describe('trend', () => {
     ]);
   });
 
-  test('averages over the days through today', async () => {
+  it('averages over the days through today', async () => {
     const {elapsed} = await loadWeekTrend([
       createDatedEntry('2027-03-09', '263.60'),
       createDatedEntry('2027-03-14', '1000.00'),
@@ -108,7 +108,7 @@ describe('trend', () => {
     expect(elapsed?.dailyAverage).toBe('52.72');
   });
 
-  test('compares Monday to Friday with the same days of the previous week', async () => {
+  it('compares Monday to Friday with the same days of the previous week', async () => {
     const {elapsed} = await loadWeekTrend([
       createDatedEntry('2027-03-05', '100.00'),
       createDatedEntry('2027-03-06', '900.00'),
@@ -121,19 +121,19 @@ describe('trend', () => {
     });
   });
 
-  test('gives no percentage for a change from nothing', async () => {
+  it('gives no percentage for a change from nothing', async () => {
     const {elapsed} = await loadWeekTrend([createDatedEntry(TODAY, '19.00')]);
     expect(elapsed?.change).toMatchObject({difference: '19.00', percent: null});
   });
 
-  test('has no average or change in a future period', async () => {
+  it('has no average or change in a future period', async () => {
     const scope = createScope('month', '2027-04-01');
     expect(
       selectEntryTrend(await loadState({}), scope, 'expense').elapsed,
     ).toBeNull();
   });
 
-  test('follows an edit to a month whose sums are cached', async () => {
+  it('follows an edit to a month whose sums are cached', async () => {
     const entry = createDatedEntry('2027-02-10', '10.00');
     const {store} = await openStore({records: {entries: [entry]}});
     const scope = createScope('year');
@@ -154,14 +154,14 @@ describe('rankings', () => {
     ],
   };
 
-  test('counts a subcategory in its parent', async () => {
+  it('counts a subcategory in its parent', async () => {
     const state = await loadState(coffeeRecords);
     expect(
       selectCategoryShares(state, createScope('week'), 'expense', null),
     ).toEqual([{key: FOOD_ID, amount: '40.00', count: 2, percent: 100}]);
   });
 
-  test('splits a parent into its own entries and its subcategories', async () => {
+  it('splits a parent into its own entries and its subcategories', async () => {
     const state = await loadState(coffeeRecords);
     expect(
       selectCategoryShares(state, createScope('week'), 'expense', FOOD_ID),
@@ -171,7 +171,7 @@ describe('rankings', () => {
     ]);
   });
 
-  test('shows labels of one name as one share, beside "No label"', async () => {
+  it('shows labels of one name as one share, beside "No label"', async () => {
     const state = await loadState({
       labels: [createLabel({id: 'sam1'}), createLabel({id: 'sam2'})],
       entries: [['sam1'], ['sam2'], []].map(labelIds =>
@@ -186,7 +186,7 @@ describe('rankings', () => {
     ]);
   });
 
-  test('lists the five largest entries across months', async () => {
+  it('lists the five largest entries across months', async () => {
     const state = await loadState({
       entries: [
         '9.00',
@@ -300,7 +300,7 @@ describe('for any entries and period', () => {
     );
   }
 
-  test('the points of a chart add up to the total of the list', () =>
+  it('the points of a chart add up to the total of the list', () =>
     checkCases(({state, scope, listTotals}) => {
       for (const measure of MEASURES) {
         const {points, total} = selectEntryTrend(state, scope, measure);
@@ -311,7 +311,7 @@ describe('for any entries and period', () => {
       }
     }));
 
-  test('each ranking and pie adds up to the total of the list', () =>
+  it('each ranking and pie adds up to the total of the list', () =>
     checkCases(({rankings, listTotals}) => {
       for (const {type, shares} of rankings) {
         expect(sumAmounts(shares.map(({amount}) => amount))).toBe(
@@ -320,7 +320,7 @@ describe('for any entries and period', () => {
       }
     }));
 
-  test('the percentages of each ranking and pie add up to 100', () =>
+  it('the percentages of each ranking and pie add up to 100', () =>
     checkCases(({rankings}) => {
       for (const {shares} of rankings) {
         expect(sumBy(shares, 'percent')).toBe(shares.length > 0 ? 100 : 0);

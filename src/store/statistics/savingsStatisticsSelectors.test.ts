@@ -45,7 +45,7 @@ const planMix = mergePlanRecords(
   createAdHocPlan({id: 'deleted', deleted: true}, [[TODAY, '500.00']]),
 );
 
-test('counts a late deposit on the day when it was marked done', async () => {
+it('counts a late deposit on the day when it was marked done', async () => {
   const {store} = await openStore({records: createDailyPlan(0)});
   store.dispatch(markSlotDone('plan:7'));
   const history = selectSavingsHistory(store.getState(), null);
@@ -54,19 +54,19 @@ test('counts a late deposit on the day when it was marked done', async () => {
   ).toEqual(['0.00', '0.00', '0.00', '0.00', '8.00', null, null]);
 });
 
-test('includes archived plans and leaves out deleted ones', async () => {
+it('includes archived plans and leaves out deleted ones', async () => {
   expect(rankPlans(await loadHistory(planMix), WEEK)).toMatchObject([
     {key: 'active', percent: 75},
     {key: 'archived', percent: 25},
   ]);
 });
 
-test('narrows the history to one plan', async () => {
+it('narrows the history to one plan', async () => {
   const history = await loadHistory(planMix, 'archived');
   expect(buildDepositTrend(history, WEEK, TODAY).total.amount).toBe('10.00');
 });
 
-test('carries earlier deposits into the running total, which ends today', async () => {
+it('carries earlier deposits into the running total, which ends today', async () => {
   const history = await loadHistory(createDailyPlan(9));
   expect(
     buildCumulativePoints(history, WEEK, TODAY).map(point => [
@@ -84,7 +84,7 @@ test('carries earlier deposits into the running total, which ends today', async 
   ]);
 });
 
-test('counts the schedule of the running month through today only', async () => {
+it('counts the schedule of the running month through today only', async () => {
   const history = await loadHistory(createDailyPlan(12));
   expect(
     buildCumulativePoints(history, getPeriod('year', TODAY), TODAY)[2],
@@ -94,7 +94,7 @@ test('counts the schedule of the running month through today only', async () => 
   });
 });
 
-test('does not let a plan without a schedule hide overdue slots', async () => {
+it('does not let a plan without a schedule hide overdue slots', async () => {
   const history = await loadHistory(
     mergePlanRecords(
       createDailyPlan(11),
@@ -107,7 +107,7 @@ test('does not let a plan without a schedule hide overdue slots', async () => {
   });
 });
 
-test('the points and the plan shares add up to the deposits of any period', async () => {
+it('the points and the plan shares add up to the deposits of any period', async () => {
   const anyDate = fc.nat(80).map(offset => addDays('2023-12-20', offset));
   const anyDeposit = fc.tuple(
     anyDate,

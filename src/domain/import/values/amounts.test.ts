@@ -25,7 +25,7 @@ function formatCents(cents, {decimal, group}) {
   );
 }
 
-test('reads an amount in any notation, with any currency and negative sign', () => {
+it('reads an amount in any notation, with any currency and negative sign', () => {
   const currencyArbitrary = fc.constantFrom(
     '#',
     '$#',
@@ -65,7 +65,7 @@ test('reads an amount in any notation, with any currency and negative sign', () 
   );
 });
 
-test('infers the separator of any column that has cents', () => {
+it('infers the separator of any column that has cents', () => {
   fc.assert(
     fc.property(
       fc.array(centsArbitrary, {minLength: 1}),
@@ -82,7 +82,7 @@ test('infers the separator of any column that has cents', () => {
   );
 });
 
-test('refuses an amount with cents under the other separator', () => {
+it('refuses an amount with cents under the other separator', () => {
   fc.assert(
     fc.property(centsArbitrary, notationArbitrary, (cents, notation) => {
       expect(
@@ -96,7 +96,7 @@ test('refuses an amount with cents under the other separator', () => {
   );
 });
 
-test.each([
+it.each([
   ['1,42,500.00', '.', 14_250_000],
   ['１，２８０', '.', 128_000],
   ['12,-', ',', 1200],
@@ -110,7 +110,7 @@ test.each([
   expect(parseAmountText(text, separator)?.cents).toBe(cents);
 });
 
-test.each([
+it.each([
   '2O.00',
   '1.005',
   '12,34.00',
@@ -126,6 +126,6 @@ test.each([
   expect(parseAmountText(text, '.')).toBeNull();
 });
 
-test('takes a lone separator before three digits as grouping', () => {
+it('takes a lone separator before three digits as grouping', () => {
   expect(inferDecimalSeparator(['1.280', '220'])).toBe(',');
 });

@@ -27,7 +27,7 @@ const evidentFormats = [
   'ddd, MMMM Do YYYY',
 ];
 
-test('reads any date and time as written', () => {
+it('reads any date and time as written', () => {
   const formatArbitrary = fc.constantFrom(
     ...numericFormats,
     ...evidentFormats.flatMap(format =>
@@ -59,7 +59,7 @@ test('reads any date and time as written', () => {
   );
 });
 
-test('infers the right order of a column or calls it ambiguous', () => {
+it('infers the right order of a column or calls it ambiguous', () => {
   const columnArbitrary = fc.array(momentArbitrary, {
     minLength: 1,
     maxLength: 5,
@@ -82,7 +82,7 @@ test('infers the right order of a column or calls it ambiguous', () => {
   );
 });
 
-test.each([
+it.each([
   ['14 de marzo de 2026', '2026-03-14'],
   ['14. März 2026', '2026-03-14'],
   ['1er août 2026', '2026-08-01'],
@@ -98,7 +98,7 @@ test.each([
   expect(parseDateText(text, 'DMY')?.date).toBe(date);
 });
 
-test.each([
+it.each([
   '29/02/2026',
   '2026-13-01',
   '00/03/2026',
@@ -110,11 +110,11 @@ test.each([
   expect(parseDateText(text, 'DMY')).toBeNull();
 });
 
-test('asks when a column mixes day-first and month-first dates', () => {
+it('asks when a column mixes day-first and month-first dates', () => {
   expect(inferDateOrder(['14/03/2026', '03/15/2026']).isAmbiguous).toBe(true);
 });
 
-test('asks when two-digit years seem to come first', () => {
+it('asks when two-digit years seem to come first', () => {
   expect(inferDateOrder(['26/03/02', '26/03/14', '26/03/25'])).toEqual({
     dateOrder: 'YMD',
     isAmbiguous: true,
