@@ -79,6 +79,13 @@ const COLOR_LITERAL_RESTRICTION = {
   message: 'Take the colour from the theme.',
 };
 
+// The browser preview and Jest accept what is an error on a phone.
+const RAW_TEXT_RESTRICTION = {
+  selector:
+    'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > :matches(Literal[raw!="null"], TemplateLiteral)',
+  message: 'A string child must be inside a Text element.',
+};
+
 const USER_TEXT_ATTRIBUTES = [
   'accessibilityHint',
   'accessibilityLabel',
@@ -176,6 +183,7 @@ module.exports = {
           ...SOURCE_SYNTAX_RESTRICTIONS,
           COLOR_LITERAL_RESTRICTION,
           LITERAL_TEXT_RESTRICTION,
+          RAW_TEXT_RESTRICTION,
         ],
       },
     },

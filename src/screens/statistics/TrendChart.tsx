@@ -90,7 +90,6 @@ export function TrendChart({
       />
       {elapsed && isYear && (
         <View style={styles.monthlyAverage}>
-          {' '}
           <LegendItem
             label={t('statistics.monthlyAverage')}
             value={formatMoney(elapsed.bucketAverage)}
