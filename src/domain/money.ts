@@ -48,23 +48,22 @@ const MAX_FAST_SUM_CENTS = 2 ** 52;
 
 /**
  * Adds integer cents, because 100,000 decimal.js additions take 0.5 s on
- * Hermes. Carries into a BigInt before a double could lose a cent.
+ * Hermes. Starts again with BigInt before a double could lose a cent.
  */
 export function sumAmounts(amounts: readonly Amount[]): Amount {
-  let carriedCents = BigInt(0);
   let cents = 0;
-  for (const amount of amounts) {
-    if (amount.length > MAX_FAST_AMOUNT_LENGTH) {
-      carriedCents += toCents(amount);
-      continue;
-    }
-    cents += Math.round(Number(amount) * 100);
-    if (cents > MAX_FAST_SUM_CENTS || cents < -MAX_FAST_SUM_CENTS) {
-      carriedCents += BigInt(cents);
-      cents = 0;
+  for (let index = 0; index < amounts.length; index++) {
+    const amount = amounts[index]!;
+    cents += Math.round(+amount * 100);
+    if (
+      amount.length > MAX_FAST_AMOUNT_LENGTH ||
+      cents > MAX_FAST_SUM_CENTS ||
+      cents < -MAX_FAST_SUM_CENTS
+    ) {
+      return fromCents(amounts.map(toCents).reduce((sum, next) => sum + next));
     }
   }
-  return fromCents(carriedCents + BigInt(cents));
+  return fromCents(cents);
 }
 
 export function addAmounts(left: Amount, right: Amount): Amount {

@@ -1,3 +1,5 @@
+import {once} from 'lodash-es';
+import {z} from 'zod';
 import {pullRecords, pushRecords} from '../../types/api/sdk.gen';
 import type {PullResponse, PushResponse} from '../../types/api/types.gen';
 import {zPullResponse} from '../../types/api/zod.gen';
@@ -12,6 +14,8 @@ export const MAX_PUSH_RECORD_COUNT = 1000;
 export const PULL_PAGE_REVISION_COUNT = 2000;
 
 const HEADERS = {'X-Record-Format-Version': RECORD_FORMAT_VERSION};
+
+const getPageSchema = once(() => z.compile(zPullResponse));
 
 export function sendRecords(
   session: ApiSession,
@@ -28,8 +32,8 @@ function fetchPage(session: ApiSession, since: number): Promise<PullResponse> {
       ...options,
       headers: HEADERS,
       query: {since, limit: PULL_PAGE_REVISION_COUNT},
-      // The generated validator uses `parseAsync`, which takes twice as long.
-      responseValidator: async data => zPullResponse.parse(data),
+      // The generated validator uses `parseAsync`, which cannot run a compiled schema.
+      responseValidator: async data => getPageSchema().parse(data),
     }),
   );
 }

@@ -11,6 +11,11 @@ export interface Rejection {
   reason: string;
 }
 
+export interface RecordChange {
+  previous: StoredRecord | undefined;
+  next: StoredRecord;
+}
+
 interface RecordLocation {
   chunk: Chunk;
   chunkIndex: number;
@@ -19,23 +24,36 @@ interface RecordLocation {
 
 /** One collection's records in insertion order. A record never changes chunk. */
 export class ChunkedCollection {
-  private cachedPositions: Map<string, number> | null = null;
+  private readonly positionsById = new Map<string, number>();
+  /** Chunks are indexed after loading, because the first screen needs no id. */
+  private unindexedChunkCount: number;
 
   constructor(
     private readonly chunks: Chunk[],
     private readonly onChunkChanged: (chunkIndex: number, chunk: Chunk) => void,
-  ) {}
+  ) {
+    this.unindexedChunkCount = chunks.length;
+  }
 
   get chunkCount(): number {
     return this.chunks.length;
   }
 
-  /** Built at first use, because the first screen does not need it. */
-  private get positionsById(): Map<string, number> {
-    this.cachedPositions ??= new Map(
-      this.listRecords().map((record, position) => [record.id, position]),
-    );
-    return this.cachedPositions;
+  get isIndexed(): boolean {
+    return this.unindexedChunkCount === 0;
+  }
+
+  /** Adds up to `maxCount` chunks to the id index. A lookup adds all that remain. */
+  indexChunks(maxCount: number): void {
+    for (let count = 0; count < maxCount && !this.isIndexed; count++) {
+      const chunkIndex = --this.unindexedChunkCount;
+      this.chunks[chunkIndex]?.records.forEach((record, offset) =>
+        this.positionsById.set(
+          record.id,
+          chunkIndex * CHUNK_RECORD_COUNT + offset,
+        ),
+      );
+    }
   }
 
   getRecord(id: string): StoredRecord | undefined {
@@ -49,23 +67,30 @@ export class ChunkedCollection {
     );
   }
 
-  /** Returns the version that `record` replaced. */
-  putRecord(
-    record: StoredRecord,
+  putRecords(
+    records: readonly StoredRecord[],
     isPending: boolean,
-  ): StoredRecord | undefined {
-    const {chunk, chunkIndex, offset} =
-      this.findLocation(record.id) ?? this.appendLocation(record.id);
-    const previous = chunk.records[offset];
-    chunk.records[offset] = record;
-    chunk.rejections.delete(offset);
-    if (isPending) {
-      chunk.pendingOffsets.add(offset);
-    } else {
-      chunk.pendingOffsets.delete(offset);
-    }
-    this.onChunkChanged(chunkIndex, chunk);
-    return previous;
+  ): RecordChange[] {
+    const changedChunks = new Map<number, Chunk>();
+    const changes = records.map(next => {
+      const {chunk, chunkIndex, offset} =
+        this.findLocation(next.id) ?? this.appendLocation(next.id);
+      const previous = chunk.records[offset];
+      chunk.records[offset] = next;
+      if (previous) {
+        chunk.rejections.delete(offset);
+        chunk.pendingOffsets.delete(offset);
+      }
+      if (isPending) {
+        chunk.pendingOffsets.add(offset);
+      }
+      changedChunks.set(chunkIndex, chunk);
+      return {previous, next};
+    });
+    changedChunks.forEach((chunk, chunkIndex) =>
+      this.onChunkChanged(chunkIndex, chunk),
+    );
+    return changes;
   }
 
   countPending(): number {
@@ -114,7 +139,10 @@ export class ChunkedCollection {
   }
 
   requeueRejected(): void {
-    this.listRejected().forEach(({record}) => this.putRecord(record, true));
+    this.putRecords(
+      this.listRejected().map(({record}) => record),
+      true,
+    );
   }
 
   markAllPending(): void {
@@ -126,6 +154,7 @@ export class ChunkedCollection {
   }
 
   private findLocation(id: string): RecordLocation | undefined {
+    this.indexChunks(this.unindexedChunkCount);
     const position = this.positionsById.get(id);
     return position === undefined ? undefined : this.getLocation(position);
   }

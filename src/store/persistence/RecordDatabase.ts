@@ -9,7 +9,11 @@ import {
   type RecordSet,
   type StoredRecord,
 } from '../../types/records';
-import {ChunkedCollection, type Rejection} from './ChunkedCollection';
+import {
+  ChunkedCollection,
+  type RecordChange,
+  type Rejection,
+} from './ChunkedCollection';
 import {createEmptyStoredData, type StoredData} from './readStoredData';
 import {
   type Chunk,
@@ -23,10 +27,8 @@ import {
 } from './storageFormat';
 import {type WriteListeners, WriteQueue} from './WriteQueue';
 
-export interface RecordChange {
-  previous: StoredRecord | undefined;
-  next: StoredRecord;
-}
+// About 3 ms on Hermes.
+const CHUNKS_PER_INDEX_STEP = 5;
 
 export interface RejectedRecord extends Rejection {
   collection: CollectionName;
@@ -52,6 +54,9 @@ export class RecordDatabase {
     this.data = data;
     this.collections = this.createCollections();
     this.isOpen = true;
+    if (this.collections.entries.chunkCount > CHUNKS_PER_INDEX_STEP) {
+      this.scheduleIndexStep();
+    }
   }
 
   /** Refuses further writes, and drops the ones that are not stored yet. */
@@ -75,10 +80,7 @@ export class RecordDatabase {
   putRecords(batch: RecordBatch, options: {isPending: boolean}): RecordChanges {
     this.assertOpen();
     return mapCollections(name =>
-      (batch[name] ?? []).map(next => ({
-        previous: this.collections[name].putRecord(next, options.isPending),
-        next,
-      })),
+      this.collections[name].putRecords(batch[name] ?? [], options.isPending),
     );
   }
 
@@ -151,6 +153,17 @@ export class RecordDatabase {
     }
   }
 
+  /** Spreads the id index over timers, so that neither the launch nor the first save waits for it. */
+  private scheduleIndexStep(): void {
+    setTimeout(() => {
+      const {entries} = this.collections;
+      entries.indexChunks(CHUNKS_PER_INDEX_STEP);
+      if (!entries.isIndexed) {
+        this.scheduleIndexStep();
+      }
+    }, 0);
+  }
+
   private assertOpen(): void {
     if (!this.isOpen) {
       throw new Error('RecordDatabase was written to while it is not open');
@@ -161,14 +174,20 @@ export class RecordDatabase {
     return mapCollections(
       name =>
         new ChunkedCollection(this.data.chunks[name], (chunkIndex, chunk) =>
-          this.enqueueChunk(getChunkKey(name, chunkIndex), chunk),
+          this.enqueueChunk(name, chunkIndex, chunk),
         ),
     );
   }
 
-  private enqueueChunk(key: string, chunk: Chunk): void {
+  private enqueueChunk(
+    name: CollectionName,
+    chunkIndex: number,
+    chunk: Chunk,
+  ): void {
     this.enqueueManifest();
-    this.writeQueue.enqueue(key, () => encodeChunk(chunk));
+    this.writeQueue.enqueue(getChunkKey(name, chunkIndex), () =>
+      encodeChunk(name, chunk),
+    );
   }
 
   private enqueueManifest(): void {

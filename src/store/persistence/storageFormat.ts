@@ -1,4 +1,5 @@
-import type {CollectionName, StoredRecord} from '../../types/records';
+import type {CollectionName, Entry, StoredRecord} from '../../types/records';
+import {decodeEntries, encodeEntries, type EntryColumns} from './entryColumns';
 
 /** Keeps a chunk of the longest records under 1 MB; Android cannot read about 2 MB. */
 export const CHUNK_RECORD_COUNT = 500;
@@ -55,7 +56,8 @@ export interface Chunk {
 }
 
 interface EncodedChunk {
-  records: StoredRecord[];
+  /** Entries by column; the records of every other collection as they are. */
+  records: EntryColumns | StoredRecord[];
   pendingOffsets: number[];
   rejections: [offset: number, reason: string][];
 }
@@ -68,9 +70,12 @@ export function createEmptyChunk(): Chunk {
   return {records: [], pendingOffsets: new Set(), rejections: new Map()};
 }
 
-export function encodeChunk(chunk: Chunk): string {
+export function encodeChunk(name: CollectionName, chunk: Chunk): string {
   const encodedChunk: EncodedChunk = {
-    records: chunk.records,
+    records:
+      name === 'entries'
+        ? encodeEntries(chunk.records as Entry[])
+        : chunk.records,
     pendingOffsets: [...chunk.pendingOffsets],
     rejections: [...chunk.rejections],
   };
@@ -79,15 +84,16 @@ export function encodeChunk(chunk: Chunk): string {
 
 /** Throws when `value` is not an encoded chunk. */
 export function decodeChunk(value: string): Chunk {
-  const {records, pendingOffsets, rejections} = JSON.parse(
-    value,
-  ) as EncodedChunk;
+  const encodedChunk = JSON.parse(value) as EncodedChunk;
+  const records: StoredRecord[] = Array.isArray(encodedChunk.records)
+    ? encodedChunk.records
+    : decodeEntries(encodedChunk.records);
   if (!records.every(record => typeof record.id === 'string')) {
     throw new TypeError('chunk.records contains a record without an id');
   }
   return {
     records,
-    pendingOffsets: new Set(pendingOffsets),
-    rejections: new Map(rejections),
+    pendingOffsets: new Set(encodedChunk.pendingOffsets),
+    rejections: new Map(encodedChunk.rejections),
   };
 }

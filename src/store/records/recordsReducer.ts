@@ -1,5 +1,5 @@
 import {createAction, type UnknownAction} from '@reduxjs/toolkit';
-import {groupBy} from 'lodash-es';
+import {groupBy, mapValues} from 'lodash-es';
 import {getMonth} from '../../domain/dates';
 import {indexById} from '../../domain/catalog';
 import {mapCollections} from '../../domain/records';
@@ -9,7 +9,8 @@ import type {
   RecordSet,
   StoredRecord,
 } from '../../types/records';
-import type {RecordChange, RecordChanges} from '../persistence/RecordDatabase';
+import type {RecordChange} from '../persistence/ChunkedCollection';
+import type {RecordChanges} from '../persistence/RecordDatabase';
 
 /*
  * Each collection is split into partitions, and a write copies only the ones
@@ -50,6 +51,19 @@ export const recordsChanged = createAction<{
   isLocal: boolean;
 }>('records/changed');
 
+function appendRecords(
+  partitions: Partitions<StoredRecord>,
+  records: StoredRecord[],
+  getKey: PartitionKeyGetter<StoredRecord>,
+): Partitions<StoredRecord> {
+  return {
+    ...partitions,
+    ...mapValues(groupBy(records, getKey), (addedRecords, key) =>
+      (partitions[key] ?? []).concat(addedRecords),
+    ),
+  };
+}
+
 function applyChanges(
   partitions: Partitions<StoredRecord>,
   changes: RecordChange[],
@@ -57,6 +71,13 @@ function applyChanges(
 ): Partitions<StoredRecord> {
   if (changes.length === 0) {
     return partitions;
+  }
+  if (changes.every(({previous}) => !previous)) {
+    return appendRecords(
+      partitions,
+      changes.map(({next}) => next),
+      getKey,
+    );
   }
   const drafts = new Map<string, Map<string, StoredRecord>>();
   const getDraft = (key: string): Map<string, StoredRecord> => {
