@@ -27,7 +27,7 @@ export interface TestDevice {
 
 /** Loads a store on fake services, and stores the given data in it. */
 export async function openStore({
-  services = createFakeServices(),
+  services = createFakeServices({}),
   records = {},
   preferences,
   isPremium = false,
