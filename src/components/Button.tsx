@@ -19,6 +19,9 @@ const VARIANT_COLORS: Record<
   dangerText: {text: 'error'},
 };
 
+/** Keeps a footer's label on one line of a small phone. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 export interface ButtonProps {
   label: string;
   onPress(): void;
@@ -65,6 +68,7 @@ export function Button({
         variant={isCompact ? 'bodyStrong' : 'heading'}
         color={textColor}
         align="center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}>
         {label}
       </Text>

@@ -1,11 +1,14 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {layout} from '../theme/layout';
 import {SPACING} from '../theme/tokens';
 import {Button} from './Button';
 import type {IconName} from './Icon';
 import {JarIllustration} from './JarIllustration';
 import {Text} from './Text';
+
+/** In points at a font scale of 1. Below it, the large illustration pushes the action off the screen. */
+const MIN_HEIGHT_FOR_LARGE_ILLUSTRATION = 520;
 
 interface EmptyStateProps {
   title: string;
@@ -24,9 +27,11 @@ export function EmptyState({
   isCompact = false,
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactElement {
+  const {height, fontScale} = useWindowDimensions();
+  const isShort = height / fontScale < MIN_HEIGHT_FOR_LARGE_ILLUSTRATION;
   return (
     <View style={[layout.centered, styles.container]}>
-      <JarIllustration size={isCompact ? 104 : 160} icon={icon} />
+      <JarIllustration size={isCompact || isShort ? 104 : 160} icon={icon} />
       <Text
         role="heading"
         variant={isCompact ? 'heading' : 'title'}

@@ -73,7 +73,7 @@ export function EntryRow({
         : details
       ).join(' · ')}
       tile={getEntryTile(entry, category)}
-      trailing={
+      amount={
         <AmountText
           amount={getSignedAmount(entry)}
           hasPlusSign={entry.type === 'income'}

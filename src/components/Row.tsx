@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {type ColorName, SPACING} from '../theme/tokens';
+import {useIsNarrow} from '../theme/useIsNarrow';
 import {Icon, IconTile, type IconTileProps} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
@@ -14,8 +15,11 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   isSingleLine?: boolean;
   tile?: IconTileProps;
   leading?: ReactNode;
-  /** A setting's current value. */
+  /** A setting's current value. With large text, it moves under the title. */
   value?: string;
+  /** At the right. With large text, it moves under the subtitle. */
+  amount?: ReactNode;
+  /** An icon or a control, which always stays at the right. */
   trailing?: ReactNode;
   /** Under the subtitle. */
   footer?: ReactNode;
@@ -31,12 +35,14 @@ export function Row({
   tile,
   leading,
   value,
+  amount,
   trailing,
   footer,
   hasChevron = false,
   style,
   ...touchableProps
 }: RowProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const lineCount = isSingleLine ? 1 : undefined;
   const content = (
     <>
@@ -45,6 +51,7 @@ export function Row({
         <Text variant="bodyStrong" color={titleColor} numberOfLines={lineCount}>
           {title}
         </Text>
+        {value && isNarrow ? <Text color="textSecondary">{value}</Text> : null}
         {subtitle ? (
           <Text
             variant="caption"
@@ -53,9 +60,10 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {isNarrow && amount}
         {footer}
       </View>
-      {value ? (
+      {value && !isNarrow ? (
         <Text
           color="textSecondary"
           align="right"
@@ -63,6 +71,9 @@ export function Row({
           style={styles.value}>
           {value}
         </Text>
+      ) : null}
+      {amount && !isNarrow ? (
+        <View style={styles.trailing}>{amount}</View>
       ) : null}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && (

@@ -8,6 +8,7 @@ import {
   MAX_FONT_SCALE,
   type TextVariant,
   TYPOGRAPHY,
+  VARIANT_MAX_FONT_SCALES,
 } from '../theme/tokens';
 import {useTheme} from '../theme/useTheme';
 
@@ -36,7 +37,7 @@ export function Text({
   const {colors} = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...(shrinksToFit && SHRINK_PROPS)}
       {...textProps}
       style={[

@@ -36,7 +36,7 @@ it('uses the same placeholders in both languages', () => {
 it('keeps users’ text literal when it looks like i18next syntax', () => {
   const name = '$t(common.appName) {{name}} <b>';
   expect(createI18n('en').t('manage.unhideNamed', {name})).toBe(
-    'Show $t(common.appName) {{name}} <b>',
+    'Unhide $t(common.appName) {{name}} <b>',
   );
 });
 

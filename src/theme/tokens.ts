@@ -126,6 +126,14 @@ export const TYPOGRAPHY = {
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** Limits below `MAX_FONT_SCALE`. As in both systems' own apps, large type grows less than body text. */
+export const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.25,
+  key: 1.3,
+  heading: 1.4,
+};
+
 /** `color` is #rrggbb. The default opacity is that of icon tiles. */
 export function applyOpacity(color: string, opacity = 0.14): string {
   return (

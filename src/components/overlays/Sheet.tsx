@@ -115,6 +115,8 @@ const useStyles = createStyles(({colors}) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
+    // In the dark theme, the scrim alone does not show the sheet's edge.
+    boxShadow: `0 -1px 0 ${colors.divider}`,
   },
   handle: {
     alignSelf: 'center',

@@ -45,13 +45,13 @@ export const debts = {
     settled: '{{name}}: settled',
     restored: '{{name}} is open again',
     deleted: '{{name}} deleted',
-    paymentSaved: 'Payment of {{amount}} saved',
-    paymentDeleted: 'Payment deleted',
+    paymentSaved: 'Repayment of {{amount}} saved',
+    paymentDeleted: 'Repayment deleted',
     repaid: 'Fully repaid and moved to Ended',
   },
   restoreDialog: {
-    title_one: 'Remove the last payment?',
-    title_other: 'Remove the last {{count}} payments?',
+    title_one: 'Remove the last repayment?',
+    title_other: 'Remove the last {{count}} repayments?',
     message:
       'This debt is fully repaid. To reopen it, {{amount}} is removed from its history and from the account that was used.',
     confirm: 'Remove and restore',
@@ -70,7 +70,7 @@ export const debts = {
     overdue_one: 'Overdue by {{count, number}} day. It was due on {{date}}.',
     overdue_other: 'Overdue by {{count, number}} days. It was due on {{date}}.',
     overpaid:
-      'Overpaid by {{amount}}. A payment may have been recorded on two phones. Tap it to change it.',
+      'Overpaid by {{amount}}. A repayment may have been recorded on two phones. Tap it to change it.',
     deleted: 'This debt has been deleted.',
     history: 'History',
     schedule: 'Schedule',
@@ -85,7 +85,7 @@ export const debts = {
     remainingHint: '{{amount}} left to repay',
     overpayment: 'That is more than is left to repay ({{amount}}).',
     accounts: {borrowed: 'Paid from', lent: 'Paid into'},
-    delete: 'Delete payment',
+    delete: 'Delete repayment',
   },
   editor: {
     newTitle: 'New debt',
@@ -108,7 +108,7 @@ export const debts = {
     accountHints: {
       borrowed: 'The account’s balance goes up, without an entry.',
       lent: 'The account’s balance goes down, without an entry.',
-      instalment: 'Each payment lowers its balance, without an entry.',
+      instalment: 'Each repayment lowers its balance, without an entry.',
     },
     dueDate: 'Due date',
     firstDueDate: 'First instalment',
@@ -120,7 +120,7 @@ export const debts = {
     totalHint: 'Interest included.',
     lastInstalment: 'Last, on {{date}}',
     errors: {
-      dueDate: 'The due date cannot be before the date of the debt.',
+      dueDate: 'The due date can’t be before the date of the debt.',
       belowPaid: 'That is less than has already been repaid.',
       instalmentCount: 'Must be more than the instalments already paid.',
       paidCount: 'Must be fewer than the number of instalments.',

@@ -62,7 +62,7 @@ export const lock = {
     noOwner:
       'This data is not linked to an account, so the only way in is to erase it and start again.',
     unknownOwner:
-      'Your data could not be opened, so we cannot tell whose account it belongs to. Restart or update Tallyjar before you erase anything.',
+      'Your data could not be opened, so we can’t tell whose account it belongs to. Restart or update Tallyjar before you erase anything.',
     signIn: 'Unlock by email',
     signInDetail: 'We send a code to your account. Everything is kept.',
     resetDetail:

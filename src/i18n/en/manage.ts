@@ -1,8 +1,8 @@
 export const manage = {
   title: 'Manage',
   hidden: 'Hidden',
-  unhide: 'Show',
-  unhideNamed: 'Show {{name}}',
+  unhide: 'Unhide',
+  unhideNamed: 'Unhide {{name}}',
   hiddenToast: '{{name}} is hidden. Its entries stay.',
   reorder: 'Reorder',
   moveUp: 'Move {{name}} up',
@@ -15,7 +15,7 @@ export const manage = {
     hide: 'Hide ledger',
     lastTitle: 'This is your last ledger',
     lastMessage:
-      'Every entry needs a ledger. Add or show another one before hiding this one.',
+      'Every entry needs a ledger. Add or unhide another one before hiding this one.',
   },
   categories: {
     title: 'Categories',
@@ -29,7 +29,7 @@ export const manage = {
     budgetDetail: '{{amount}} a month',
     lastTitle: 'This is your last category of its type',
     lastMessage:
-      'Expenses and income each need a category. Add or show another one before hiding this one.',
+      'Expenses and income each need a category. Add or unhide another one before hiding this one.',
   },
   labels: {
     title: 'Labels',

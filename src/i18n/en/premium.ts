@@ -21,7 +21,7 @@ export const premium = {
     },
     import: {
       title: 'Bring in your bills',
-      message: 'Premium turns a bank or wallet statement into entries.',
+      message: 'Premium turns a bank, Alipay or WeChat Pay bill into entries.',
     },
     plans: {
       title: 'Save for more things at once',
@@ -67,7 +67,7 @@ export const premium = {
       'Your purchase is waiting for approval or payment. Premium starts once it goes through.',
     purchaseFailed: 'The purchase did not go through. Please try again.',
     nothingToRestore: 'This {{store}} account has no active Premium purchase.',
-    restoreFailed: 'Your purchases could not be restored. Please try again.',
+    restoreFailed: 'Your purchases could not be restored. Try again.',
   },
   termsOfUse: 'Terms of use',
   manageSubscription: 'Manage subscription',

@@ -12,7 +12,7 @@ export const recovery = {
   reset: 'Reset this phone’s data',
   resetTitle: 'Erase everything on this phone?',
   resetMessage:
-    'This cannot be undone. Backup files and your cloud backup are not touched.',
+    'This can’t be undone. Backup files and your cloud backup are not touched.',
   resetConfirm: 'Erase',
   writeFailed:
     'Your latest changes are not saved yet. Free up storage and keep Tallyjar open.',

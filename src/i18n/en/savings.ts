@@ -4,7 +4,7 @@ export const savings = {
   empty: {
     title: 'Start your first plan',
     message:
-      "Pick a way to save, and we'll work out what to put aside each day.",
+      'Pick a way to save, and we’ll work out what to put aside each day.',
     nextTitle: 'Ready for your next goal?',
     nextMessage: 'Your finished plans are in the archive.',
   },
@@ -160,7 +160,7 @@ export const savings = {
     week52Hint: 'Week 1 is this amount, week 2 is twice as much, and so on.',
     goal: 'Goal',
     orGoal: 'Or set a goal',
-    goalHint: "We'll work out the base amount that reaches it.",
+    goalHint: 'We’ll work out the base amount that reaches it.',
     dailyAmount: 'Daily amount',
     dayCount: 'Number of days',
     dayCountHint: 'Up to {{max, number}}.',
@@ -169,9 +169,9 @@ export const savings = {
     freeHint:
       'Add any amount whenever you like. The keypad remembers your last one.',
     anywhereHint:
-      "Put small change away with one tap on the plan's card, or add a deposit with a note on where it came from.",
+      'Put small change away with one tap on the plan’s card, or add a deposit with a note on where it came from.',
     flexSaveHint:
-      "Set a goal and a deadline, and we'll suggest how much to put aside each day. Save more or less, and the suggestion adapts.",
+      'Set a goal and a deadline, and we’ll suggest how much to put aside each day. Save more or less, and the suggestion adapts.',
     dailyPace: 'Each day, from start to deadline',
     noGoalHint: 'Without a goal, the plan runs until you finish it.',
     locked:
@@ -197,7 +197,7 @@ export const savings = {
     totalTooLarge:
       '{{label}} must be between {{min}} and {{max}}, so that the total stays within {{maxTotal}}.',
     notSplittable:
-      "{{label}} can't be split into whole amounts between half and one and a half times the average. The nearest that works is {{nearest}}.",
+      '{{label}} can’t be split into whole amounts between half and one and a half times the average. The nearest that works is {{nearest}}.',
     amounts:
       'Daily amounts must cover 1 to {{maxCount, number}} days and add up to at most {{maxTotal}}.',
     deadline: 'Deadline must be on or after the start date.',
@@ -233,6 +233,6 @@ export const savings = {
     notComplete: 'Only a complete plan can be archived.',
     scheduleLocked: 'The schedule is fixed while a deposit is ticked.',
     invalidAmount: 'A plan can hold at most {{maxTotal}}.',
-    wrongMode: "This plan doesn't allow that.",
+    wrongMode: 'This plan doesn’t allow that.',
   },
 };

@@ -20,9 +20,9 @@ export const settings = {
   followsPhone: 'Same as your phone',
   manage: 'Manage',
   manageDetail: 'Ledgers, categories, budgets, labels',
-  autoRules: 'Automatic rules',
+  autoRules: 'Automatic recording',
   import: 'Import bills',
-  export: 'Export and backup file',
+  export: 'Export and backup',
   version: 'Version',
   reminders: {
     deposit: {

@@ -85,9 +85,9 @@ export const sync = {
     title: 'Sign in',
     heading: 'Enter your email',
     message:
-      'We will send you a code. If you are new, this creates your account.',
-    fixedEmailHeading: 'Confirm it is you',
-    fixedEmailMessage: 'We will send a 6-digit code to {{email}}.',
+      'We’ll send you a code. If you are new, this creates your account.',
+    fixedEmailHeading: 'Confirm it’s you',
+    fixedEmailMessage: 'We’ll send a 6-digit code to {{email}}.',
     email: 'Email',
     emailPlaceholder: 'you@example.com',
     sendCode: 'Send code',

@@ -11,7 +11,7 @@ export const bookkeeping: Translations['bookkeeping'] = {
   deleted_other: '已删除 {{count, number}} 笔账目',
   empty: {
     title: '还没有账目',
-    month: '这个账本在{{month}}还没有记录，点 + 记一笔吧。',
+    month: '这个账本在{{month}}还没有账目，点 + 记一笔吧。',
     day: '点 + 为这一天记一笔。',
   },
   budget: {
@@ -48,7 +48,7 @@ export const bookkeeping: Translations['bookkeeping'] = {
     accountsRequired: '请选择转出和转入账户。',
     accountsEqual: '转出和转入账户不能相同。',
     saveAndAddAnother: '保存再记',
-    saved: '已记入{{ledger}} · {{date}}',
+    saved: '已记入“{{ledger}}” · {{date}}',
     savedAmount: '✓ 已保存 {{amount}}',
     missingTitle: '这笔账目已被删除',
     missingMessage: '它可能已在另一部手机上被删除。',
@@ -103,8 +103,8 @@ export const bookkeeping: Translations['bookkeeping'] = {
     move: '移动',
     chooseCategory: '移到分类',
     chooseLedger: '移到账本',
-    moved_one: '已将 {{count, number}} 笔账目移到{{name}}',
-    moved_other: '已将 {{count, number}} 笔账目移到{{name}}',
+    moved_one: '已将 {{count, number}} 笔账目移到“{{name}}”',
+    moved_other: '已将 {{count, number}} 笔账目移到“{{name}}”',
     oneTypeTitle: '请只选支出或只选收入',
     oneTypeMessage:
       '支出和收入的分类不同，转账没有分类。请选择同一类型的账目，再修改分类。',

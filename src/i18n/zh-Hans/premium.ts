@@ -23,7 +23,7 @@ export const premium: Translations['premium'] = {
     },
     import: {
       title: '账单一键导入',
-      message: '高级版可以把银行或钱包账单变成记录。',
+      message: '高级版可以把银行、支付宝或微信支付的账单变成账目。',
     },
     plans: {
       title: '同时为更多目标存钱',

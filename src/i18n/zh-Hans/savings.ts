@@ -185,7 +185,7 @@ export const savings: Translations['savings'] = {
     planCount_other: '已完成 {{count, number}} 个计划',
   },
   toasts: {
-    deposited: '已向{{name}}存入 {{amount}}',
+    deposited: '已向“{{name}}”存入 {{amount}}',
     unticked: '已取消这笔存入',
     depositUpdated: '存入记录已更新',
     depositDeleted: '存入记录已删除',

@@ -22,9 +22,9 @@ export const settings: Translations['settings'] = {
   followsPhone: '跟随手机设置',
   manage: '管理',
   manageDetail: '账本、分类、预算、标签',
-  autoRules: '自动记账规则',
+  autoRules: '自动记账',
   import: '导入账单',
-  export: '导出与备份文件',
+  export: '导出与备份',
   version: '版本',
   reminders: {
     deposit: {

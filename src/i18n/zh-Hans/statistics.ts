@@ -31,7 +31,7 @@ export const statistics: Translations['statistics'] = {
   categories: '分类',
   subcategories: '子分类',
   withoutSubcategory: '未细分',
-  allEntries: '全部明细',
+  allEntries: '全部账目',
   labels: '标签',
   noLabel: '无标签',
   noLabels: {

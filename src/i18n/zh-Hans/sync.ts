@@ -73,7 +73,7 @@ export const sync: Translations['sync'] = {
     debts: '债务',
     debtPayments: '还款',
     autoRules: '自动记账规则',
-    entries: '账单',
+    entries: '账目',
   },
   signIn: {
     title: '登录',

@@ -90,7 +90,7 @@ function AccountDetail({account}: {account: Account}): ReactElement {
           />
           {!account.deleted && (
             <IconButton
-              icon="dots-vertical"
+              icon="dots-horizontal"
               label={t('common.actions.more')}
               onPress={() => showMenu({title: account.name, items: menuItems})}
             />

@@ -12,7 +12,6 @@ import type {Account} from '../../types/records';
 import {BalanceText} from './BalanceText';
 import {HistoryRow} from './HistoryRow';
 import {SectionedList} from './SectionedList';
-import {useAmountLayout} from './useAmountLayout';
 
 const FIRST_PAGE_SIZE = 100;
 
@@ -28,7 +27,6 @@ export function AccountHistoryList({
   onEditOpeningBalance,
 }: AccountHistoryListProps): ReactElement {
   const {t} = useTranslation();
-  const getAmountProps = useAmountLayout();
   const {formatDayHeading, formatFullDate} = useFormat();
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const {items, isComplete} = useAppSelector(state =>
@@ -50,7 +48,7 @@ export function AccountHistoryList({
             date: formatFullDate(account.openedOn),
           })}
           tile={{icon: 'flag-outline', color: 'grey'}}
-          {...getAmountProps(<BalanceText amount={account.openingBalance} />)}
+          amount={<BalanceText amount={account.openingBalance} />}
           onPress={() => onEditOpeningBalance()}
         />
       </RowCard>

@@ -8,7 +8,6 @@ import {selectBalance} from '../../store/assets/balanceSelectors';
 import {useAppSelector} from '../../store/hooks';
 import type {Account} from '../../types/records';
 import {BalanceText} from './BalanceText';
-import {useAmountLayout} from './useAmountLayout';
 
 export function describeAccount(t: TFunction, account: Account): string {
   const kindName = t(`common.accountKinds.${account.kind}`);
@@ -19,7 +18,6 @@ export function describeAccount(t: TFunction, account: Account): string {
 
 export function AccountRow({account}: {account: Account}): ReactElement {
   const {t} = useTranslation();
-  const getAmountProps = useAmountLayout();
   const navigation = useNavigation();
   const balance = useAppSelector(state => selectBalance(state, account.id));
   return (
@@ -28,7 +26,7 @@ export function AccountRow({account}: {account: Account}): ReactElement {
       title={account.name}
       subtitle={describeAccount(t, account)}
       tile={ACCOUNT_TILES[account.kind]}
-      {...getAmountProps(<BalanceText amount={balance} />)}
+      amount={<BalanceText amount={balance} />}
       onPress={() =>
         navigation.navigate('AccountDetail', {accountId: account.id})
       }

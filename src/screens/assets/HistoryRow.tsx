@@ -13,17 +13,18 @@ import {getDebtKind} from '../../domain/debts/progress';
 import {useUndoToast} from '../../hooks/useUndoToast';
 import {deleteAdjustment} from '../../store/assets/accountThunks';
 import {useAppDispatch} from '../../store/hooks';
+import {useIsNarrow} from '../../theme/useIsNarrow';
 import type {BalanceAdjustment} from '../../types/records';
 import {DEBT_TILES} from '../debts/debtTiles';
 import {BalanceText} from './BalanceText';
-import {useAmountLayout} from './useAmountLayout';
 
 function HistoryAmounts({movement, balance}: HistoryItem): ReactElement {
   const {t} = useTranslation();
   const {formatBalance} = useFormat();
+  const isNarrow = useIsNarrow();
   const balanceText = balance && formatBalance(balance);
   return (
-    <View style={styles.amounts}>
+    <View style={[styles.amounts, !isNarrow && styles.rightAligned]}>
       <BalanceText isChange amount={movement.amount} />
       <Text
         shrinksToFit
@@ -33,8 +34,7 @@ function HistoryAmounts({movement, balance}: HistoryItem): ReactElement {
             : undefined
         }
         variant="caption"
-        color="textSecondary"
-        align="right">
+        color="textSecondary">
         {balanceText ?? t('assets.history.alreadyIncluded')}
       </Text>
     </View>
@@ -43,8 +43,8 @@ function HistoryAmounts({movement, balance}: HistoryItem): ReactElement {
 
 function AdjustmentRow({
   adjustment,
-  ...amountProps
-}: Pick<RowProps, 'trailing' | 'footer'> & {
+  amount,
+}: Pick<RowProps, 'amount'> & {
   adjustment: BalanceAdjustment;
 }): ReactElement {
   const {t} = useTranslation();
@@ -68,7 +68,7 @@ function AdjustmentRow({
       title={title}
       subtitle={getTime(adjustment.occurredAt)}
       tile={{icon: 'scale-balance', color: 'grey'}}
-      {...amountProps}
+      amount={amount}
       onPress={() => showMenu({title, items: [deleteItem]})}
     />
   );
@@ -77,16 +77,15 @@ function AdjustmentRow({
 export function HistoryRow({item}: {item: HistoryItem}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const getAmountProps = useAmountLayout();
   const {movement} = item;
-  const amountProps = getAmountProps(<HistoryAmounts {...item} />);
+  const amounts = <HistoryAmounts {...item} />;
 
   if (movement.kind === 'entry') {
     return (
       <EntryRow
         entry={movement.entry}
         showsAccount={false}
-        {...amountProps}
+        amount={amounts}
         onPress={() =>
           navigation.navigate('EntryEditor', {entryId: movement.entry.id})
         }
@@ -94,7 +93,7 @@ export function HistoryRow({item}: {item: HistoryItem}): ReactElement {
     );
   }
   if (movement.kind === 'adjustment') {
-    return <AdjustmentRow adjustment={movement.adjustment} {...amountProps} />;
+    return <AdjustmentRow adjustment={movement.adjustment} amount={amounts} />;
   }
   const {debt} = movement;
   const debtKind = getDebtKind(debt);
@@ -108,10 +107,13 @@ export function HistoryRow({item}: {item: HistoryItem}): ReactElement {
           : `assets.history.payments.${debtKind}`,
       )}
       tile={DEBT_TILES[debtKind]}
-      {...amountProps}
+      amount={amounts}
       onPress={() => navigation.navigate('DebtDetail', {debtId: debt.id})}
     />
   );
 }
 
-const styles = StyleSheet.create({amounts: {alignItems: 'flex-end', gap: 2}});
+const styles = StyleSheet.create({
+  amounts: {gap: 2},
+  rightAligned: {alignItems: 'flex-end'},
+});

@@ -86,7 +86,7 @@ function HeaderActions({progress}: ProgressProps): ReactElement {
         onPress={() => navigation.navigate('DebtEditor', {debtId: debt.id})}
       />
       <IconButton
-        icon="dots-vertical"
+        icon="dots-horizontal"
         label={t('common.actions.more')}
         onPress={() =>
           showMenu({

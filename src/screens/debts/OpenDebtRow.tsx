@@ -15,7 +15,6 @@ import {layout} from '../../theme/layout';
 import {SPACING} from '../../theme/tokens';
 import {useTheme} from '../../theme/useTheme';
 import {BalanceText} from '../assets/BalanceText';
-import {useAmountLayout} from '../assets/useAmountLayout';
 import {DEBT_TILES} from './debtTiles';
 import {RepaymentBar} from './RepaymentBar';
 import {useDebtActions} from './useDebtActions';
@@ -32,7 +31,6 @@ export function OpenDebtRow({
   isExpanded = false,
 }: OpenDebtRowProps): ReactElement {
   const {t} = useTranslation();
-  const getAmountProps = useAmountLayout();
   const navigation = useNavigation();
   const {palette} = useTheme();
   const {formatBalance} = useFormat();
@@ -56,9 +54,7 @@ export function OpenDebtRow({
         subtitle={description}
         subtitleColor={isOverdue ? 'error' : undefined}
         tile={tile}
-        {...getAmountProps(
-          <BalanceText amount={applyDirection(debt, remaining)} />,
-        )}
+        amount={<BalanceText amount={applyDirection(debt, remaining)} />}
         onPress={() => navigation.navigate('DebtDetail', {debtId: debt.id})}
         {...getAccessibilityActionProps(actions)}
       />

@@ -15,7 +15,6 @@ import {type Amount, clampToZero, subtractAmounts} from '../../domain/money';
 import {useRecordNames} from '../../hooks/useRecordNames';
 import {selectToday} from '../../store/clockSlice';
 import {useAppSelector} from '../../store/hooks';
-import {useAmountLayout} from '../assets/useAmountLayout';
 import {DEBT_TILES} from './debtTiles';
 import {usePaymentSheet} from './usePaymentSheet';
 
@@ -36,7 +35,6 @@ interface TimelineRowProps {
 
 export function TimelineRow({progress, item}: TimelineRowProps): ReactElement {
   const {t} = useTranslation();
-  const getAmountProps = useAmountLayout();
   const {formatDate} = useFormat();
   const today = useAppSelector(selectToday);
   const {getAccountName} = useRecordNames();
@@ -122,7 +120,7 @@ export function TimelineRow({progress, item}: TimelineRowProps): ReactElement {
   return (
     <Row
       {...rowProps}
-      {...getAmountProps(<AmountText isBalance amount={amount} />)}
+      amount={<AmountText isBalance amount={amount} />}
       onPress={debt.deleted ? undefined : onPress}
     />
   );

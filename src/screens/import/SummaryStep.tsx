@@ -49,7 +49,7 @@ export function SummaryStep({summary, onUndo}: SummaryStepProps): ReactElement {
           <Row
             key={type}
             title={t(`common.entryTypes.${type}`)}
-            trailing={<AmountText amount={summary[type]} color={type} />}
+            amount={<AmountText amount={summary[type]} color={type} />}
           />
         ))}
         {unselectedCount > 0 && (

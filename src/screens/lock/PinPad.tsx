@@ -69,9 +69,7 @@ function Key({
       {icon ? (
         <Icon name={icon} size={26} />
       ) : (
-        <Text variant="key" maxFontSizeMultiplier={1.3}>
-          {label}
-        </Text>
+        <Text variant="key">{label}</Text>
       )}
     </Touchable>
   );

@@ -1,13 +1,11 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {JarIllustration} from '../../components/JarIllustration';
 import {Text} from '../../components/Text';
 import {layout} from '../../theme/layout';
 import {SPACING} from '../../theme/tokens';
-
-// In text-scaled points. Below it, the illustration would break words.
-const MIN_WIDTH_FOR_ILLUSTRATION = 280;
+import {useIsNarrow} from '../../theme/useIsNarrow';
 
 /** `children` sit at the right. */
 export function PremiumBanner({
@@ -15,12 +13,10 @@ export function PremiumBanner({
   message,
   children,
 }: PropsWithChildren<{title: string; message: string}>): ReactElement {
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <Card variant="summary" style={[layout.row, styles.banner]}>
-      {width / fontScale >= MIN_WIDTH_FOR_ILLUSTRATION && (
-        <JarIllustration size={64} icon="crown" />
-      )}
+      {!isNarrow && <JarIllustration size={64} icon="crown" />}
       <View style={[layout.fill, layout.tightStack]}>
         <Text variant="heading" color="onPrimary">
           {title}

@@ -4,6 +4,7 @@ import {CurrencyPicker} from '../../components/pickers/CurrencyPicker';
 import type {Option} from '../../components/pickers/OptionList';
 import {closeBefore, usePickers} from '../../components/pickers/usePickers';
 import {Text} from '../../components/Text';
+import {Row} from '../../components/Row';
 import {useOverlays} from '../../context/OverlayContext';
 import {CURRENCY_SYMBOLS} from '../../domain/currencies';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -13,7 +14,6 @@ import {
 } from '../../store/preferencesSlice';
 import {selectSettings, updateSettings} from '../../store/syncedSettings';
 import {listTabOrderOptions} from '../onboarding/tabOrderOptions';
-import {SettingsRow} from './SettingsRow';
 import {SettingsSection} from './SettingsSection';
 
 const THEMES: Preferences['theme'][] = ['system', 'light', 'dark'];
@@ -83,25 +83,29 @@ export function GeneralSection(): ReactElement {
 
   return (
     <SettingsSection title={t('settings.sections.general')}>
-      <SettingsRow
+      <Row
+        hasChevron
         tile={{icon: 'cash-multiple', color: 'green'}}
         title={t('settings.currency')}
         value={`${currency} (${CURRENCY_SYMBOLS[currency]})`}
         onPress={pickCurrency}
       />
-      <SettingsRow
+      <Row
+        hasChevron
         tile={{icon: 'swap-horizontal', color: 'blue'}}
         title={t('settings.tabOrder')}
         value={t('settings.tabOrderValue', {tab: firstTab})}
         onPress={pickTabOrder}
       />
-      <SettingsRow
+      <Row
+        hasChevron
         tile={{icon: 'theme-light-dark', color: 'purple'}}
         title={t('settings.theme')}
         value={t(`settings.themes.${theme}`)}
         onPress={pickTheme}
       />
-      <SettingsRow
+      <Row
+        hasChevron
         tile={{icon: 'translate', color: 'indigo'}}
         title={t('settings.language')}
         value={t(`settings.languages.${language}`)}

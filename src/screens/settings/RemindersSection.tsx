@@ -16,7 +16,6 @@ import {
   selectReminderTime,
   setReminderTime,
 } from '../../store/reminders/reminderThunks';
-import {SettingsRow} from './SettingsRow';
 import {SettingsSection} from './SettingsSection';
 
 const REMINDERS: Record<
@@ -78,7 +77,8 @@ function ReminderRow({
     });
 
   return (
-    <SettingsRow
+    <Row
+      hasChevron
       tile={REMINDERS[id].tile}
       title={title}
       value={time ?? t('settings.off')}

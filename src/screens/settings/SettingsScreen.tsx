@@ -20,7 +20,6 @@ import {PremiumBanner} from '../premium/PremiumBanner';
 import {usePremiumStatus} from '../premium/usePremiumStatus';
 import {GeneralSection} from './GeneralSection';
 import {RemindersSection} from './RemindersSection';
-import {SettingsRow} from './SettingsRow';
 import {SettingsSection} from './SettingsSection';
 
 function PremiumCard(): ReactElement {
@@ -48,20 +47,23 @@ function BookkeepingSection(): ReactElement {
   );
   return (
     <SettingsSection title={t('settings.sections.bookkeeping')}>
-      <SettingsRow
+      <Row
+        hasChevron
         tile={{icon: 'shape-outline', color: 'blue'}}
         title={t('settings.manage')}
         subtitle={t('settings.manageDetail')}
         onPress={() => navigation.navigate('Manage')}
       />
       <AutoRecordingSwitch />
-      <SettingsRow
+      <Row
+        hasChevron
         tile={FEATURE_TILES.autoRules}
         title={t('settings.autoRules')}
         value={ruleCount > 0 ? String(ruleCount) : t('common.none')}
         onPress={() => navigation.navigate('AutoRules')}
       />
-      <SettingsRow
+      <Row
+        hasChevron
         tile={FEATURE_TILES.import}
         title={t('settings.import')}
         value={isImportAllowed ? undefined : t('premium.title')}
@@ -81,19 +83,22 @@ function DataSection(): ReactElement {
   const isLockEnabled = useAppSelector(selectIsLockEnabled);
   return (
     <SettingsSection title={t('settings.sections.data')}>
-      <SettingsRow
+      <Row
+        hasChevron
         tile={{icon: 'lock-outline', color: 'green'}}
         title={t('lock.title')}
         value={t(isLockEnabled ? 'settings.on' : 'settings.off')}
         onPress={() => navigation.navigate('LockSettings')}
       />
-      <SettingsRow
+      <Row
+        hasChevron
         tile={FEATURE_TILES.sync}
         title={t('sync.title')}
         subtitle={t(`sync.status.${syncStatus}`)}
         onPress={() => navigation.navigate('Sync')}
       />
-      <SettingsRow
+      <Row
+        hasChevron
         tile={{icon: 'tray-arrow-up', color: 'indigo'}}
         title={t('settings.export')}
         onPress={() => navigation.navigate('Export')}
@@ -114,7 +119,8 @@ function AboutSection(): ReactElement {
   const {appVersion} = useServices();
   return (
     <SettingsSection title={t('settings.sections.about')}>
-      <SettingsRow
+      <Row
+        hasChevron
         tile={{icon: 'shield-check-outline', color: 'teal'}}
         title={t('settings.privacy.title')}
         onPress={() => navigation.navigate('Privacy')}

@@ -34,7 +34,7 @@ export function ExampleSection({
           isSingleLine
           title={row.note || t(`common.entryTypes.${row.type}`)}
           subtitle={formatFullDate(getDate(row.occurredAt))}
-          trailing={<RowAmount row={row} />}
+          amount={<RowAmount row={row} />}
         />
       </RowCard>
     </>

@@ -73,7 +73,7 @@ export function SelectableRow({
           isSingleLine
           title={row.note || categoryName}
           subtitle={`${formatDate(getDate(row.occurredAt))} · ${detail}`}
-          trailing={<RowAmount row={row} />}
+          amount={<RowAmount row={row} />}
           onPress={
             isSelected && references.categoryId ? onEditCategory : onToggle
           }

@@ -41,7 +41,7 @@ export function AutoRuleRow({
         rule.note || (category ? getName(category) : t('common.uncategorized'))
       }
       subtitle={`${t(`manage.rules.intervals.${rule.repeat}`)} · ${status}`}
-      trailing={
+      amount={
         <AmountText
           hasPlusSign
           amount={getSignedAmount(rule)}
