@@ -20,6 +20,8 @@ interface SegmentedControlProps<Value> {
   onChange(value: Value): void;
   /** Drops the labels' padding, for a full-width control with long labels. */
   isDense?: boolean;
+  /** Required in a row: on a phone, segments that grow take the row's whole width. */
+  isInline?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +30,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   isDense = false,
+  isInline = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -43,7 +46,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={segment.label}
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
-            style={styles.segment}>
+            style={[styles.segment, !isInline && styles.growingSegment]}>
             <View
               style={[
                 layout.centered,
@@ -77,12 +80,12 @@ const useStyles = createStyles(({colors}) => ({
     backgroundColor: colors.surfaceVariant,
   },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     padding: 3,
   },
+  growingSegment: {flexGrow: 1},
   pill: {
     flexGrow: 1,
     paddingHorizontal: SPACING.md,

@@ -49,6 +49,7 @@ export function MonthListView({
       <View style={[layout.spacedRow, styles.controls]}>
         <MonthNavigator month={month} onChange={onSelectMonth} />
         <SegmentedControl
+          isInline
           segments={[
             {value: 'day', label: t('bookkeeping.grouping.day')},
             {value: 'week', label: t('bookkeeping.grouping.week')},

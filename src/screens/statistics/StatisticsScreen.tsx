@@ -61,6 +61,7 @@ export function StatisticsScreen(): ReactElement {
 
   const subjectSwitch = (
     <SegmentedControl<Subject>
+      isInline={hasRoomInHeader}
       segments={SUBJECTS.map(value => ({
         value,
         label: t(`common.tabs.${value}`),

@@ -45,6 +45,7 @@ export function TrendCard({
             style={layout.fill}
           />
           <SegmentedControl
+            isInline
             segments={CHART_KINDS.map(segment => ({
               ...segment,
               label: t(`statistics.chartKinds.${segment.value}`),

@@ -84,6 +84,7 @@ export function ScheduleCard({
   );
   const viewSwitch = (
     <SegmentedControl<ScheduleView>
+      isInline
       value={view}
       onChange={setView}
       segments={[
