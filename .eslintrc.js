@@ -8,18 +8,21 @@ const UI_DIRECTORIES = [
   'hooks',
 ];
 
-// For each directory of src/, the directories that it may not import.
-const FORBIDDEN_DIRECTORIES = {
-  types: [...UI_DIRECTORIES, 'theme', 'i18n', 'store', 'services', 'domain'],
-  domain: [...UI_DIRECTORIES, 'theme', 'i18n', 'store'],
-  utils: ['screens', 'components', 'navigation'],
-  services: [...UI_DIRECTORIES, 'theme', 'store'],
-  store: [...UI_DIRECTORIES, 'theme'],
-  theme: ['screens', 'navigation'],
-  context: ['screens'],
-  hooks: ['screens'],
-  components: ['screens'],
-};
+// A directory of src/ may import only those before it.
+const LAYERS = [
+  'types',
+  'domain',
+  'services',
+  'i18n',
+  'store',
+  'theme',
+  'context',
+  'hooks',
+  'components',
+];
+
+// These import each other: a navigator renders screens, which use its route types.
+const TOP_LAYERS = ['screens', 'navigation'];
 
 // For each library that only runs on a phone, its files in src/services/phone/.
 const NATIVE_LIBRARY_FILES = {
@@ -43,11 +46,13 @@ const NATIVE_LIBRARY_FILES = {
 
 const IMPORT_ZONES = [
   {target: ['src', 'index.js'], from: ['dev', 'test', 'scripts', 'bench']},
-  ...Object.entries(FORBIDDEN_DIRECTORIES).map(([directory, forbidden]) => ({
-    target: `src/${directory}`,
-    from: forbidden.map(name => `src/${name}`),
+  ...LAYERS.map((layer, index) => ({
+    target: `src/${layer}`,
+    from: [...LAYERS.slice(index + 1), ...TOP_LAYERS].map(
+      name => `src/${name}`,
+    ),
+    message: 'See LAYERS in .eslintrc.js.',
   })),
-  {target: 'src/domain', from: 'src/services', except: ['types.ts']},
   {
     target: [
       'src/*.{ts,tsx}',

@@ -29,11 +29,7 @@ export function Card({
 }
 
 /** Starts where the text of a row with an icon tile starts. */
-export function RowDivider({
-  isInset = true,
-}: {
-  isInset?: boolean;
-}): ReactElement {
+function RowDivider({isInset = true}: {isInset?: boolean}): ReactElement {
   const styles = useStyles();
   return <Divider style={[styles.divider, isInset && styles.insetDivider]} />;
 }

@@ -12,7 +12,7 @@ it('clamps a monthly rule from the 31st to 28 February, and returns to the 31st'
   ).toEqual(['2027-02-28', '2027-03-31', '2027-04-30']);
 });
 
-it('lists every missed week up to today', () => {
+it('lists every overdue week up to today', () => {
   expect(
     listDueDates(
       createSchedule('weekly', '2027-04-30'),

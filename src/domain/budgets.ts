@@ -18,7 +18,7 @@ import {
   sumAmounts,
 } from './money';
 
-export const BUDGET_WARNING_PERCENT = 80;
+const BUDGET_WARNING_PERCENT = 80;
 
 export type BudgetLevel = 'normal' | 'warning' | 'exceeded';
 

@@ -60,6 +60,13 @@ export function combineDateAndTime(
   return `${date}T${time}:00`;
 }
 
+export function replaceDate(
+  dateTime: LocalDateTime,
+  date: LocalDate,
+): LocalDateTime {
+  return date + dateTime.slice(date.length);
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return getDate(new Date(Date.parse(date) + dayCount * DAY_MS).toISOString());
 }

@@ -7,7 +7,7 @@ import {z} from 'zod';
 export const MIN_PIN_LENGTH = 4;
 export const MAX_PIN_LENGTH = 6;
 export const FAILURE_LIMIT = 5;
-export const LOCKOUT_DURATION_MS = 30_000;
+const LOCKOUT_DURATION_MS = 30_000;
 export const BACKGROUND_TIMEOUT_MS = 60_000;
 
 // About 0.5 s on Hermes. No count protects a million candidates from an offline

@@ -8,10 +8,10 @@ import {useForegroundEffect} from './useForegroundEffect';
 export function useClockRefresh(): void {
   const dispatch = useAppDispatch();
   const clock = useAppSelector(state => state.clock);
-  const refresh = useCallback(() => dispatch(refreshClock()), [dispatch]);
-  useForegroundEffect(refresh);
+  const refreshToday = useCallback(() => dispatch(refreshClock()), [dispatch]);
+  useForegroundEffect(refreshToday);
   useEffect(() => {
-    const timer = setTimeout(refresh, getMsUntilMidnight(clock.nowMs));
+    const timer = setTimeout(refreshToday, getMsUntilMidnight(clock.nowMs));
     return () => clearTimeout(timer);
-  }, [clock, refresh]);
+  }, [clock, refreshToday]);
 }

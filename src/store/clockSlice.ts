@@ -8,7 +8,7 @@ interface ClockState {
   today: LocalDate;
 }
 
-export function createClockState(nowMs: number): ClockState {
+function createClockState(nowMs: number): ClockState {
   return {nowMs, today: toLocalDate(nowMs)};
 }
 

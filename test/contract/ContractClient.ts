@@ -22,7 +22,7 @@ export interface Backend extends Mailbox {
   network: Network;
 }
 
-export function createEmail(): string {
+function createEmail(): string {
   return `user${nanoid().replace(/\W/g, '').toLowerCase()}@example.com`;
 }
 

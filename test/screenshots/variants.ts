@@ -12,7 +12,7 @@ export interface Variant {
   textScale: number;
 }
 
-export const DEFAULT_VARIANT: Variant = {
+const DEFAULT_VARIANT: Variant = {
   theme: 'light',
   language: 'en',
   size: '390x844',

@@ -56,7 +56,7 @@ export class SimulatedPhone {
   private createServices(process: AppProcess): Services {
     const {storage, secureStorage, network} = this.fakes;
     const {waitForLatency} = this.environment;
-    const delay =
+    const addLatency =
       <Args extends unknown[], Result>(
         operation: (...args: Args) => Promise<Result>,
       ) =>
@@ -75,17 +75,17 @@ export class SimulatedPhone {
       ...this.fakes,
       storage: {
         ...storage,
-        setMany: delay(values => {
+        setMany: addLatency(values => {
           this.environment.onStored(values);
           return storage.setMany(values);
         }),
       },
       secureStorage: {
-        getItem: delay(secureStorage.getItem),
-        setItem: delay(secureStorage.setItem),
-        removeItem: delay(secureStorage.removeItem),
+        getItem: addLatency(secureStorage.getItem),
+        setItem: addLatency(secureStorage.setItem),
+        removeItem: addLatency(secureStorage.removeItem),
       },
-      network: {...network, httpAdapter: delay(this.sendRequest)},
+      network: {...network, httpAdapter: addLatency(this.sendRequest)},
     };
   }
 
@@ -97,13 +97,13 @@ export class SimulatedPhone {
     }
     // A request that has left the phone arrives even if the process is killed.
     await waitForLatency();
-    const deliver = (): Promise<unknown> =>
+    const deliverRequest = (): Promise<unknown> =>
       server.httpAdapter(config).catch(() => {});
     if (config.url?.endsWith('/sync/push')) {
-      this.replayLastPush = deliver;
+      this.replayLastPush = deliverRequest;
     }
     if (fault) {
-      await deliver();
+      await deliverRequest();
     }
     if (fault === 'loseResponse') {
       throw createNetworkError();

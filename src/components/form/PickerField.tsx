@@ -21,7 +21,7 @@ interface PickerFieldProps extends FieldFrameProps {
 }
 
 /** A field whose value is chosen in a sheet. */
-export function PickerField({
+function PickerField({
   label,
   hint,
   error,

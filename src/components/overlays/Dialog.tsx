@@ -24,16 +24,16 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const cancel = (): void => onAnswer(false);
+  const cancelDialog = (): void => onAnswer(false);
   return (
     <>
-      <Scrim onDismiss={cancel} />
+      <Scrim onDismiss={cancelDialog} />
       <View
         style={[StyleSheet.absoluteFill, layout.centered, styles.container]}>
         <Animated.View
           role="alertdialog"
           aria-label={title}
-          onAccessibilityEscape={cancel}
+          onAccessibilityEscape={cancelDialog}
           entering={FadeIn.duration(OVERLAY_ANIMATION_MS)}
           style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.text}>
@@ -55,7 +55,7 @@ export function Dialog({
             <Button
               label={cancelLabel ?? t('common.actions.cancel')}
               variant="text"
-              onPress={cancel}
+              onPress={cancelDialog}
             />
           )}
         </Animated.View>

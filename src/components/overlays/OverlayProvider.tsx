@@ -45,11 +45,11 @@ function LayerContent({
       </Sheet>
     );
   }
-  const answer = (isConfirmed: boolean): void => {
+  const answerDialog = (isConfirmed: boolean): void => {
     onClose();
     layer.resolve(isConfirmed);
   };
-  return <Dialog {...layer.options} onAnswer={answer} />;
+  return <Dialog {...layer.options} onAnswer={answerDialog} />;
 }
 
 /** Draws sheets, dialogs and toasts as views, because a native modal would show above the lock screen. */

@@ -6,7 +6,8 @@ import type {
 } from '../../types/records';
 import {combineDateAndTime, type LocalDateTime} from '../dates';
 import {applyDirection, type DebtProgress} from '../debts/progress';
-import {type Amount, negateAmount, sumAmounts} from '../money';
+import {type Amount, negateAmount} from '../money';
+import {sumByKey} from '../statistics/subtotals';
 
 export interface AccountAmount {
   accountId: string;
@@ -80,17 +81,8 @@ export function listDebtMovements({debt, payments}: DebtProgress): Movement[] {
 export function sumByAccount(
   movements: readonly AccountAmount[],
 ): AccountAmount[] {
-  const amountsByAccount = new Map<string, Amount[]>();
-  for (const {accountId, amount} of movements) {
-    const amounts = amountsByAccount.get(accountId);
-    if (amounts) {
-      amounts.push(amount);
-    } else {
-      amountsByAccount.set(accountId, [amount]);
-    }
-  }
-  return Array.from(amountsByAccount, ([accountId, amounts]) => ({
-    accountId,
-    amount: sumAmounts(amounts),
-  }));
+  return Array.from(
+    sumByKey(movements, ({accountId}) => accountId),
+    ([accountId, {amount}]) => ({accountId, amount}),
+  );
 }

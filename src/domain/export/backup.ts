@@ -16,7 +16,7 @@ import {
 import {buildRecordSet, mapCollections} from '../records';
 
 const BACKUP_FORMAT = 'tallyjar-backup';
-export const BACKUP_FORMAT_VERSION = 1;
+const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_BYTE_COUNT = 200 * BYTES_PER_MEGABYTE;
 
 export interface Backup {

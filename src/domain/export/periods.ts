@@ -1,11 +1,5 @@
-import {
-  addMonths,
-  type DateRange,
-  getMonth,
-  getMonthRange,
-  getYearRange,
-  type LocalDate,
-} from '../dates';
+import {getPresetRange} from '../datePresets';
+import {type DateRange, type LocalDate} from '../dates';
 
 export const EXPORT_PERIODS = [
   'all',
@@ -21,16 +15,5 @@ export function getExportRange(
   period: ExportPeriod,
   today: LocalDate,
 ): DateRange | null {
-  switch (period) {
-    case 'all':
-      return null;
-    case 'thisMonth':
-      return getMonthRange(getMonth(today));
-    case 'lastMonth':
-      return getMonthRange(getMonth(addMonths(today, -1)));
-    case 'thisYear':
-      return getYearRange(today);
-    case 'lastYear':
-      return getYearRange(addMonths(today, -12));
-  }
+  return period === 'all' ? null : getPresetRange(period, today);
 }

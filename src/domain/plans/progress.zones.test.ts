@@ -85,7 +85,7 @@ describe('scheduled plans', () => {
     ['before the start', -1, 0, '2028-03-12'],
     ['with today open', 119, 118, '2027-11-13'],
     ['with today done', 119, 119, '2027-11-13'],
-    ['two days behind', 119, 116, '2027-11-15'],
+    ['two days overdue', 119, 116, '2027-11-15'],
     ['two days ahead', 119, 121, '2027-11-11'],
   ])('projects the finish %s', (_name, dayNumber, doneCount, expected) => {
     expect(getProgress(createDay365(dayNumber, doneCount)).finishDate).toBe(

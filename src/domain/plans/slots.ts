@@ -51,7 +51,7 @@ export function getSlotState(slot: PlanSlot, currentIndex: number): SlotState {
   return slot.index < currentIndex ? 'overdue' : 'future';
 }
 
-/** Runs on every tick, so it makes one pass and does not sort. Skips deleted slots. */
+/** Runs on every slot write, so it makes one pass and does not sort. Skips deleted slots. */
 export function summarizeSlots(slots: readonly PlanSlot[]): SlotSummary {
   const deposits: Deposit[] = [];
   const undoneSlots: PlanSlot[] = [];

@@ -28,7 +28,7 @@ export function CodeStep({onSubmit, onResend}: CodeStepProps): ReactElement {
   const resending = useRequest();
   const errorMessage = verification.errorMessage ?? resending.errorMessage;
 
-  const submit = (submittedCode: string): Promise<void> =>
+  const submitCode = (submittedCode: string): Promise<void> =>
     verification.run(async () => {
       try {
         await onSubmit(submittedCode);
@@ -48,12 +48,12 @@ export function CodeStep({onSubmit, onResend}: CodeStepProps): ReactElement {
       verification.clearError();
       resending.clearError();
       if (nextCode.length === CODE_LENGTH) {
-        submit(nextCode);
+        submitCode(nextCode);
       }
     }
   };
 
-  const resend = (): Promise<void> =>
+  const resendCode = (): Promise<void> =>
     resending.run(async () => {
       verification.clearError();
       await onResend();
@@ -92,12 +92,12 @@ export function CodeStep({onSubmit, onResend}: CodeStepProps): ReactElement {
         label={t('sync.signIn.title')}
         isDisabled={code.length < CODE_LENGTH}
         isLoading={verification.isRunning}
-        onPress={() => submit(code)}
+        onPress={() => submitCode(code)}
       />
       <ResendButton
         sentAtMs={delivery.sentAtMs}
         isLoading={resending.isRunning}
-        onPress={resend}
+        onPress={resendCode}
       />
     </View>
   );

@@ -7,7 +7,7 @@ import {DateField} from '../../components/form/PickerField';
 import {AmountField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
 import {useFormat} from '../../context/FormatContext';
-import {getDate} from '../../domain/dates';
+import {getDate, replaceDate} from '../../domain/dates';
 import {getMaxPaymentAmount} from '../../domain/debts/progress';
 import {compareAmounts, ZERO_AMOUNT} from '../../domain/money';
 import {useUndoToast} from '../../hooks/useUndoToast';
@@ -68,10 +68,7 @@ export function PaymentForm({
     }),
     onSubmit: ({date, ...fields}) => {
       onClose();
-      const occurredAt = payment.occurredAt.replace(
-        getDate(payment.occurredAt),
-        date,
-      );
+      const occurredAt = replaceDate(payment.occurredAt, date);
       savePaymentWithUndo({...payment, ...fields, occurredAt});
     },
   });

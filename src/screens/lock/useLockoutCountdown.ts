@@ -12,12 +12,13 @@ export function useLockoutCountdown(): number {
   );
   const [secondCount, setSecondCount] = useState(0);
   useLayoutEffect(() => {
-    const refresh = (): void => setSecondCount(dispatch(refreshLockout()));
-    refresh();
+    const refreshCountdown = (): void =>
+      setSecondCount(dispatch(refreshLockout()));
+    refreshCountdown();
     if (lockoutEndsAt === 0) {
       return undefined;
     }
-    const timer = setInterval(refresh, REFRESH_INTERVAL_MS);
+    const timer = setInterval(refreshCountdown, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [dispatch, lockoutEndsAt]);
   return secondCount;

@@ -21,7 +21,7 @@ function RecoveryOptions({failure}: RecoveryScreenProps): ReactElement {
   const dispatch = useAppDispatch();
   const {showToast} = useOverlays();
   const confirmErase = useEraseConfirmation();
-  const share = (thunk: AppThunk<Promise<void>>): Promise<void> =>
+  const shareFile = (thunk: AppThunk<Promise<void>>): Promise<void> =>
     dispatch(thunk).catch(() =>
       showToast({message: t('recovery.exportFailed'), isError: true}),
     );
@@ -40,13 +40,13 @@ function RecoveryOptions({failure}: RecoveryScreenProps): ReactElement {
         <Button
           variant="secondary"
           label={t('recovery.exportBackup')}
-          onPress={() => share(shareSalvagedBackup())}
+          onPress={() => shareFile(shareSalvagedBackup())}
         />
       )}
       <Button
         variant="secondary"
         label={t('recovery.exportRaw')}
-        onPress={() => share(shareRawData())}
+        onPress={() => shareFile(shareRawData())}
       />
       <Button
         variant="dangerText"

@@ -11,7 +11,7 @@ export interface ProgressIndicator {
   ratio: number;
   /** From 0 to 100. */
   percent: number;
-  /** Where the plan should be, while it is behind. */
+  /** Where the plan should be, while an amount is overdue. */
   markerRatio?: number;
 }
 

@@ -4,16 +4,8 @@ import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {DateField} from '../../components/form/PickerField';
-import {
-  addDays,
-  addMonths,
-  type DateRange,
-  getMonth,
-  getMonthRange,
-  getWeekRange,
-  getYearRange,
-  shiftMonth,
-} from '../../domain/dates';
+import {DATE_PRESETS, getPresetRange} from '../../domain/datePresets';
+import {type DateRange} from '../../domain/dates';
 import {selectToday} from '../../store/clockSlice';
 import {useAppSelector} from '../../store/hooks';
 import {layout} from '../../theme/layout';
@@ -31,22 +23,14 @@ export function DateRangeForm({
   const today = useAppSelector(selectToday);
   const [startDate, setStartDate] = useState(range.startDate);
   const [endDate, setEndDate] = useState(range.endDate);
-  const presets = [
-    ['thisWeek', getWeekRange(today)],
-    ['lastWeek', getWeekRange(addDays(today, -7))],
-    ['thisMonth', getMonthRange(getMonth(today))],
-    ['lastMonth', getMonthRange(shiftMonth(getMonth(today), -1))],
-    ['thisYear', getYearRange(today)],
-    ['lastYear', getYearRange(addMonths(today, -12))],
-  ] as const;
   return (
     <>
       <View style={layout.wrappingRow}>
-        {presets.map(([name, presetRange]) => (
+        {DATE_PRESETS.map(name => (
           <Chip
             key={name}
             label={t(`bookkeeping.search.presets.${name}`)}
-            onPress={() => onSubmit(presetRange)}
+            onPress={() => onSubmit(getPresetRange(name, today))}
           />
         ))}
       </View>

@@ -7,7 +7,7 @@ import type {Services, Socket} from '../types';
 import {getBackoffDelayMs} from './backoff';
 
 /** The server sends a heartbeat after 25 idle seconds. */
-export const SILENCE_TIMEOUT_MS = 60_000;
+const SILENCE_TIMEOUT_MS = 60_000;
 
 interface LiveConnectionOptions {
   /** Called before each connection. Null postpones the connection. */

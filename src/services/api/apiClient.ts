@@ -1,7 +1,7 @@
 import {type Client, createClient} from '../../types/api/client';
 import type {Services} from '../types';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export function createApiClient(
   services: Pick<Services, 'apiBaseUrl' | 'network'>,

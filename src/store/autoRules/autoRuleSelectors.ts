@@ -29,7 +29,7 @@ export const selectLatestDueDates = createSelector(
  * The Settings switch. Until the user sets it, it is on when there are rules,
  * so that rules restored to a new phone keep running.
  */
-export function selectIsAutoRecordingEnabled(state: RootState): boolean {
+function selectIsAutoRecordingEnabled(state: RootState): boolean {
   return (
     state.preferences.isAutoRecordingEnabled ??
     selectAutoRules(state).length > 0

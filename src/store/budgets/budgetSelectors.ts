@@ -7,7 +7,7 @@ import {
 import {selectMonthEntries} from '../records/entrySelectors';
 import type {RootState} from '../types';
 
-export const selectExpenseCategories = createSelector(
+const selectExpenseCategories = createSelector(
   [(state: RootState) => selectCategoryTree(state, 'expense')],
   tree => tree.flatMap(node => [node.category, ...node.subcategories]),
 );

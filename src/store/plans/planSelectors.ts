@@ -5,7 +5,7 @@ import {
   calculateProgress,
   type PlanProgress,
 } from '../../domain/plans/progress';
-import {type Deposit, summarizeSlots} from '../../domain/plans/slots';
+import {summarizeSlots} from '../../domain/plans/slots';
 import type {PremiumRequest} from '../../domain/premium';
 import {omitDeleted} from '../../domain/records';
 import type {LocalDate} from '../../domain/dates';
@@ -75,12 +75,6 @@ export const selectArchivedProgresses = createSelector(
 export const selectSavingsOverview = createSelector(
   [selectPlanProgresses, selectToday],
   calculateOverview,
-);
-
-/** The deposits of every plan, archived ones included, unsorted. */
-export const selectDeposits = createSelector(
-  [selectPlanProgresses],
-  (progresses): Deposit[] => progresses.flatMap(({deposits}) => deposits),
 );
 
 /** The request to create a plan or to restore one from the archive. */

@@ -9,8 +9,9 @@ import {PremiumRequiredError} from '../../domain/premium';
 import {zPlan, zPlanSlot} from '../../types/api/zod.gen';
 import type {AppStore} from '../appStore';
 import {saveRecords} from '../records/recordThunks';
+import {selectSavingsHistory} from '../statistics/savingsStatisticsSelectors';
 import type {AppThunk} from '../types';
-import {selectDeposits, selectPlanProgress, selectPlans} from './planSelectors';
+import {selectPlanProgress, selectPlans} from './planSelectors';
 import {
   addPlan,
   archivePlan,
@@ -167,7 +168,7 @@ describe('editing', () => {
     const {store} = await openStore({records: createFixedPlan({doneCount: 2})});
     const slots = getSlots(store);
     store.dispatch(deletePlan('plan'));
-    expect(selectDeposits(store.getState())).toEqual([]);
+    expect(selectSavingsHistory(store.getState(), null).deposits).toEqual([]);
     expect(getSlots(store)).toBe(slots);
   });
 });

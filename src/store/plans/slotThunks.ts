@@ -2,8 +2,8 @@ import {maxBy} from 'lodash-es';
 import {
   getDate,
   type LocalDate,
-  type LocalDateTime,
   toLocalDateTime,
+  replaceDate,
 } from '../../domain/dates';
 import {
   addAmounts,
@@ -106,13 +106,6 @@ function assertDepositFits(amount: Amount, otherSavedAmount: Amount): void {
   }
 }
 
-function replaceDate(
-  dateTime: LocalDateTime,
-  date: LocalDate = getDate(dateTime),
-): LocalDateTime {
-  return date + dateTime.slice(date.length);
-}
-
 export function addDeposit(
   planId: string,
   {amount, date, note = null}: DepositDraft,
@@ -124,7 +117,8 @@ export function addDeposit(
       'adHoc',
     );
     assertDepositFits(amount, savedAmount);
-    const doneAt = replaceDate(toLocalDateTime(services.clock.now()), date);
+    const now = toLocalDateTime(services.clock.now());
+    const doneAt = date ? replaceDate(now, date) : now;
     const deposit: PlanSlot = {
       ...createRecordBase(),
       planId,
@@ -151,7 +145,8 @@ export function updateDeposit(
       ...slot,
       amount,
       dueDate: date ?? slot.dueDate,
-      doneAt: slot.doneAt && replaceDate(slot.doneAt, date),
+      doneAt:
+        slot.doneAt && date ? replaceDate(slot.doneAt, date) : slot.doneAt,
       note: note === undefined ? slot.note : note,
     };
     return dispatch(saveRecords({planSlots: [deposit]}));
