@@ -30,6 +30,8 @@ export interface Preferences {
   entryGrouping: 'day' | 'week';
   bookkeepingView: 'list' | 'calendar';
   lastAccountId: string | null;
+  /** The last entry was saved without an account, although one existed. */
+  isAccountDeclined: boolean;
   lastCategoryIds: Partial<Record<CategoryType, string>>;
   chartKind: 'line' | 'bar';
   /** Serialised column mappings by header signature, oldest first. */
@@ -54,6 +56,7 @@ const INITIAL_PREFERENCES: Preferences = {
   entryGrouping: 'day',
   bookkeepingView: 'list',
   lastAccountId: null,
+  isAccountDeclined: false,
   lastCategoryIds: {},
   chartKind: 'bar',
   importMappings: [],

@@ -15,6 +15,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
+import {updateEntry} from '../../store/entries/entryThunks';
 import {selectMonthEntries} from '../../store/records/entrySelectors';
 import {deleteEntries} from '../../store/entries/entryThunks';
 
@@ -54,8 +55,7 @@ async function runRowAction(name: RegExp, actionName: string) {
 
 it('acceptance check 6: an expense of 120 takes a balance of 500 to 380, and deleting it restores 500', async () => {
   await openEditor({records: {accounts: ACCOUNTS.slice(0, 1)}});
-  await pressKeys('1', '2', '0', 'Account, No account');
-  await pressControl(/Checking/, 'radio');
+  await pressKeys('1', '2', '0');
   await pressControl('Save');
   await openTab('Assets');
   expect(screen.getByRole('button', {name: /Checking/})).toHaveTextContent(
@@ -102,10 +102,24 @@ describe('the editor', () => {
     expect(listEntries(device)).toEqual([]);
   });
 
+  it('keeps an amount that a sync changes while the note is edited', async () => {
+    const entry = createEntry({note: 'Lunch'});
+    const device = await openBookkeeping({records: {entries: [entry]}});
+    await pressControl(/Lunch/);
+    await act(async () =>
+      device.store.dispatch(updateEntry(entry.id, {amount: '7.00'})),
+    );
+    await fillField('Note', 'Dinner');
+    await pressControl('Save');
+    expect(listEntries(device)).toMatchObject([
+      {amount: '7.00', note: 'Dinner'},
+    ]);
+  });
+
   it('starts the next entry with the last account and category, and no note', async () => {
     const device = await openEditor({records: {accounts: ACCOUNTS}});
     await pressControl('Transport', 'radio');
-    await pressKeys('3', 'Account, No account');
+    await pressKeys('3', 'Account, Checking');
     await pressControl(/Wallet/, 'radio');
     await fillField('Note', 'Bus');
     await pressControl('Save and add another');

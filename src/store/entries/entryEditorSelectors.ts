@@ -67,10 +67,13 @@ export function selectDefaultCategoryId(
   return visibleIds.find(id => id === lastId) ?? visibleIds[0] ?? null;
 }
 
-/** The last-used account, unless it is hidden now. */
+/** The last-used account unless it is hidden now, or the first until the user has chosen. */
 export function selectDefaultAccountId(state: RootState): string | null {
-  const {lastAccountId} = state.preferences;
-  return selectAccounts(state).some(({id}) => id === lastAccountId)
-    ? lastAccountId
-    : null;
+  const {lastAccountId, isAccountDeclined} = state.preferences;
+  const accounts = selectAccounts(state);
+  const account =
+    lastAccountId === null && !isAccountDeclined
+      ? accounts[0]
+      : accounts.find(({id}) => id === lastAccountId);
+  return account?.id ?? null;
 }

@@ -12,6 +12,7 @@ import {
 import {selectBalances} from '../assets/balanceSelectors';
 import {selectBudgetSummary} from '../budgets/budgetSelectors';
 import {selectLabels, selectLabelsById} from '../records/catalogSelectors';
+import {saveRecords} from '../records/recordThunks';
 import {
   selectDefaultAccountId,
   selectDefaultCategoryId,
@@ -183,6 +184,19 @@ describe('changing entries', () => {
 });
 
 describe('the editor’s defaults', () => {
+  it('takes the first account when earlier entries had none to choose', async () => {
+    const {store} = await openStore();
+    store.dispatch(addEntry(createDraft({accountId: null})));
+    store.dispatch(saveRecords({accounts: [ACCOUNTS[0]]}));
+    expect(selectDefaultAccountId(store.getState())).toBe('bank');
+  });
+
+  it('keeps the choice of no account', async () => {
+    const {store} = await openStore({records: {accounts: ACCOUNTS}});
+    store.dispatch(addEntry(createDraft({accountId: null})));
+    expect(selectDefaultAccountId(store.getState())).toBeNull();
+  });
+
   it('skips a last-used account that is hidden', async () => {
     const {store} = await openStore({
       records: {accounts: [createAccount({id: 'card', deleted: true})]},

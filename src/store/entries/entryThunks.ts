@@ -1,3 +1,4 @@
+import {isMatch} from 'lodash-es';
 import {
   buildEntry,
   copyEntry,
@@ -6,7 +7,10 @@ import {
 import {toLocalDateTime} from '../../domain/dates';
 import type {Entry} from '../../types/records';
 import {preferencesChanged} from '../preferencesSlice';
-import {selectCategoriesById} from '../records/catalogSelectors';
+import {
+  selectAccounts,
+  selectCategoriesById,
+} from '../records/catalogSelectors';
 import {saveRecords, type UndoBatch} from '../records/recordThunks';
 import type {AppThunk} from '../types';
 
@@ -23,14 +27,15 @@ function rememberChoices({type, accountId, categoryId}: Entry): AppThunk {
     if (type === 'transfer' || categoryId === null) {
       return;
     }
-    const {lastAccountId, lastCategoryIds} = getState().preferences;
-    if (accountId !== lastAccountId || categoryId !== lastCategoryIds[type]) {
-      dispatch(
-        preferencesChanged({
-          lastAccountId: accountId,
-          lastCategoryIds: {...lastCategoryIds, [type]: categoryId},
-        }),
-      );
+    const {preferences} = getState();
+    const choices = {
+      lastAccountId: accountId,
+      isAccountDeclined:
+        accountId === null && selectAccounts(getState()).length > 0,
+      lastCategoryIds: {...preferences.lastCategoryIds, [type]: categoryId},
+    };
+    if (!isMatch(preferences, choices)) {
+      dispatch(preferencesChanged(choices));
     }
   };
 }
