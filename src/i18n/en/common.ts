@@ -29,6 +29,7 @@ export const common = {
   loading: 'Loading',
   none: 'None',
   noMatches: 'Nothing matches your search.',
+  undoRefused: 'Not undone: this has changed since, perhaps on another phone.',
   hiddenAmount: 'Amount hidden',
   fields: {
     account: 'Account',

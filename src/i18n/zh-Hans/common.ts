@@ -31,6 +31,7 @@ export const common: Translations['common'] = {
   loading: '加载中',
   none: '无',
   noMatches: '没有匹配的结果。',
+  undoRefused: '无法撤销：内容已被修改，可能来自另一部手机。',
   hiddenAmount: '金额已隐藏',
   fields: {
     account: '账户',

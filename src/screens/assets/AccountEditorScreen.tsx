@@ -13,6 +13,7 @@ import {TextField} from '../../components/form/TextField';
 import {useScreenForm} from '../../components/form/useScreenForm';
 import {StackHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
+import {getChangedFields} from '../../domain/changedFields';
 import {ZERO_AMOUNT} from '../../domain/money';
 import {MAX_NAME_LENGTH} from '../../domain/text';
 import type {ScreenProps} from '../../navigation/types';
@@ -57,9 +58,10 @@ export function AccountEditorScreen({
       ),
       sign: z.custom<BalanceSign>(),
     }),
-    onSubmit: ({amount, sign, ...fields}) => {
+    onSubmit: ({amount, sign, ...fields}): void => {
       if (account) {
-        dispatch(updateAccount(account.id, fields));
+        const changes = getChangedFields(form.formik.initialValues, fields);
+        dispatch(updateAccount(account.id, changes));
       } else {
         const openingBalance = applySign(amount ?? ZERO_AMOUNT, sign);
         dispatch(addAccount({...fields, openingBalance}));

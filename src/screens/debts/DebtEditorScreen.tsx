@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {DateField} from '../../components/form/PickerField';
@@ -7,6 +7,7 @@ import {useScreenForm} from '../../components/form/useScreenForm';
 import {StackHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {getChangedFields} from '../../domain/changedFields';
 import {getDate} from '../../domain/dates';
 import {DEBT_KINDS} from '../../domain/debts/progress';
 import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../../domain/text';
@@ -19,6 +20,15 @@ import {useMaskedAmountField} from '../assets/useMaskedAmountField';
 import {AccountField} from './AccountField';
 import {createDebtSchema, getInitialValues} from './debtForm';
 import {type DebtFieldsProps, LoanFields} from './LoanFields';
+
+const LINKED_KEYS = [
+  'direction',
+  'principal',
+  'instalments',
+  'instalmentAmount',
+  'openedOn',
+  'dueDate',
+] as const;
 
 function SimpleDebtFields({form, formContext}: DebtFieldsProps): ReactElement {
   const {t} = useTranslation();
@@ -57,14 +67,16 @@ export function DebtEditorScreen({
   const existing = useAppSelector(state =>
     selectDebtProgress(state, route.params?.debtId),
   );
+  const [originalDebt] = useState(existing?.debt);
   const formContext = {t, today, existing, maskedField: useMaskedAmountField()};
   const form = useScreenForm({
     initialValues: getInitialValues(formContext),
     schema: createDebtSchema(formContext),
     onSubmit: ({fields, paidCount}) => {
-      if (existing) {
+      if (originalDebt) {
+        const changes = getChangedFields(originalDebt, fields, LINKED_KEYS);
         // Saving keeps the typed changes even if another phone deleted the debt.
-        dispatch(updateDebt(existing.debt.id, {...fields, deleted: false}));
+        dispatch(updateDebt(originalDebt.id, {...changes, deleted: false}));
       } else {
         dispatch(addDebt(fields, paidCount));
       }

@@ -1,4 +1,4 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {Rect} from 'react-native-svg';
 import {
   createAutoRule,
@@ -15,8 +15,11 @@ import {
 import {createAutoEntry} from '../../domain/autoRules';
 import {BUILT_IN_LEDGERS} from '../../domain/builtInRecords';
 import {navigationRef} from '../../navigation/navigationRef';
+import {selectAutoRules} from '../../store/autoRules/autoRuleSelectors';
+import {deleteAutoRule} from '../../store/autoRules/autoRuleThunks';
 import {selectLedgers} from '../../store/records/catalogSelectors';
 import {selectMonthEntries} from '../../store/records/entrySelectors';
+import {saveRecords} from '../../store/records/recordThunks';
 
 const listLedgers = store => selectLedgers(store.getState());
 
@@ -71,6 +74,30 @@ it('records the first entry of a new rule that starts today', async () => {
   expect(selectMonthEntries(store.getState(), '2027-03')).toMatchObject([
     {amount: '12.50', source: 'auto'},
   ]);
+});
+
+it('adds no second rule when the edited one is deleted by a sync', async () => {
+  const rule = createAutoRule();
+  const {store} = await renderApp({
+    isPremium: true,
+    records: {autoRules: [rule]},
+  });
+  await navigate('AutoRuleEditor', {ruleId: rule.id});
+  await act(async () => store.dispatch(deleteAutoRule(rule)));
+  await fillField('Amount', '7');
+  await pressControl('Save');
+  expect(selectAutoRules(store.getState())).toMatchObject([
+    {id: rule.id, amount: '7.00'},
+  ]);
+});
+
+it('keeps a name that a sync changes while the ledger editor is open', async () => {
+  const {store} = await renderApp();
+  await navigate('LedgerEditor', {ledgerId: 'ledger.daily'});
+  const ledgers = [{...BUILT_IN_LEDGERS[0], name: 'Home'}];
+  await act(async () => store.dispatch(saveRecords({ledgers})));
+  await pressControl('Save');
+  expect(listLedgers(store)[0].name).toBe('Home');
 });
 
 it('says that rules are paused without premium', async () => {

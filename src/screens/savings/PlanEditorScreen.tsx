@@ -1,8 +1,10 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
+import {isEmpty} from 'lodash-es';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useScreenForm} from '../../components/form/useScreenForm';
 import {Notice} from '../../components/Notice';
+import {getChangedFields} from '../../domain/changedFields';
 import {isScheduleLocked, type PlanProgress} from '../../domain/plans/progress';
 import type {ScreenProps} from '../../navigation/types';
 import {selectToday} from '../../store/clockSlice';
@@ -91,7 +93,8 @@ function StoredPlanEditor({progress}: {progress: PlanProgress}): ReactElement {
   // Read once, so that a sync does not replace the form while the user types.
   const [initialValues] = useState(() => getPlanValues(progress));
   const [isLocked] = useState(() => isScheduleLocked(progress));
-  const {id, mode} = progress.plan;
+  const [originalPlan] = useState(progress.plan);
+  const {id, mode} = originalPlan;
   const savePlan = (thunk: AppThunk<UndoBatch>, name: string): boolean => {
     const isSaved = writePlan(id, thunk, t('savings.toasts.updated', {name}));
     if (isSaved) {
@@ -99,19 +102,26 @@ function StoredPlanEditor({progress}: {progress: PlanProgress}): ReactElement {
     }
     return isSaved;
   };
+  const saveAppearance = ({name, icon, color}: PlanAppearance): boolean => {
+    const changes = getChangedFields(initialValues, {name, icon, color});
+    return savePlan(updatePlanAppearance(id, changes), name);
+  };
+  const saveDraft = ({name, icon, color, ...terms}: PlanDraft): boolean => {
+    const originalTerms = {...originalPlan, amounts: initialValues.amounts};
+    if (isEmpty(getChangedFields(originalTerms, terms))) {
+      return saveAppearance({name, icon, color});
+    }
+    const changes = getChangedFields(initialValues, {name, icon, color});
+    return savePlan(updatePlan(id, {...terms, ...changes}), name);
+  };
   return isLocked ? (
-    <LockedPlanForm
-      initialValues={initialValues}
-      onSubmit={appearance =>
-        savePlan(updatePlanAppearance(id, appearance), appearance.name)
-      }
-    />
+    <LockedPlanForm initialValues={initialValues} onSubmit={saveAppearance} />
   ) : (
     <PlanForm
       isNew={false}
       mode={mode}
       initialValues={initialValues}
-      onSubmit={draft => savePlan(updatePlan(id, draft), draft.name)}
+      onSubmit={saveDraft}
     />
   );
 }

@@ -68,15 +68,23 @@ export function addAutoRule(fields: AutoRuleFields): AppThunk {
   };
 }
 
-/** The old rule runs through today, and the edit applies from tomorrow. */
+/**
+ * The old rule runs through today, and the edit applies from tomorrow. A rule
+ * that a sync has just deleted is restored, so the edit is not lost.
+ */
 export function updateAutoRule(
   rule: AutoRule,
   fields: Partial<AutoRuleFields>,
 ): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, {database}) => {
     dispatch(runAutoRules());
+    const stored = database.getRecord('autoRules', rule.id) ?? rule;
     const effectiveFrom = addDays(selectToday(getState()), 1);
-    dispatch(saveRecords({autoRules: [{...rule, ...fields, effectiveFrom}]}));
+    dispatch(
+      saveRecords({
+        autoRules: [{...stored, ...fields, effectiveFrom, deleted: false}],
+      }),
+    );
   };
 }
 

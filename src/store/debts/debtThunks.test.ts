@@ -10,7 +10,7 @@ import {zDebt, zDebtPayment} from '../../types/api/zod.gen';
 import type {RecordBatch} from '../../types/records';
 import {selectBalance} from '../assets/balanceSelectors';
 import {selectNetWorth} from '../assets/netWorthSelectors';
-import {saveRecords} from '../records/recordThunks';
+import {undoWrite} from '../undoThunks';
 import {selectDebtProgress} from './debtSelectors';
 import {
   addDebt,
@@ -151,7 +151,7 @@ it('removes both payments when two phones each repaid in full', async () => {
 it('ends the loan again when restoring is undone', async () => {
   const {dispatch, getProgress} = await openBank(createLoan({}, 12));
 
-  dispatch(saveRecords(dispatch(restoreDebt('loan'))));
+  dispatch(undoWrite(dispatch(restoreDebt('loan'))));
 
   expect(getProgress('loan').status).toBe('ended');
 });

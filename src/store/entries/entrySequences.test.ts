@@ -6,7 +6,8 @@ import type {EntryGroup} from '../../domain/bookkeeping/entryGroups';
 import {fromCents, toCents} from '../../domain/money';
 import type {AppStore} from '../appStore';
 import {selectBalances} from '../assets/balanceSelectors';
-import {saveRecords, type UndoBatch} from '../records/recordThunks';
+import type {UndoBatch} from '../records/recordThunks';
+import {undoWrite} from '../undoThunks';
 import type {RootState} from '../types';
 import {
   selectDayGroups,
@@ -88,7 +89,9 @@ class EntryModel {
     const drafts = new Map(this.drafts);
     if (action === 'undo') {
       const change = this.history.pop();
-      dispatch(saveRecords(change?.batch ?? {}));
+      if (change) {
+        dispatch(undoWrite(change.batch));
+      }
       this.drafts = change?.drafts ?? drafts;
     } else if (action === 'add' || !entry) {
       this.drafts.set(dispatch(addEntry(draft)).id, draft);

@@ -52,10 +52,14 @@ export function addEntry(draft: EntryDraft): AppThunk<Entry> {
 
 export function updateEntry(
   entryId: string,
-  draft: EntryDraft,
+  changes: Partial<EntryDraft>,
 ): AppThunk<Entry> {
   return (dispatch, _getState, {database}) => {
-    const entry = buildEntry(draft, database.getRecord('entries', entryId));
+    const stored = database.getRecord('entries', entryId);
+    if (!stored) {
+      throw new Error(`No entry has entryId=${entryId}`);
+    }
+    const entry = buildEntry({...stored, ...changes}, stored);
     dispatch(saveRecords({entries: [entry]}));
     return entry;
   };

@@ -64,7 +64,10 @@ export function addPlan(
 
 export function updatePlan(
   planId: string,
-  {amounts, ...fields}: PlanDraft,
+  {
+    amounts,
+    ...fields
+  }: Omit<PlanDraft, keyof PlanAppearance> & Partial<PlanAppearance>,
 ): AppThunk<UndoBatch> {
   return (dispatch, getState) => {
     const progress = requireWritablePlan(getState(), planId);
@@ -86,11 +89,11 @@ export function updatePlan(
 
 export function updatePlanAppearance(
   planId: string,
-  {name, icon, color}: PlanAppearance,
+  changes: Partial<PlanAppearance>,
 ): AppThunk<UndoBatch> {
   return (dispatch, getState) => {
     const {plan} = requireWritablePlan(getState(), planId);
-    return dispatch(saveRecords({plans: [{...plan, name, icon, color}]}));
+    return dispatch(saveRecords({plans: [{...plan, ...changes}]}));
   };
 }
 

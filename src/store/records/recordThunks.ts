@@ -1,11 +1,14 @@
 import {findBuiltInRecord} from '../../domain/builtInRecords';
 import {countRecords, getNextUpdatedAt, mapBatch} from '../../domain/records';
-import type {RecordBatch} from '../../types/records';
+import type {RecordBatch, RecordSet} from '../../types/records';
 import type {AppThunk} from '../types';
 import {recordsChanged} from './recordsReducer';
 
-/** The batch that reverses a write when passed to `saveRecords`. */
-export type UndoBatch = RecordBatch;
+/** The records of a write, before and after it, for `undoWrite`. */
+export interface UndoBatch {
+  previous: RecordSet;
+  saved: RecordSet;
+}
 
 function putRecords(batch: RecordBatch, isLocal: boolean): AppThunk {
   return (dispatch, _getState, {database}) => {
@@ -20,21 +23,21 @@ function putRecords(batch: RecordBatch, isLocal: boolean): AppThunk {
 export function saveRecords(batch: RecordBatch): AppThunk<UndoBatch> {
   return (dispatch, _getState, {database, services}) => {
     const nowMs = services.clock.now();
-    const undoBatch = mapBatch(batch, (records, name) =>
+    const previous = mapBatch(batch, (records, name) =>
       records.map(
         record =>
           database.getRecord(name, record.id) ??
           findBuiltInRecord(name, record.id) ?? {...record, deleted: true},
       ),
     );
-    const stampedBatch = mapBatch(batch, (records, name) =>
+    const saved = mapBatch(batch, (records, name) =>
       records.map(record => ({
         ...record,
         updatedAt: getNextUpdatedAt(database.getRecord(name, record.id), nowMs),
       })),
     );
-    dispatch(putRecords(stampedBatch, true));
-    return undoBatch;
+    dispatch(putRecords(saved, true));
+    return {previous, saved};
   };
 }
 

@@ -36,7 +36,7 @@ export function EntryEditor({
   storedEntry,
 }: EntryEditorProps): ReactElement {
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-  const form = useEntryForm(initialValues, storedEntry?.id);
+  const form = useEntryForm(initialValues, storedEntry);
   const {changeValues} = form;
   const {type, expression, categoryIds, note} = form.values;
   // While the note is edited, the phone's keyboard takes the keypad's place.

@@ -8,6 +8,7 @@ import {
 import {useFormat} from '../../../context/FormatContext';
 import {useOverlays} from '../../../context/OverlayContext';
 import {useServices} from '../../../context/ServicesContext';
+import {getChangedFields} from '../../../domain/changedFields';
 import type {EntryDraft} from '../../../domain/bookkeeping/entryDraft';
 import {getDate, toLocalDateTime} from '../../../domain/dates';
 import {useRecordNames} from '../../../hooks/useRecordNames';
@@ -38,10 +39,12 @@ export interface EntryForm extends ScreenForm<EntryFormValues> {
   saveAndAddAnother(): void;
 }
 
-/** `entryId` is undefined for a new entry. */
+const LINKED_KEYS = ['type', 'categoryId', 'accountId', 'toAccountId'] as const;
+
+/** `storedEntry` is the entry as the editor opened, or undefined for a new one. */
 export function useEntryForm(
   initialValues: EntryFormValues,
-  entryId: string | undefined,
+  storedEntry: Entry | undefined,
 ): EntryForm {
   const {t} = useTranslation();
   const format = useFormat();
@@ -67,7 +70,14 @@ export function useEntryForm(
       labelIds: output.labelIds,
       note: output.note,
     };
-    return dispatch(entryId ? updateEntry(entryId, draft) : addEntry(draft));
+    return dispatch(
+      storedEntry
+        ? updateEntry(
+            storedEntry.id,
+            getChangedFields(storedEntry, draft, LINKED_KEYS),
+          )
+        : addEntry(draft),
+    );
   };
 
   const startNextEntry = async (outcome: SaveOutcome): Promise<void> => {

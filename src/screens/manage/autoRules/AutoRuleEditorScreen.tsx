@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Button} from '../../../components/Button';
@@ -12,6 +12,7 @@ import {useScreenForm} from '../../../components/form/useScreenForm';
 import {StackHeader} from '../../../components/Header';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
+import {getChangedFields} from '../../../domain/changedFields';
 import {OTHER_CATEGORY_IDS} from '../../../domain/builtInRecords';
 import {usePremiumGate} from '../../../hooks/usePremiumGate';
 import {useUndoToast} from '../../../hooks/useUndoToast';
@@ -36,6 +37,8 @@ import {
 import type {RootState} from '../../../store/types';
 import type {AutoRule} from '../../../types/records';
 import {AutoRuleFormFields} from './AutoRuleFormFields';
+
+const LINKED_KEYS = ['type', 'categoryId'] as const;
 
 function selectInitialValues(
   state: RootState,
@@ -87,6 +90,7 @@ export function AutoRuleEditorScreen({
   const rule = useAppSelector(selectAutoRules).find(
     ({id}) => id === route.params?.ruleId,
   );
+  const [originalRule] = useState(rule);
 
   const form = useScreenForm({
     schema: z.object({
@@ -96,8 +100,9 @@ export function AutoRuleEditorScreen({
     initialValues: selectInitialValues(store.getState(), rule),
     onSubmit: (typedFields): boolean => {
       const fields = {...form.values, ...typedFields};
-      if (rule) {
-        store.dispatch(updateAutoRule(rule, fields));
+      if (originalRule) {
+        const changes = getChangedFields(originalRule, fields, LINKED_KEYS);
+        store.dispatch(updateAutoRule(originalRule, changes));
         form.leave();
         return true;
       }
@@ -122,7 +127,7 @@ export function AutoRuleEditorScreen({
       header={
         <StackHeader
           leaveAction="close"
-          title={t(rule ? 'manage.rules.edit' : 'manage.rules.add')}>
+          title={t(originalRule ? 'manage.rules.edit' : 'manage.rules.add')}>
           {rule && (
             <IconButton
               icon="trash-can-outline"
@@ -148,7 +153,7 @@ export function AutoRuleEditorScreen({
           />
         </RowCard>
       )}
-      <AutoRuleFormFields form={form} isNewRule={!rule} />
+      <AutoRuleFormFields form={form} isNewRule={!originalRule} />
     </Screen>
   );
 }

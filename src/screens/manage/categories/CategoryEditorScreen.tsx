@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {
@@ -12,6 +12,7 @@ import type {Appearance} from '../../../components/pickers/AppearancePicker';
 import {Screen} from '../../../components/Screen';
 import {useFormat} from '../../../context/FormatContext';
 import {useOverlays} from '../../../context/OverlayContext';
+import {getChangedFields} from '../../../domain/changedFields';
 import {useUndoToast} from '../../../hooks/useUndoToast';
 import type {ScreenProps} from '../../../navigation/types';
 import {
@@ -40,6 +41,7 @@ export function CategoryEditorScreen({
   const {type, categoryId = '', parentId = ''} = route.params;
   const categoriesById = useAppSelector(selectCategoriesById);
   const category = categoriesById.get(categoryId);
+  const [original] = useState(category);
   const parent = categoriesById.get(category?.parentId ?? parentId);
   const {icon, color} = category ?? parent ?? DEFAULT_APPEARANCE;
   const budgetLabel = t('manage.budgets.monthly');
@@ -54,16 +56,13 @@ export function CategoryEditorScreen({
       budgetMonthly: category?.budgetMonthly ?? '',
     },
     onSubmit: ({name, appearance, budgetMonthly}) => {
-      if (category) {
-        // An unchanged built-in name stays null, so that it remains translated.
-        const storedName = name === getName(category) ? category.name : name;
-        store.dispatch(
-          saveRecords({
-            categories: [
-              {...category, ...appearance, name: storedName, budgetMonthly},
-            ],
-          }),
+      if (category && original) {
+        const changes = getChangedFields(
+          {...original, name: getName(original)},
+          {...appearance, name, budgetMonthly},
         );
+        // An unchanged built-in name stays null, so that it remains translated.
+        store.dispatch(saveRecords({categories: [{...category, ...changes}]}));
       } else {
         store.dispatch(
           addCategory({

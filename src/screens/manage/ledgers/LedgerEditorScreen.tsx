@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {useScreenForm} from '../../../components/form/useScreenForm';
@@ -7,6 +7,7 @@ import type {Appearance} from '../../../components/pickers/AppearancePicker';
 import {Screen} from '../../../components/Screen';
 import {useFormat} from '../../../context/FormatContext';
 import {useOverlays} from '../../../context/OverlayContext';
+import {getChangedFields} from '../../../domain/changedFields';
 import {usePremiumGate} from '../../../hooks/usePremiumGate';
 import {useUndoToast} from '../../../hooks/useUndoToast';
 import type {ScreenProps} from '../../../navigation/types';
@@ -40,6 +41,7 @@ export function LedgerEditorScreen({
   const ledger = useAppSelector(selectLedgersById).get(
     route.params?.ledgerId ?? '',
   );
+  const [original] = useState(ledger);
   const {icon, color} = ledger ?? DEFAULT_APPEARANCE;
 
   const form = useScreenForm({
@@ -49,14 +51,13 @@ export function LedgerEditorScreen({
       appearance: {icon, color},
     },
     onSubmit: ({name, appearance}): boolean => {
-      if (ledger) {
-        // An unchanged built-in name stays null, so that it remains translated.
-        const storedName = name === getName(ledger) ? ledger.name : name;
-        store.dispatch(
-          saveRecords({
-            ledgers: [{...ledger, ...appearance, name: storedName}],
-          }),
+      if (ledger && original) {
+        const changes = getChangedFields(
+          {...original, name: getName(original)},
+          {...appearance, name},
         );
+        // An unchanged built-in name stays null, so that it remains translated.
+        store.dispatch(saveRecords({ledgers: [{...ledger, ...changes}]}));
         form.leave();
         return true;
       }

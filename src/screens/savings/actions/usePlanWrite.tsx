@@ -6,11 +6,11 @@ import {useServices} from '../../../context/ServicesContext';
 import {formatAmount, MAX_AMOUNT} from '../../../domain/money';
 import {PlanError} from '../../../domain/plans/errors';
 import type {PlanProgress} from '../../../domain/plans/progress';
-import {useUndoToast} from '../../../hooks/useUndoToast';
+import {useUndo, useUndoToast} from '../../../hooks/useUndoToast';
 import {useAppStore} from '../../../store/hooks';
 import {selectPlanProgress} from '../../../store/plans/planSelectors';
 import {archivePlan} from '../../../store/plans/planThunks';
-import {saveRecords, type UndoBatch} from '../../../store/records/recordThunks';
+import type {UndoBatch} from '../../../store/records/recordThunks';
 import {waitUntilSaved} from '../../../store/storageThunks';
 import type {AppThunk} from '../../../store/types';
 import {Celebration} from './Celebration';
@@ -30,6 +30,7 @@ export function usePlanWrite(): PlanWrite {
   const {haptics} = useServices();
   const {showSheet, showToast} = useOverlays();
   const showUndoToast = useUndoToast();
+  const undo = useUndo();
 
   return useCallback<PlanWrite>(
     function writePlan(planId, thunk, message) {
@@ -52,9 +53,7 @@ export function usePlanWrite(): PlanWrite {
               onArchive={closeBefore(close, () =>
                 writePlan(planId, archivePlan(planId), archivedMessage),
               )}
-              onUndo={closeBefore(close, () =>
-                store.dispatch(saveRecords(undoBatch)),
-              )}
+              onUndo={closeBefore(close, () => undo(undoBatch))}
               onClose={close}
             />
           ),
@@ -90,6 +89,6 @@ export function usePlanWrite(): PlanWrite {
       }
       return true;
     },
-    [haptics, showSheet, showToast, showUndoToast, store, t],
+    [haptics, showSheet, showToast, showUndoToast, store, t, undo],
   );
 }
