@@ -82,7 +82,7 @@ it('adds no second rule when the edited one is deleted by a sync', async () => {
     isPremium: true,
     records: {autoRules: [rule]},
   });
-  await navigate('AutoRuleEditor', {ruleId: rule.id});
+  await openScreen('AutoRuleEditor', {ruleId: rule.id});
   await act(async () => store.dispatch(deleteAutoRule(rule)));
   await fillField('Amount', '7');
   await pressControl('Save');
@@ -93,7 +93,7 @@ it('adds no second rule when the edited one is deleted by a sync', async () => {
 
 it('keeps a name that a sync changes while the ledger editor is open', async () => {
   const {store} = await renderApp();
-  await navigate('LedgerEditor', {ledgerId: 'ledger.daily'});
+  await openScreen('LedgerEditor', {ledgerId: 'ledger.daily'});
   const ledgers = [{...BUILT_IN_LEDGERS[0], name: 'Home'}];
   await act(async () => store.dispatch(saveRecords({ledgers})));
   await pressControl('Save');
