@@ -6,6 +6,7 @@ import {
   createEntry,
 } from '../../factories';
 import type {Scene} from '../scene';
+import {openRoute, openTab, type Step} from '../steps';
 
 const LONG_NAME =
   'Joint savings account at the building society in Northampton';
@@ -75,22 +76,19 @@ const HIDDEN_ACCOUNT_RECORDS: RecordBatch = {
   ],
 };
 
-type Prepare = NonNullable<Scene['prepare']>;
+const openAssets = openTab('Assets');
 
-const openTab: Prepare = (_page, {navigate}) =>
-  navigate('Tabs', {screen: 'Assets'});
-
-function openAccount(accountId: string): Prepare {
-  return (_page, {navigate}) => navigate('AccountDetail', {accountId});
+function openAccount(accountId: string): Step {
+  return openRoute('AccountDetail', {accountId});
 }
 
 export const scenes: Scene[] = [
-  {name: 'tab', options: {sample: true}, prepare: openTab},
+  {name: 'tab', options: {sample: true}, prepare: openAssets},
   {
     name: 'tab-month-selected',
     options: {sample: true},
     async prepare(page, app) {
-      await openTab(page, app);
+      await openAssets(page, app);
       const name = app.t('assets.trend', {values: ''});
       await page.getByRole('img', {name}).click();
     },
@@ -100,16 +98,16 @@ export const scenes: Scene[] = [
     options: {sample: true},
     async prepare(page, app) {
       await app.setPreferences({hideBalances: true});
-      await openTab(page, app);
+      await openAssets(page, app);
     },
   },
-  {name: 'tab-empty', prepare: openTab},
-  {name: 'tab-largest', records: LARGEST_RECORDS, prepare: openTab},
+  {name: 'tab-empty', prepare: openAssets},
+  {name: 'tab-largest', records: LARGEST_RECORDS, prepare: openAssets},
   {
     name: 'tab-hidden-accounts',
     records: HIDDEN_ACCOUNT_RECORDS,
     async prepare(page, app) {
-      await openTab(page, app);
+      await openAssets(page, app);
       const name = app.t('assets.hiddenAccounts');
       await page.getByRole('button', {name}).click();
     },
@@ -172,8 +170,7 @@ export const scenes: Scene[] = [
   {
     name: 'account-edit',
     records: HISTORY_RECORDS,
-    prepare: (_page, {navigate}) =>
-      navigate('AccountEditor', {accountId: 'bank'}),
+    prepare: openRoute('AccountEditor', {accountId: 'bank'}),
   },
   {name: 'account-missing', prepare: openAccount('unknown')},
 ];

@@ -7,8 +7,8 @@ import {
   createLabel,
   createLedger,
 } from '../../factories';
-import type {PreviewDriver} from '../../support/PreviewDriver';
 import type {Scene} from '../scene';
+import {openRoute, openTab, type Step} from '../steps';
 
 const SAMPLE = {sample: true};
 const LONG_NAME = 'Grandmother’s eightieth birthday trip to the Scottish isles';
@@ -38,22 +38,20 @@ const EXTREME_RECORDS = {
   ],
 };
 
-async function openTab(_page: Page, app: PreviewDriver): Promise<void> {
-  await app.navigate('Tabs', {screen: 'Bookkeeping'});
-}
+const openBookkeeping = openTab('Bookkeeping');
 
-async function pressButton(page: Page, name: string): Promise<void> {
+async function pressExactButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', {name, exact: true}).click();
 }
 
 /** A scene that opens the editor, then runs `prepare`. */
-function createEditorScene(name: string, prepare?: Scene['prepare']): Scene {
+function createEditorScene(name: string, prepare?: Step): Scene {
   return {
     name,
     options: SAMPLE,
     async prepare(page, app) {
       await app.setPreferences({lastAccountId: 'visa'});
-      await openTab(page, app);
+      await openBookkeeping(page, app);
       await app.navigate('EntryEditor');
       await prepare?.(page, app);
     },
@@ -61,14 +59,14 @@ function createEditorScene(name: string, prepare?: Scene['prepare']): Scene {
 }
 
 export const scenes: Scene[] = [
-  {name: 'tab-empty', prepare: openTab},
-  {name: 'tab-days', options: SAMPLE, prepare: openTab},
+  {name: 'tab-empty', prepare: openBookkeeping},
+  {name: 'tab-days', options: SAMPLE, prepare: openBookkeeping},
   {
     name: 'tab-weeks',
     options: SAMPLE,
     async prepare(page, app) {
       await app.setPreferences({entryGrouping: 'week'});
-      await openTab(page, app);
+      await openBookkeeping(page, app);
     },
   },
   {
@@ -76,21 +74,21 @@ export const scenes: Scene[] = [
     options: SAMPLE,
     async prepare(page, app) {
       await app.setPreferences({bookkeepingView: 'calendar'});
-      await openTab(page, app);
+      await openBookkeeping(page, app);
     },
   },
   {
     name: 'tab-calendar-empty',
     async prepare(page, app) {
       await app.setPreferences({bookkeepingView: 'calendar'});
-      await openTab(page, app);
+      await openBookkeeping(page, app);
     },
   },
   {
     name: 'tab-ledgers',
     options: SAMPLE,
     async prepare(page, app) {
-      await openTab(page, app);
+      await openBookkeeping(page, app);
       const name = app.t('bookkeeping.ledgers.switch', {name: ''});
       await page.getByRole('button', {name}).click();
     },
@@ -99,7 +97,7 @@ export const scenes: Scene[] = [
     name: 'tab-swipe',
     options: SAMPLE,
     async prepare(page, app) {
-      await openTab(page, app);
+      await openBookkeeping(page, app);
       const row = page.getByText('Lunch with the team').first();
       await row.hover();
       const box = await row.boundingBox();
@@ -121,27 +119,27 @@ export const scenes: Scene[] = [
     records: EXTREME_RECORDS,
     async prepare(page, app) {
       await app.setPreferences({ledgerId: 'long'});
-      await openTab(page, app);
+      await openBookkeeping(page, app);
     },
   },
   createEditorScene('editor-expense', async (page, {t}) => {
     const point = t('common.keypad.point');
     for (const key of ['1', '2', point, '5', t('common.keypad.plus'), '6']) {
-      await pressButton(page, key);
+      await pressExactButton(page, key);
     }
   }),
   createEditorScene('editor-income-error', async (page, {t}) => {
     await page
       .getByRole('radio', {name: t('common.entryTypes.income')})
       .click();
-    await pressButton(page, t('common.actions.save'));
+    await pressExactButton(page, t('common.actions.save'));
   }),
   createEditorScene('editor-transfer-error', async (page, {t}) => {
     await page
       .getByRole('radio', {name: t('common.entryTypes.transfer')})
       .click();
-    await pressButton(page, '5');
-    await pressButton(page, t('common.actions.save'));
+    await pressExactButton(page, '5');
+    await pressExactButton(page, t('common.actions.save'));
   }),
   createEditorScene('editor-note', (page, {t}) =>
     page.getByRole('textbox', {name: t('common.fields.note')}).click(),
@@ -159,20 +157,20 @@ export const scenes: Scene[] = [
     await page.getByRole('searchbox').fill('Al');
   }),
   createEditorScene('editor-accounts', (page, {t}) =>
-    pressButton(page, `${t('common.fields.account')}, Visa`),
+    pressExactButton(page, `${t('common.fields.account')}, Visa`),
   ),
   createEditorScene('editor-added', async (page, {t}) => {
-    await pressButton(page, '9');
-    await pressButton(page, '0');
-    await pressButton(page, t('bookkeeping.editor.saveAndAddAnother'));
+    await pressExactButton(page, '9');
+    await pressExactButton(page, '0');
+    await pressExactButton(page, t('bookkeeping.editor.saveAndAddAnother'));
   }),
   {
     name: 'editor-extremes',
     records: EXTREME_RECORDS,
-    prepare: (_page, app) => app.navigate('EntryEditor', {entryId: 'largest'}),
+    prepare: openRoute('EntryEditor', {entryId: 'largest'}),
   },
   {
     name: 'deleted-entry',
-    prepare: (_page, app) => app.navigate('EntryEditor', {entryId: 'absent'}),
+    prepare: openRoute('EntryEditor', {entryId: 'absent'}),
   },
 ];

@@ -2,6 +2,7 @@ import type {RecordBatch} from '../../../src/types/records';
 import {createLoan} from '../../debtFactories';
 import {createDebt, createDebtPayment} from '../../factories';
 import type {Scene} from '../scene';
+import {openRoute, pressControl, runSteps, type Step} from '../steps';
 
 const LONG_NAME =
   'Northamptonshire Agricultural Machinery Finance Co-operative';
@@ -43,17 +44,15 @@ const LARGEST_RECORDS = createLoan(
   1,
 );
 
-type Prepare = NonNullable<Scene['prepare']>;
+const openList = openRoute('Debts');
 
-const openList: Prepare = (_page, {navigate}) => navigate('Debts');
+const openEndedList = runSteps(
+  openList,
+  pressControl(t => t('debts.tabs.ended'), 'radio'),
+);
 
-const openEndedList: Prepare = async (page, {t, navigate}) => {
-  await navigate('Debts');
-  await page.getByRole('radio', {name: t('debts.tabs.ended')}).click();
-};
-
-function openDebt(debtId: string): Prepare {
-  return (_page, {navigate}) => navigate('DebtDetail', {debtId});
+function openDebt(debtId: string): Step {
+  return openRoute('DebtDetail', {debtId});
 }
 
 export const scenes: Scene[] = [
@@ -129,13 +128,13 @@ export const scenes: Scene[] = [
       await page.getByRole('button', {name: t('common.actions.save')}).click();
     },
   },
-  {name: 'editor', prepare: (_page, {navigate}) => navigate('DebtEditor')},
+  {name: 'editor', prepare: openRoute('DebtEditor')},
   {
     name: 'editor-errors',
-    async prepare(page, {t, navigate}) {
-      await navigate('DebtEditor');
-      await page.getByRole('button', {name: t('common.actions.save')}).click();
-    },
+    prepare: runSteps(
+      openRoute('DebtEditor'),
+      pressControl(t => t('common.actions.save')),
+    ),
   },
   {
     name: 'editor-loan',

@@ -6,6 +6,7 @@ import {
   createLabel,
 } from '../../factories';
 import type {Scene} from '../scene';
+import {openRoute, pressControl, runSteps} from '../steps';
 
 const sample = {sample: true, premium: true};
 const monthlyFromApril = {
@@ -39,7 +40,7 @@ const autoRules = [
 ];
 
 export const scenes: Scene[] = [
-  {name: 'menu', prepare: (_page, {navigate}) => navigate('Manage')},
+  {name: 'menu', prepare: openRoute('Manage')},
   {
     name: 'ledgers',
     records: {
@@ -48,21 +49,21 @@ export const scenes: Scene[] = [
         deleted: true,
       })),
     },
-    prepare: (_page, {navigate}) => navigate('Ledgers'),
+    prepare: openRoute('Ledgers'),
   },
   {
     name: 'ledgers-reorder',
-    async prepare(page, {t, navigate}) {
-      await navigate('Ledgers');
-      await page.getByRole('button', {name: t('manage.reorder')}).click();
-    },
+    prepare: runSteps(
+      openRoute('Ledgers'),
+      pressControl(t => t('manage.reorder')),
+    ),
   },
   {
     name: 'ledger-invalid',
-    async prepare(page, {t, navigate}) {
-      await navigate('LedgerEditor');
-      await page.getByRole('button', {name: t('common.actions.save')}).click();
-    },
+    prepare: runSteps(
+      openRoute('LedgerEditor'),
+      pressControl(t => t('common.actions.save')),
+    ),
   },
   {
     name: 'ledger-last',
@@ -72,35 +73,32 @@ export const scenes: Scene[] = [
         deleted: true,
       })),
     },
-    async prepare(page, {t, navigate}) {
-      await navigate('LedgerEditor', {ledgerId: 'ledger.daily'});
-      await page.getByRole('button', {name: t('manage.ledgers.hide')}).click();
-    },
+    prepare: runSteps(
+      openRoute('LedgerEditor', {ledgerId: 'ledger.daily'}),
+      pressControl(t => t('manage.ledgers.hide')),
+    ),
   },
   {
     name: 'appearance',
-    async prepare(page, {t, navigate}) {
-      await navigate('LedgerEditor', {ledgerId: 'ledger.travel'});
-      await page
-        .getByRole('button', {name: t('common.fields.appearance')})
-        .click();
-    },
+    prepare: runSteps(
+      openRoute('LedgerEditor', {ledgerId: 'ledger.travel'}),
+      pressControl(t => t('common.fields.appearance')),
+    ),
   },
   {
     name: 'categories',
     options: sample,
-    prepare: (_page, {navigate}) => navigate('Categories'),
+    prepare: openRoute('Categories'),
   },
   {
     name: 'category-editor',
     options: sample,
-    prepare: (_page, {navigate}) =>
-      navigate('CategoryEditor', {
-        type: 'expense',
-        categoryId: 'category.expense.food',
-      }),
+    prepare: openRoute('CategoryEditor', {
+      type: 'expense',
+      categoryId: 'category.expense.food',
+    }),
   },
-  {name: 'labels-empty', prepare: (_page, {navigate}) => navigate('Labels')},
+  {name: 'labels-empty', prepare: openRoute('Labels')},
   {
     name: 'label-editor',
     options: sample,
@@ -110,11 +108,11 @@ export const scenes: Scene[] = [
       await page.getByRole('button', {name: 'Alex'}).click();
     },
   },
-  {name: 'budgets-empty', prepare: (_page, {navigate}) => navigate('Budgets')},
+  {name: 'budgets-empty', prepare: openRoute('Budgets')},
   {
     name: 'budgets',
     options: sample,
-    prepare: (_page, {navigate}) => navigate('Budgets'),
+    prepare: openRoute('Budgets'),
   },
   {
     name: 'budgets-largest',
@@ -128,7 +126,7 @@ export const scenes: Scene[] = [
       ],
       entries: [createEntry({categoryId: 'long', amount: '999999999.99'})],
     },
-    prepare: (_page, {navigate}) => navigate('Budgets'),
+    prepare: openRoute('Budgets'),
   },
   {
     name: 'budget-editor',
@@ -140,29 +138,28 @@ export const scenes: Scene[] = [
         .click();
     },
   },
-  {name: 'rules-empty', prepare: (_page, {navigate}) => navigate('AutoRules')},
+  {name: 'rules-empty', prepare: openRoute('AutoRules')},
   {
     name: 'rules',
     options: sample,
     records: {autoRules},
-    prepare: (_page, {navigate}) => navigate('AutoRules'),
+    prepare: openRoute('AutoRules'),
   },
   {
     name: 'rules-expired',
     records: {autoRules},
-    prepare: (_page, {navigate}) => navigate('AutoRules'),
+    prepare: openRoute('AutoRules'),
   },
   {
     name: 'rule-new',
     options: sample,
-    prepare: (_page, {navigate}) => navigate('AutoRuleEditor'),
+    prepare: openRoute('AutoRuleEditor'),
   },
   {
     name: 'rule-editor',
     options: sample,
     records: {autoRules},
-    prepare: (_page, {navigate}) =>
-      navigate('AutoRuleEditor', {ruleId: 'rent'}),
+    prepare: openRoute('AutoRuleEditor', {ruleId: 'rent'}),
   },
   {
     name: 'rule-date',

@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {times} from 'lodash-es';
 import {addDays} from '../../../src/domain/dates';
 import type {PlanMode, RecordBatch} from '../../../src/types/records';
@@ -7,48 +6,26 @@ import {
   createScheduledPlan,
   mergePlanRecords,
 } from '../../planFactories';
-import type {PreviewDriver} from '../../support/PreviewDriver';
 import type {Scene} from '../scene';
-
-type Step = (page: Page, app: PreviewDriver) => Promise<unknown>;
-type GetText = (t: PreviewDriver['t']) => string;
+import {
+  fillField,
+  type GetText,
+  openRoute,
+  pressControl,
+  runSteps,
+  type Step,
+} from '../steps';
 
 const TODAY = '2027-03-12';
 const sample = {sample: true};
 
-const pressControl =
-  (getName: GetText, role: 'button' | 'radio' = 'button'): Step =>
-  (page, {t}) =>
-    page
-      .getByRole(role, {name: getName(t), exact: true})
-      .last()
-      .click();
-const fillField =
-  (getLabel: GetText, text: string): Step =>
-  (page, {t}) =>
-    page
-      .getByRole('textbox', {name: getLabel(t)})
-      .last()
-      .fill(text);
-const openRoute =
-  (routeName: string, params?: object): Step =>
-  (_page, {navigate}) =>
-    navigate(routeName, params);
-const scrollTo =
+const scrollToText =
   (getText: GetText): Step =>
   (page, {t}) =>
     page
       .getByText(getText(t), {exact: true})
       .last()
       .evaluate(element => element.scrollIntoView());
-
-function runSteps(...steps: Step[]): Step {
-  return async (page, app) => {
-    for (const step of steps) {
-      await step(page, app);
-    }
-  };
-}
 
 function createEditorScene(
   name: string,
@@ -77,7 +54,7 @@ function createDetailScene(
 const fillGoal = (text: string): Step =>
   fillField(t => t('savings.editor.goal'), text);
 const submitPlan = pressControl(t => t('savings.createPlan'));
-const scrollToPreview = scrollTo(t => t('savings.editor.preview'));
+const scrollToPreview = scrollToText(t => t('savings.editor.preview'));
 const openSeriesForm = pressControl(t => t('savings.editor.fill'));
 const openMenu = pressControl(t => t('common.actions.more'));
 
@@ -250,11 +227,11 @@ export const scenes: Scene[] = [
     'grid',
     overdue,
     pressControl(t => t('savings.detail.grid'), 'radio'),
-    scrollTo(t => t('savings.streak')),
+    scrollToText(t => t('savings.streak')),
   ),
   createDetailScene('week52', week52),
   createDetailScene('twelve', twelve),
-  createDetailScene('ticked', random, page =>
+  createDetailScene('slot-done', random, page =>
     page.getByRole('checkbox', {checked: false}).first().click(),
   ),
   createDetailScene('not-started', flexible),

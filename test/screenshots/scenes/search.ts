@@ -1,11 +1,8 @@
 import type {Scene} from '../scene';
+import {type Step} from '../steps';
 
 /** A scene that opens Search on the sample data, types `query`, then runs `prepare`. */
-function createSearchScene(
-  name: string,
-  query: string,
-  prepare?: Scene['prepare'],
-): Scene {
+function createSearchScene(name: string, query: string, prepare?: Step): Scene {
   return {
     name,
     options: {sample: true},

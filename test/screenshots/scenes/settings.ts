@@ -1,15 +1,9 @@
-import type {Page} from '@playwright/test';
-import type {PreviewDriver} from '../../support/PreviewDriver';
 import type {Scene} from '../scene';
+import {type GetText, openTab} from '../steps';
 
-function openSettings(_page: Page, {navigate}: PreviewDriver): Promise<void> {
-  return navigate('Tabs', {screen: 'Settings'});
-}
+const openSettings = openTab('Settings');
 
-function createRowScene(
-  name: string,
-  getTitle: (t: PreviewDriver['t']) => string,
-): Scene {
+function createRowScene(name: string, getTitle: GetText): Scene {
   return {
     name,
     async prepare(page, app) {

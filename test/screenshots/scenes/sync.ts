@@ -8,6 +8,7 @@ import {
   signInPreview,
 } from '../../support/signInPreview';
 import type {Scene} from '../scene';
+import {openRoute, pressButton} from '../steps';
 
 declare global {
   interface Window {
@@ -89,10 +90,6 @@ async function signIn(
   });
 }
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', {name}).last().click();
-}
-
 async function signOut(page: Page, app: PreviewDriver): Promise<void> {
   await signIn(page, app);
   await pressButton(page, app.t('sync.signOut.action'));
@@ -124,14 +121,14 @@ function createVerificationScene(name: string, outcome: Outcome): Scene {
 function createSyncScene(
   name: string,
   outcome: Outcome,
-  openRoute = 'Sync',
+  routeName = 'Sync',
 ): Scene {
   return {
     name,
     options: premium,
     async prepare(page, app) {
       await signIn(page, app);
-      await app.navigate(openRoute);
+      await app.navigate(routeName);
       await failRequests(page, '/sync/|/auth/refresh', outcome);
       await app.saveRecords({
         entries: [createEntry(), createEntry(), createEntry()],
@@ -219,7 +216,7 @@ export const scenes: Scene[] = [
       await app.navigate('Sync');
     },
   },
-  {name: 'intro', prepare: (_page, {navigate}) => navigate('Sync')},
+  {name: 'intro', prepare: openRoute('Sync')},
   {name: 'signed-out', options: premium, prepare: signOut},
   {name: 'status-synced', options: premium, prepare: signIn},
   {name: 'status-premium-required', prepare: signIn},
