@@ -22,10 +22,6 @@ export const assets = {
       'Add your cash, bank accounts and cards to see your net worth and how it grows.',
     debts: 'Track a debt',
   },
-  missing: {
-    title: 'This is no longer here',
-    message: 'It has been removed from this phone.',
-  },
   keepHiddenAmount: 'Balances are hidden. Leave this empty to keep the amount.',
   editor: {
     newTitle: 'New account',

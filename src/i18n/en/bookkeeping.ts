@@ -48,8 +48,6 @@ export const bookkeeping = {
     saveAndAddAnother: 'Save and add another',
     saved: 'Saved to {{ledger}} · {{date}}',
     savedAmount: '✓ Saved {{amount}}',
-    missingTitle: 'This entry was deleted',
-    missingMessage: 'It may have been deleted on another phone.',
   },
   search: {
     placeholder: 'Search entries',

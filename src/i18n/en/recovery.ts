@@ -18,6 +18,10 @@ export const recovery = {
     'Your latest changes are not saved yet. Free up storage and keep Tallyjar open.',
   eraseFailed:
     'The data could not be erased. Restart your phone and try again.',
+  missingRecord: {
+    title: 'This is no longer here',
+    message: 'It was deleted, perhaps on another phone.',
+  },
   crashTitle: 'Something went wrong',
   crashMessage: 'Everything you saved is still here. Restart to carry on.',
   restart: 'Restart',

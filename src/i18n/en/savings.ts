@@ -130,8 +130,6 @@ export const savings = {
     nextPage: 'Later deposits',
     history: 'History',
     noHistory: 'Every deposit you add is listed here.',
-    missingTitle: 'This plan is no longer here',
-    missingMessage: 'It was deleted, perhaps on another phone.',
   },
   slotStates: {
     done: 'Done',

@@ -23,10 +23,6 @@ export const assets: Translations['assets'] = {
     message: '添加现金、银行账户和信用卡，就能看到净资产和它的变化。',
     debts: '记一笔债务',
   },
-  missing: {
-    title: '内容已不存在',
-    message: '它已从这部手机上移除。',
-  },
   keepHiddenAmount: '金额已隐藏。留空则保持原金额。',
   editor: {
     newTitle: '新建账户',

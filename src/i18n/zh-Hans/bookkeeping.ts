@@ -50,8 +50,6 @@ export const bookkeeping: Translations['bookkeeping'] = {
     saveAndAddAnother: '保存再记',
     saved: '已记入“{{ledger}}” · {{date}}',
     savedAmount: '✓ 已保存 {{amount}}',
-    missingTitle: '这笔账目已被删除',
-    missingMessage: '它可能已在另一部手机上被删除。',
   },
   search: {
     placeholder: '搜索账目',

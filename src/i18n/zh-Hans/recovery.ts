@@ -16,6 +16,10 @@ export const recovery: Translations['recovery'] = {
   resetConfirm: '抹掉',
   writeFailed: '最近的修改还没有保存。请清理存储空间，并保持 Tallyjar 打开。',
   eraseFailed: '未能抹掉数据。请重启手机后再试。',
+  missingRecord: {
+    title: '内容已不存在',
+    message: '它已被删除，可能是在另一部手机上操作的。',
+  },
   crashTitle: '出了点问题',
   crashMessage: '已保存的内容都还在，重新启动即可继续。',
   restart: '重新启动',

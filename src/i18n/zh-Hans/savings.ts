@@ -99,8 +99,6 @@ export const savings: Translations['savings'] = {
     nextPage: '下一页',
     history: '存入记录',
     noHistory: '你存的每一笔都会列在这里。',
-    missingTitle: '这个计划已不在这里',
-    missingMessage: '它已被删除，可能是在另一部手机上操作的。',
   },
   slotStates: {
     done: '已存',

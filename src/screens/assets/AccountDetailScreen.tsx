@@ -21,7 +21,7 @@ import type {Account} from '../../types/records';
 import {AccountHistoryList} from './AccountHistoryList';
 import {describeAccount} from './AccountRow';
 import {BalanceVisibilityButton} from './BalanceVisibilityButton';
-import {MissingRecordScreen} from './MissingRecordScreen';
+import {MissingRecordScreen} from '../../components/MissingRecordScreen';
 import {useAccountActions} from './useAccountActions';
 
 function AccountDetail({account}: {account: Account}): ReactElement {

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Button} from '../../components/Button';
 import {RowCard} from '../../components/Card';
 import {SwitchRow} from '../../components/ChoiceRow';
+import {EditorScreen} from '../../components/form/EditorScreen';
 import {
   createNameSchema,
   createOptionalSchema,
@@ -11,8 +11,6 @@ import {
 } from '../../components/form/fieldSchemas';
 import {TextField} from '../../components/form/TextField';
 import {useScreenForm} from '../../components/form/useScreenForm';
-import {StackHeader} from '../../components/Header';
-import {Screen} from '../../components/Screen';
 import {getChangedFields} from '../../domain/changedFields';
 import {ZERO_AMOUNT} from '../../domain/money';
 import {MAX_NAME_LENGTH} from '../../domain/text';
@@ -72,16 +70,9 @@ export function AccountEditorScreen({
   const {kind, includeInNet} = form.values;
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          leaveAction="close"
-          title={t(`assets.editor.${account ? 'editTitle' : 'newTitle'}`)}
-        />
-      }
-      footer={
-        <Button label={t('common.actions.save')} onPress={form.submit} />
-      }>
+    <EditorScreen
+      title={t(`assets.editor.${account ? 'editTitle' : 'newTitle'}`)}
+      onSave={form.submit}>
       <AccountKindPicker
         value={kind}
         onChange={nextKind =>
@@ -113,6 +104,6 @@ export function AccountEditorScreen({
           onChange={form.getFieldProps('includeInNet').onChange}
         />
       </RowCard>
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -11,7 +11,7 @@ import {useAppSelector} from '../../store/hooks';
 import type {Account} from '../../types/records';
 import {BalanceText} from './BalanceText';
 import {HistoryRow} from './HistoryRow';
-import {SectionedList} from './SectionedList';
+import {SectionedList} from '../../components/SectionedList';
 
 const FIRST_PAGE_SIZE = 100;
 

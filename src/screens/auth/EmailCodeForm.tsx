@@ -16,7 +16,7 @@ import {layout} from '../../theme/layout';
 import type {SignInResponse} from '../../types/api/types.gen';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
-import {StatusHeading} from './StatusHeading';
+import {StatusHeading} from '../../components/StatusHeading';
 
 // In a shorter window, the tile would push the field under the keyboard.
 const MIN_HEIGHT_FOR_TILE = 700;

@@ -8,7 +8,7 @@ import {eraseAndSignIn} from '../../store/auth/authThunks';
 import {useAppSelector} from '../../store/hooks';
 import {selectDataOwner} from '../../store/sync/syncSelectors';
 import type {SignInResponse} from '../../types/api/types.gen';
-import {StatusHeading} from './StatusHeading';
+import {StatusHeading} from '../../components/StatusHeading';
 import {useRequest} from './useRequest';
 
 /** The choice between keeping the owner's data and signing in with `credentials`. */

@@ -7,7 +7,7 @@ import {Text} from '../../components/Text';
 import {useAppSelector} from '../../store/hooks';
 import type {SyncStatus} from '../../store/sync/syncSelectors';
 import {layout} from '../../theme/layout';
-import {StatusHeading} from './StatusHeading';
+import {StatusHeading} from '../../components/StatusHeading';
 
 type AccountStatus = Exclude<SyncStatus, 'signedOut'>;
 

@@ -1,8 +1,5 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {StackHeader} from '../../components/Header';
-import {Screen} from '../../components/Screen';
+import {MissingRecordScreen} from '../../components/MissingRecordScreen';
 import {useServices} from '../../context/ServicesContext';
 import {combineDateAndTime, getTime, toLocalDateTime} from '../../domain/dates';
 import type {ScreenProps} from '../../navigation/types';
@@ -16,11 +13,9 @@ import {
 } from './editor/entryForm';
 
 export function EntryEditorScreen({
-  navigation,
   route,
 }: ScreenProps<'EntryEditor'>): ReactElement {
   const {entryId, date, accountId} = route.params ?? {};
-  const {t} = useTranslation();
   const {clock} = useServices();
   const store = useAppStore();
   const dispatch = useAppDispatch();
@@ -42,16 +37,7 @@ export function EntryEditorScreen({
   });
 
   if (entryId && !storedEntry) {
-    return (
-      <Screen header={<StackHeader leaveAction="close" title={null} />}>
-        <EmptyState
-          icon="trash-can-outline"
-          title={t('bookkeeping.editor.missingTitle')}
-          message={t('bookkeeping.editor.missingMessage')}
-          action={{label: t('common.actions.back'), onPress: navigation.goBack}}
-        />
-      </Screen>
-    );
+    return <MissingRecordScreen />;
   }
   return (
     <EntryEditor initialValues={initialValues} storedEntry={storedEntry} />

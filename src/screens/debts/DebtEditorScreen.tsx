@@ -1,11 +1,9 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
+import {EditorScreen} from '../../components/form/EditorScreen';
 import {DateField} from '../../components/form/PickerField';
 import {AmountField, TextField} from '../../components/form/TextField';
 import {useScreenForm} from '../../components/form/useScreenForm';
-import {StackHeader} from '../../components/Header';
-import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {getChangedFields} from '../../domain/changedFields';
 import {getDate} from '../../domain/dates';
@@ -87,16 +85,9 @@ export function DebtEditorScreen({
   const KindFields = kind === 'instalment' ? LoanFields : SimpleDebtFields;
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          leaveAction="close"
-          title={t(`debts.editor.${existing ? 'editTitle' : 'newTitle'}`)}
-        />
-      }
-      footer={
-        <Button label={t('common.actions.save')} onPress={form.submit} />
-      }>
+    <EditorScreen
+      title={t(`debts.editor.${existing ? 'editTitle' : 'newTitle'}`)}
+      onSave={form.submit}>
       {/* Another kind would reverse or orphan the payments. */}
       {!existing?.payments.length && (
         <SegmentedControl
@@ -126,6 +117,6 @@ export function DebtEditorScreen({
         maxLength={MAX_NOTE_LENGTH}
         {...form.getFieldProps('note')}
       />
-    </Screen>
+    </EditorScreen>
   );
 }

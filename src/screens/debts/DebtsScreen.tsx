@@ -24,7 +24,7 @@ import {
 } from '../../store/debts/debtSelectors';
 import {useAppSelector} from '../../store/hooks';
 import {BalanceVisibilityButton} from '../assets/BalanceVisibilityButton';
-import {SectionedList} from '../assets/SectionedList';
+import {SectionedList} from '../../components/SectionedList';
 import {EndedDebtRow} from './EndedDebtRow';
 import {OpenDebtRow} from './OpenDebtRow';
 

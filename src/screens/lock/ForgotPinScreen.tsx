@@ -12,7 +12,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {removePin, unlockApp} from '../../store/lock/lockThunks';
 import {selectDataOwner} from '../../store/sync/syncSelectors';
 import {EmailCodeForm} from '../auth/EmailCodeForm';
-import {StatusHeading} from '../auth/StatusHeading';
+import {StatusHeading} from '../../components/StatusHeading';
 
 export function ForgotPinScreen({onLeave}: {onLeave(): void}): ReactElement {
   const {t} = useTranslation();

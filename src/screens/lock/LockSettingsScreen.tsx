@@ -16,7 +16,7 @@ import {
   selectDataOwner,
   selectSignedInUser,
 } from '../../store/sync/syncSelectors';
-import {StatusHeading} from '../auth/StatusHeading';
+import {StatusHeading} from '../../components/StatusHeading';
 import {BIOMETRY_ICONS, useBiometryKind} from './useBiometryKind';
 
 export function LockSettingsScreen({

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, RowCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {StackHeader} from '../../components/Header';
+import {getRecordTile} from '../../components/recordTiles';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {Stat} from '../../components/Stat';
@@ -46,7 +47,7 @@ function ArchivedPlanRow({progress}: {progress: PlanProgress}): ReactElement {
       <Row
         {...getAccessibilityActionProps(actions)}
         hasChevron
-        tile={{icon: plan.icon, color: plan.color}}
+        tile={getRecordTile(plan)}
         title={plan.name}
         subtitle={`${formatMoney(savedAmount)} · ${paceLabel?.text}`}
         onPress={() => navigation.navigate('PlanDetail', {planId: plan.id})}

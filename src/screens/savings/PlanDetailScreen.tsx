@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StackHeader} from '../../components/Header';
+import {MissingRecordScreen} from '../../components/MissingRecordScreen';
 import {Screen} from '../../components/Screen';
 import {isScheduledMode} from '../../domain/plans/modes';
 import type {ScreenProps} from '../../navigation/types';
@@ -11,7 +12,6 @@ import {OverdueNotice} from './detail/OverdueNotice';
 import {PlanMenuButton} from './detail/PlanMenuButton';
 import {PlanSummary} from './detail/PlanSummary';
 import {ScheduleCard} from './detail/ScheduleCard';
-import {MissingPlanScreen} from './MissingPlanScreen';
 
 export function PlanDetailScreen({
   route,
@@ -20,7 +20,7 @@ export function PlanDetailScreen({
     selectPlanProgress(state, route.params.planId),
   );
   if (!progress) {
-    return <MissingPlanScreen />;
+    return <MissingRecordScreen />;
   }
   const isScheduled = isScheduledMode(progress.plan.mode);
   return (

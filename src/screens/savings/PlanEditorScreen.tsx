@@ -3,6 +3,7 @@ import {isEmpty} from 'lodash-es';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useScreenForm} from '../../components/form/useScreenForm';
+import {MissingRecordScreen} from '../../components/MissingRecordScreen';
 import {Notice} from '../../components/Notice';
 import {getChangedFields} from '../../domain/changedFields';
 import {isScheduleLocked, type PlanProgress} from '../../domain/plans/progress';
@@ -29,7 +30,6 @@ import {
   getPlanValues,
   type PlanFormValues,
 } from './editor/planFormValues';
-import {MissingPlanScreen} from './MissingPlanScreen';
 
 const CREATION_ROUTE_NAMES = ['PlanModePicker', 'PlanEditor'];
 
@@ -138,6 +138,6 @@ export function PlanEditorScreen({
   return progress ? (
     <StoredPlanEditor key={params.planId} progress={progress} />
   ) : (
-    <MissingPlanScreen />
+    <MissingRecordScreen />
   );
 }

@@ -269,7 +269,7 @@ describe('plan detail', () => {
   it('says so when its plan is deleted elsewhere', async () => {
     const {store} = await openPlan(createFixedPlan());
     await act(async () => store.dispatch(deletePlan('plan')));
-    expect(screen.getByText('This plan is no longer here')).toBeOnTheScreen();
+    expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
   });
 
   it('prefills the keypad of a free plan with the last amount', async () => {

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {CategoryTypeControl} from '../../components/CategoryTypeControl';
 import {EmptyState} from '../../components/EmptyState';
-import {SegmentedControl} from '../../components/SegmentedControl';
 import {StatRow} from '../../components/Stat';
 import {useFormat} from '../../context/FormatContext';
 import type {Measure} from '../../domain/statistics/entryStatistics';
@@ -16,8 +16,6 @@ import {EntryBreakdown} from './EntryBreakdown';
 import {MEASURE_LABEL_KEYS} from './measureLabels';
 import {TrendCard} from './TrendCard';
 import {useEntryList} from './useEntryList';
-
-const CATEGORY_TYPES = ['expense', 'income'] as const;
 
 function BalanceParts({scope}: {scope: PeriodScope}): ReactElement {
   const {t} = useTranslation();
@@ -89,11 +87,7 @@ export function BookkeepingStatistics({
       {trend.total.count > 0 && (
         <>
           {measure === 'balance' && (
-            <SegmentedControl<CategoryType>
-              segments={CATEGORY_TYPES.map(value => ({
-                value,
-                label: t(MEASURE_LABEL_KEYS[value]),
-              }))}
+            <CategoryTypeControl
               value={balanceSide}
               onChange={setBalanceSide}
             />

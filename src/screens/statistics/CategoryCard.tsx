@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getRecordTile} from '../../components/recordTiles';
-import {useFormat} from '../../context/FormatContext';
+import {useRecordNames} from '../../hooks/useRecordNames';
 import {useAppSelector, useAppStore} from '../../store/hooks';
 import {selectCategoriesById} from '../../store/records/catalogSelectors';
 import {
@@ -27,7 +27,7 @@ export function CategoryCard({
   parentId,
 }: CategoryCardProps): ReactElement {
   const {t} = useTranslation();
-  const {getName} = useFormat();
+  const {getCategoryName} = useRecordNames();
   const navigation = useNavigation();
   const store = useAppStore();
   const openEntries = useEntryList(scope);
@@ -36,10 +36,6 @@ export function CategoryCard({
     selectCategoryShares(state, scope, type, parentId),
   );
 
-  const getCategoryName = (categoryId: string): string => {
-    const category = categoriesById.get(categoryId);
-    return category ? getName(category) : t('common.uncategorized');
-  };
   const hasSubcategoryEntries = (categoryId: string): boolean =>
     selectCategoryShares(store.getState(), scope, type, categoryId).some(
       ({key}) => key !== categoryId,

@@ -9,12 +9,10 @@ import {Screen} from '../../components/Screen';
 import {Stat} from '../../components/Stat';
 import {useFormat} from '../../context/FormatContext';
 import {addSubtotals} from '../../domain/statistics/subtotals';
+import {useRecordNames} from '../../hooks/useRecordNames';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
-import {
-  selectCategoriesById,
-  selectLedgersById,
-} from '../../store/records/catalogSelectors';
+import {selectCategoriesById} from '../../store/records/catalogSelectors';
 import {selectCategoryShares} from '../../store/statistics/entryStatisticsSelectors';
 import {CategoryCard} from './CategoryCard';
 import {useEntryList} from './useEntryList';
@@ -25,18 +23,20 @@ export function CategoryStatisticsScreen({
 }: ScreenProps<'CategoryStatistics'>): ReactElement {
   const {categoryId, type, scope} = route.params;
   const {t} = useTranslation();
-  const {getName, formatMoney} = useFormat();
+  const {formatMoney} = useFormat();
+  const {getCategoryName, getLedgerName} = useRecordNames();
   const {periodTitle} = usePeriodFormat(scope.range);
   const openEntries = useEntryList(scope);
   const category = useAppSelector(selectCategoriesById).get(categoryId);
-  const ledger = useAppSelector(selectLedgersById).get(scope.ledgerId ?? '');
   const total = addSubtotals(
     useAppSelector(state =>
       selectCategoryShares(state, scope, type, categoryId),
     ),
   );
-  const title = category ? getName(category) : t('common.uncategorized');
-  const ledgerName = ledger ? getName(ledger) : t('common.allLedgers');
+  const title = getCategoryName(categoryId);
+  const ledgerName = scope.ledgerId
+    ? getLedgerName(scope.ledgerId)
+    : t('common.allLedgers');
 
   return (
     <Screen header={<StackHeader title={title} />}>

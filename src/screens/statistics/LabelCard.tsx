@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {LabelKindControl} from '../../components/LabelKindControl';
 import {Notice} from '../../components/Notice';
 import {LABEL_TILES} from '../../components/recordTiles';
-import {SegmentedControl} from '../../components/SegmentedControl';
 import {NO_LABEL_KEY} from '../../domain/statistics/entryStatistics';
 import {useAppSelector} from '../../store/hooks';
 import {selectLabelsById} from '../../store/records/catalogSelectors';
@@ -14,8 +14,6 @@ import type {CategoryType, LabelKind} from '../../types/records';
 import {type ShareAppearance, ShareBreakdown} from './ShareBreakdown';
 import {TitledCard} from './TitledCard';
 import {useEntryList} from './useEntryList';
-
-const LABEL_KINDS = Object.keys(LABEL_TILES) as LabelKind[];
 
 export function LabelCard({
   scope,
@@ -41,15 +39,7 @@ export function LabelCard({
 
   return (
     <TitledCard title={t('statistics.labels')}>
-      <SegmentedControl<LabelKind>
-        isDense
-        segments={LABEL_KINDS.map(value => ({
-          value,
-          label: t(`common.labelKinds.${value}`),
-        }))}
-        value={kind}
-        onChange={setKind}
-      />
+      <LabelKindControl isDense value={kind} onChange={setKind} />
       {shares.some(({key}) => key !== NO_LABEL_KEY) ? (
         <ShareBreakdown
           title={t(`common.labelKinds.${kind}`)}

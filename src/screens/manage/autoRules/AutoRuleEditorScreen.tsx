@@ -1,17 +1,16 @@
+import {pick} from 'lodash-es';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Button} from '../../../components/Button';
 import {RowCard} from '../../../components/Card';
 import {SwitchRow} from '../../../components/ChoiceRow';
+import {EditorScreen} from '../../../components/form/EditorScreen';
 import {
   createAmountSchema,
   noteSchema,
 } from '../../../components/form/fieldSchemas';
 import {useScreenForm} from '../../../components/form/useScreenForm';
-import {StackHeader} from '../../../components/Header';
 import {IconButton} from '../../../components/IconButton';
-import {Screen} from '../../../components/Screen';
 import {getChangedFields} from '../../../domain/changedFields';
 import {OTHER_CATEGORY_IDS} from '../../../domain/builtInRecords';
 import {usePremiumGate} from '../../../hooks/usePremiumGate';
@@ -45,26 +44,16 @@ function selectInitialValues(
   rule: AutoRule | undefined,
 ): AutoRuleFields {
   if (rule) {
-    const {
-      type,
-      amount,
-      categoryId,
-      accountId,
-      ledgerId,
-      repeat,
-      anchorDate,
-      note,
-    } = rule;
-    return {
-      type,
-      amount,
-      categoryId,
-      accountId,
-      ledgerId,
-      repeat,
-      anchorDate,
-      note,
-    };
+    return pick(rule, [
+      'type',
+      'amount',
+      'categoryId',
+      'accountId',
+      'ledgerId',
+      'repeat',
+      'anchorDate',
+      'note',
+    ]);
   }
   return {
     type: 'expense',
@@ -123,23 +112,18 @@ export function AutoRuleEditorScreen({
   };
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          leaveAction="close"
-          title={t(originalRule ? 'manage.rules.edit' : 'manage.rules.add')}>
-          {rule && (
-            <IconButton
-              icon="trash-can-outline"
-              label={t('manage.rules.delete')}
-              onPress={() => deleteRule(rule)}
-            />
-          )}
-        </StackHeader>
+    <EditorScreen
+      title={t(originalRule ? 'manage.rules.edit' : 'manage.rules.add')}
+      headerAction={
+        rule && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('manage.rules.delete')}
+            onPress={() => deleteRule(rule)}
+          />
+        )
       }
-      footer={
-        <Button label={t('common.actions.save')} onPress={form.submit} />
-      }>
+      onSave={form.submit}>
       {rule && (
         <RowCard>
           <SwitchRow
@@ -154,6 +138,6 @@ export function AutoRuleEditorScreen({
         </RowCard>
       )}
       <AutoRuleFormFields form={form} isNewRule={!originalRule} />
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -10,11 +10,11 @@ import {MAX_NOTE_LENGTH} from '../../../domain/text';
 import type {AutoRuleFields} from '../../../store/autoRules/autoRuleThunks';
 import {selectToday} from '../../../store/clockSlice';
 import {useAppSelector} from '../../../store/hooks';
-import type {CategoryType, RepeatInterval} from '../../../types/records';
-import {CategoryTypeControl} from '../categories/CategoryTypeControl';
+import {zRepeatInterval} from '../../../types/api/zod.gen';
+import type {CategoryType} from '../../../types/records';
+import {CategoryTypeControl} from '../../../components/CategoryTypeControl';
 import {NextDatesCard} from './NextDatesCard';
 
-const REPEAT_INTERVALS: RepeatInterval[] = ['daily', 'weekly', 'monthly'];
 // Limits how many past entries a mistyped year can create.
 const MAX_BACKFILL_MONTHS = 60;
 
@@ -56,7 +56,7 @@ export function AutoRuleFormFields({
         {...getFieldProps('categoryId')}
       />
       <SegmentedControl
-        segments={REPEAT_INTERVALS.map(value => ({
+        segments={zRepeatInterval.options.map(value => ({
           value,
           label: t(`manage.rules.intervals.${value}`),
         }))}

@@ -6,6 +6,7 @@ import {Row} from '../../../components/Row';
 import {useFormat} from '../../../context/FormatContext';
 import {listNextDates} from '../../../domain/autoRules';
 import {getSignedAmount} from '../../../domain/entries';
+import {useRecordNames} from '../../../hooks/useRecordNames';
 import {selectLatestDueDates} from '../../../store/autoRules/autoRuleSelectors';
 import {useAppSelector} from '../../../store/hooks';
 import {selectCategoriesById} from '../../../store/records/catalogSelectors';
@@ -23,7 +24,8 @@ export function AutoRuleRow({
   onPress,
 }: AutoRuleRowProps): ReactElement {
   const {t} = useTranslation();
-  const {getName, formatRelativeDate} = useFormat();
+  const {formatRelativeDate} = useFormat();
+  const {getCategoryName} = useRecordNames();
   const category = useAppSelector(selectCategoriesById).get(rule.categoryId);
   const [nextDate] = listNextDates(
     rule,
@@ -37,9 +39,7 @@ export function AutoRuleRow({
   return (
     <Row
       tile={getRecordTile(category)}
-      title={
-        rule.note || (category ? getName(category) : t('common.uncategorized'))
-      }
+      title={rule.note || getCategoryName(rule.categoryId)}
       subtitle={`${t(`manage.rules.intervals.${rule.repeat}`)} · ${status}`}
       amount={
         <AmountText

@@ -6,7 +6,7 @@ import {Screen} from '../../../components/Screen';
 import type {ScreenProps} from '../../../navigation/types';
 import {ReorderToggle} from '../ReorderableRows';
 import {CategoryRows} from './CategoryRows';
-import {CategoryTypeControl} from './CategoryTypeControl';
+import {CategoryTypeControl} from '../../../components/CategoryTypeControl';
 
 export function CategoriesScreen({
   route,

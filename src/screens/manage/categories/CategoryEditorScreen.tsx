@@ -1,15 +1,14 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {EditorScreen} from '../../../components/form/EditorScreen';
 import {
   createAmountSchema,
   createOptionalSchema,
 } from '../../../components/form/fieldSchemas';
 import {AmountField} from '../../../components/form/TextField';
 import {useScreenForm} from '../../../components/form/useScreenForm';
-import {StackHeader} from '../../../components/Header';
 import type {Appearance} from '../../../components/pickers/AppearancePicker';
-import {Screen} from '../../../components/Screen';
 import {useFormat} from '../../../context/FormatContext';
 import {useOverlays} from '../../../context/OverlayContext';
 import {getChangedFields} from '../../../domain/changedFields';
@@ -78,7 +77,7 @@ export function CategoryEditorScreen({
     },
   });
 
-  const hide = (target: Category): void => {
+  const hideWithUndo = (target: Category): void => {
     if (selectIsLastCategory(store.getState(), target)) {
       showDialog({
         title: t('manage.categories.lastTitle'),
@@ -96,18 +95,9 @@ export function CategoryEditorScreen({
   };
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          leaveAction="close"
-          title={t(
-            category ? 'manage.categories.edit' : 'manage.categories.add',
-          )}
-        />
-      }
-      footer={
-        <Button label={t('common.actions.save')} onPress={form.submit} />
-      }>
+    <EditorScreen
+      title={t(category ? 'manage.categories.edit' : 'manage.categories.add')}
+      onSave={form.submit}>
       <IdentityFields
         name={form.getFieldProps('name')}
         appearance={form.getFieldProps('appearance')}
@@ -126,9 +116,9 @@ export function CategoryEditorScreen({
           variant="dangerText"
           icon="eye-off-outline"
           label={t('manage.categories.hide')}
-          onPress={() => hide(category)}
+          onPress={() => hideWithUndo(category)}
         />
       )}
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -37,7 +37,7 @@ export function LabelForm({kind, label, onDone}: LabelFormProps): ReactElement {
       onDone();
     },
   });
-  const hide = ({id, name}: Label): void => {
+  const hideWithUndo = ({id, name}: Label): void => {
     onDone();
     showUndoToast(
       t('manage.hiddenToast', {name}),
@@ -59,7 +59,7 @@ export function LabelForm({kind, label, onDone}: LabelFormProps): ReactElement {
           variant="dangerText"
           icon="eye-off-outline"
           label={t('manage.labels.hide')}
-          onPress={() => hide(label)}
+          onPress={() => hideWithUndo(label)}
         />
       )}
     </>

@@ -5,10 +5,10 @@ import {Button} from '../../../components/Button';
 import {RowCard} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {StackHeader} from '../../../components/Header';
+import {LabelKindControl} from '../../../components/LabelKindControl';
 import {LABEL_TILES} from '../../../components/recordTiles';
 import {Row} from '../../../components/Row';
 import {Screen} from '../../../components/Screen';
-import {SegmentedControl} from '../../../components/SegmentedControl';
 import {useOverlays} from '../../../context/OverlayContext';
 import {updateLabel} from '../../../store/catalog/labelThunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
@@ -19,8 +19,6 @@ import {
 import type {Label, LabelKind} from '../../../types/records';
 import {HiddenRows} from '../HiddenRows';
 import {LabelForm} from './LabelForm';
-
-const LABEL_KINDS: LabelKind[] = ['member', 'merchant', 'project'];
 
 export function LabelsScreen(): ReactElement {
   const {t} = useTranslation();
@@ -47,14 +45,7 @@ export function LabelsScreen(): ReactElement {
       footer={
         <Button icon="plus" label={t('manage.labels.add')} onPress={showForm} />
       }>
-      <SegmentedControl<LabelKind>
-        segments={LABEL_KINDS.map(value => ({
-          value,
-          label: t(`common.labelKinds.${value}`),
-        }))}
-        value={kind}
-        onChange={setKind}
-      />
+      <LabelKindControl value={kind} onChange={setKind} />
       {labels.length === 0 ? (
         <EmptyState
           icon="tag-outline"

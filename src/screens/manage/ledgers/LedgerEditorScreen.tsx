@@ -1,10 +1,9 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {EditorScreen} from '../../../components/form/EditorScreen';
 import {useScreenForm} from '../../../components/form/useScreenForm';
-import {StackHeader} from '../../../components/Header';
 import type {Appearance} from '../../../components/pickers/AppearancePicker';
-import {Screen} from '../../../components/Screen';
 import {useFormat} from '../../../context/FormatContext';
 import {useOverlays} from '../../../context/OverlayContext';
 import {getChangedFields} from '../../../domain/changedFields';
@@ -71,7 +70,7 @@ export function LedgerEditorScreen({
     },
   });
 
-  const hide = (target: Ledger): void => {
+  const hideWithUndo = (target: Ledger): void => {
     if (selectIsLastLedger(store.getState(), target.id)) {
       showDialog({
         title: t('manage.ledgers.lastTitle'),
@@ -89,16 +88,9 @@ export function LedgerEditorScreen({
   };
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          leaveAction="close"
-          title={t(ledger ? 'manage.ledgers.edit' : 'manage.ledgers.add')}
-        />
-      }
-      footer={
-        <Button label={t('common.actions.save')} onPress={form.submit} />
-      }>
+    <EditorScreen
+      title={t(ledger ? 'manage.ledgers.edit' : 'manage.ledgers.add')}
+      onSave={form.submit}>
       <IdentityFields
         name={form.getFieldProps('name')}
         appearance={form.getFieldProps('appearance')}
@@ -108,9 +100,9 @@ export function LedgerEditorScreen({
           variant="dangerText"
           icon="eye-off-outline"
           label={t('manage.ledgers.hide')}
-          onPress={() => hide(ledger)}
+          onPress={() => hideWithUndo(ledger)}
         />
       )}
-    </Screen>
+    </EditorScreen>
   );
 }

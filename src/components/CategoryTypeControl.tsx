@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SegmentedControl} from '../../../components/SegmentedControl';
-import type {CategoryType} from '../../../types/records';
-
-const CATEGORY_TYPES: CategoryType[] = ['expense', 'income'];
+import {zCategoryType} from '../types/api/zod.gen';
+import {SegmentedControl} from './SegmentedControl';
+import type {CategoryType} from '../types/records';
 
 interface CategoryTypeControlProps {
   value: CategoryType;
@@ -15,7 +14,7 @@ export function CategoryTypeControl({
   onChange,
 }: CategoryTypeControlProps): ReactElement {
   const {t} = useTranslation();
-  const segments = CATEGORY_TYPES.map(type => ({
+  const segments = zCategoryType.options.map(type => ({
     value: type,
     label: t(`common.entryTypes.${type}`),
   }));

@@ -1,10 +1,10 @@
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ListCardItem} from '../../components/Card';
-import {SectionHeader} from '../../components/SectionHeader';
-import {layout} from '../../theme/layout';
-import {SPACING} from '../../theme/tokens';
+import {ListCardItem} from './Card';
+import {SectionHeader} from './SectionHeader';
+import {layout} from '../theme/layout';
+import {SPACING} from '../theme/tokens';
 
 export interface ListSection<Item> {
   /** Unique within the list. */

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {IconTile, type IconTileProps} from '../../components/Icon';
-import {Text} from '../../components/Text';
-import {layout} from '../../theme/layout';
-import {SPACING} from '../../theme/tokens';
+import {IconTile, type IconTileProps} from './Icon';
+import {Text} from './Text';
+import {layout} from '../theme/layout';
+import {SPACING} from '../theme/tokens';
 
 interface StatusHeadingProps {
   tile?: IconTileProps;
