@@ -58,7 +58,11 @@ export function StackHeader({
       />
       <View style={[layout.fill, styles.stackTitle]}>
         {typeof title === 'string' ? (
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            shrinksToFit
+            minimumFontScale={0.8}>
             {title}
           </Text>
         ) : (

@@ -51,7 +51,11 @@ export function Row({
         <Text variant="bodyStrong" color={titleColor} numberOfLines={lineCount}>
           {title}
         </Text>
-        {value && isNarrow ? <Text color="textSecondary">{value}</Text> : null}
+        {value && isNarrow ? (
+          <Text variant="caption" color="textSecondary">
+            {value}
+          </Text>
+        ) : null}
         {subtitle ? (
           <Text
             variant="caption"

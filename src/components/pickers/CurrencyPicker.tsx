@@ -60,7 +60,7 @@ export function CurrencyPicker({
                   <Text
                     shrinksToFit
                     allowFontScaling={false}
-                    variant="captionStrong"
+                    variant="heading"
                     color="accentText">
                     {CURRENCY_SYMBOLS[code]}
                   </Text>
@@ -78,6 +78,7 @@ const useStyles = createStyles(({colors}) => ({
   symbol: {
     width: 40,
     height: 40,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.tile,
     backgroundColor: colors.primaryContainer,
   },

@@ -1,10 +1,13 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {RowCard} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Row';
+import {Text} from '../../components/Text';
 import {useAppSelector} from '../../store/hooks';
 import {selectAllAccounts} from '../../store/records/catalogSelectors';
+import {layout} from '../../theme/layout';
 import {AccountRow} from './AccountRow';
 
 export function HiddenAccountsSection(): ReactElement | null {
@@ -21,13 +24,15 @@ export function HiddenAccountsSection(): ReactElement | null {
       <Row
         aria-expanded={isExpanded}
         title={t('assets.hiddenAccounts')}
-        value={String(accounts.length)}
         tile={{icon: 'archive-outline', color: 'grey'}}
         trailing={
-          <Icon
-            name={isExpanded ? 'chevron-up' : 'chevron-down'}
-            color="textSecondary"
-          />
+          <View style={layout.row}>
+            <Text color="textSecondary">{accounts.length}</Text>
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              color="textSecondary"
+            />
+          </View>
         }
         onPress={() => setIsExpanded(!isExpanded)}
       />

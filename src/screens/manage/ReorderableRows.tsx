@@ -75,6 +75,7 @@ export function ReorderableRows<T extends Ledger | Category>({
           tile={getRecordTile(record)}
           title={getName(record)}
           subtitle={getSubtitle?.(record)}
+          isSingleLine={isReordering}
           hasChevron={!isReordering}
           trailing={isReordering && renderArrows(getName(record), index)}
           onPress={isReordering ? undefined : () => onOpen(record)}

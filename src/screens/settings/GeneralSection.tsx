@@ -42,7 +42,7 @@ export function GeneralSection(): ReactElement {
       isScrollable: false,
       renderContent: close => (
         <>
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text variant="caption" color="textSecondary">
             {t('settings.currencyNote')}
           </Text>
           <CurrencyPicker

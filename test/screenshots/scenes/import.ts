@@ -227,6 +227,11 @@ export const scenes: Scene[] = [
   ]),
   createScene('Import', 'preview-extreme', previewBill(EXTREME_BILL)),
   createScene('Import', 'summary', importBill),
+  createScene('Import', 'undone', [
+    ...importBill,
+    press(t => t('importing.summary.undo')),
+    waitForText(t => t('importing.start.undone')),
+  ]),
   createScene('Export', 'export', [], {options: {sample: true}}),
   createScene('Export', 'export-empty', []),
   createScene('Export', 'restore', [

@@ -137,6 +137,18 @@ export const scenes: Scene[] = [
       await pressButton(page, app.t('lock.forgot.title'));
     },
   },
+  {
+    name: 'forgot-unreadable-storage',
+    async prepare(page, app) {
+      await enableLock(page, app);
+      await page.evaluate(() =>
+        window.tallyjar.services.storage.setMany({manifest: '{'}),
+      );
+      await app.restart();
+      await pressButton(page, app.t('lock.forgot.title'));
+      await page.getByText(app.t('lock.forgot.unknownOwner')).waitFor();
+    },
+  },
   {name: 'forgot-with-account', prepare: forgetPinAsOwner},
   {
     name: 'forgot-email',

@@ -34,4 +34,14 @@ export const scenes: Scene[] = [
       );
     },
   },
+  {
+    name: 'crash',
+    async prepare(page, {errors, navigate, t}) {
+      // The screen throws without its required params.
+      await navigate('AccountDetail');
+      await page.getByText(t('recovery.crashTitle')).waitFor();
+      // React logs the error that the boundary caught.
+      errors.length = 0;
+    },
+  },
 ];

@@ -193,6 +193,23 @@ export const scenes: Scene[] = [
     prepare: showView({interact: showBalance}),
   },
   {
+    name: 'state-chart-error',
+    options: SAMPLE,
+    async prepare(page, {errors, navigate, setPreferences, t}) {
+      // Skia rejects the line's path, which is the only one with a curve.
+      await page.evaluate(`{
+        const parsePath = CanvasKit.Path.MakeFromSVGString;
+        CanvasKit.Path.MakeFromSVGString = svgPath =>
+          svgPath.includes('C') ? null : parsePath(svgPath);
+      }`);
+      await setPreferences({chartKind: 'line'});
+      await navigate('Tabs', {screen: 'Statistics'});
+      await page.getByText(t('statistics.chartFailed')).first().waitFor();
+      // React logs the error that the boundary caught.
+      errors.length = 0;
+    },
+  },
+  {
     name: 'state-many-shares',
     records: manyShares,
     prepare: showView({getHeading: t => t('statistics.categories')}),

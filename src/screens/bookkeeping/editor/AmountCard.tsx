@@ -123,6 +123,7 @@ export function AmountCard({
           role="alert"
           variant="caption"
           color={error ? 'error' : 'warningText'}
+          maxFontSizeMultiplier={isCompact ? 1.1 : 1.3}
           style={styles.message}>
           {message}
         </Text>

@@ -32,6 +32,8 @@ export function TransferAccounts({
   const accountsById = useAppSelector(selectAccountsById);
   const {accountId, toAccountId} = form.values;
   const {error} = form.getFieldProps('toAccountId');
+  // A short window leaves this card about 70 points above the keypad.
+  const scaleProps = isCompact ? {maxFontSizeMultiplier: 1.1} : {};
 
   const renderAccount = (name: 'accountId' | 'toAccountId'): ReactElement => {
     const id = form.values[name];
@@ -60,13 +62,14 @@ export function TransferAccounts({
             size={48}
           />
         )}
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" {...scaleProps}>
           {title}
         </Text>
         <Text
           variant="bodyStrong"
           color={id ? 'text' : 'accentText'}
           align="center"
+          {...scaleProps}
           numberOfLines={isCompact ? 1 : 2}>
           {text}
         </Text>
@@ -94,6 +97,7 @@ export function TransferAccounts({
           variant="caption"
           color={error ? 'error' : 'textSecondary'}
           align="center"
+          {...scaleProps}
           style={isCompact ? styles.compactMessage : styles.message}>
           {error ?? t('bookkeeping.editor.transferHint')}
         </Text>
@@ -107,7 +111,7 @@ const styles = StyleSheet.create({
   // The error comes first, because the card's end may be scrolled out of view.
   compactCard: {flexDirection: 'column-reverse'},
   compactMessage: {paddingTop: SPACING.xs},
-  account: {flex: 1, alignItems: 'center', paddingVertical: SPACING.sm},
+  account: {flex: 1, alignItems: 'center', paddingVertical: SPACING.xs},
   regularAccount: {gap: SPACING.xs, paddingVertical: SPACING.lg},
   message: {paddingBottom: SPACING.md},
 });

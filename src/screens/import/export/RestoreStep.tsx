@@ -9,6 +9,7 @@ import {Notice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
 import {Screen} from '../../../components/Screen';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {Text} from '../../../components/Text';
 import {useFormat} from '../../../context/FormatContext';
 import {toLocalDateTime} from '../../../domain/dates';
 import type {Backup} from '../../../domain/export/backup';
@@ -65,10 +66,14 @@ export function RestoreStep({
             key={name}
             tile={tile}
             title={t(`importing.restore.collections.${name}`)}
-            value={t('importing.restore.recordCount', {
-              recordCount: omitDeleted<StoredRecord>(backup.records[name])
-                .length,
-            })}
+            trailing={
+              <Text color="textSecondary">
+                {t('importing.restore.recordCount', {
+                  recordCount: omitDeleted<StoredRecord>(backup.records[name])
+                    .length,
+                })}
+              </Text>
+            }
           />
         ))}
       </RowCard>

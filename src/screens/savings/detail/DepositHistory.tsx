@@ -39,7 +39,7 @@ function DepositRow({
     tile: {icon: 'tray-arrow-down', color: plan.color},
     title: deposit.note || t('savings.deposit.untitled'),
     subtitle: formatDateTime(deposit.doneAt),
-    trailing: <AmountText hasPlusSign amount={deposit.amount} />,
+    amount: <AmountText hasPlusSign amount={deposit.amount} />,
   };
   if (plan.archivedAt !== null) {
     return <Row {...rowProps} />;

@@ -28,7 +28,7 @@ export function OverdueNotice({
   return (
     <View style={[layout.row, styles.notice]}>
       <Icon name="alert-circle" size={20} color="warningText" />
-      <Text variant="captionStrong" style={layout.fill}>
+      <Text variant="captionStrong" style={[layout.fill, styles.message]}>
         {t('savings.detail.overdue', {
           count: overdueSlots.length,
           amount: formatMoney(overdueAmount),
@@ -50,4 +50,5 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: RADIUS.button,
     backgroundColor: colors.warningContainer,
   },
+  message: {paddingVertical: SPACING.xs},
 }));
