@@ -120,8 +120,32 @@ describe('signs', () => {
     expect(listAmounts(result)).toEqual(['-5.00', '-3.00', '8.00']);
   });
 
+  it("takes a card's only row as income when it is a negative repayment", async () => {
+    const result = await inspectText(
+      'Date,Description,Card Member,Amount\n2026-03-14,PAYMENT - THANK YOU,Jo,-300',
+    );
+
+    expect(listAmounts(result)).toEqual(['300.00']);
+  });
+
+  it("takes a savings account's interest as income", async () => {
+    const result = await inspectText(
+      'Date,Description,Amount,Balance\n2026-03-31,Interest,4.12,1204.12',
+    );
+
+    expect(listAmounts(result)).toEqual(['4.12']);
+  });
+
   it.each([
     ['all amounts are unsigned', createBill('Shop,5', 'Cafe,3')],
+    [
+      'most amounts are negative and look like repayments',
+      createBill('Shop,5', 'PAYMENT - THANK YOU,-8', 'Cashback,-2'),
+    ],
+    [
+      "a card's few negative amounts may be refunds",
+      'Date,Description,Card Member,Amount\n2026-03-14,Shop,Jo,-5',
+    ],
     ['most amounts are positive', createBill('A,5', 'B,3', 'C,-8')],
     [
       'two unnamed columns have no balance',
@@ -153,6 +177,20 @@ ${refund}`;
       '89.00',
     ]);
   });
+
+  it.each([
+    ['a full refund', '不计收支,89.00(已全额退款)', '89.00'],
+    ['a partial refund', '支出,89.00(已退款30.00)', '30.00'],
+  ])(
+    'is imported when its amount is annotated with %s',
+    async (_, order, refund) => {
+      const result = await inspectText(`交易时间,商户名称,收/支,金额,交易状态
+2026-03-07 12:00:00,鞋铺,${order},交易成功
+2026-03-09 12:00:00,鞋铺,不计收支,${refund},退款成功`);
+
+      expect(listAmounts(result)).toEqual(['-89.00', refund]);
+    },
+  );
 
   it('stays skipped when the refund belongs to another order', async () => {
     const result = await inspectText(

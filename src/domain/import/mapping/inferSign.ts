@@ -27,6 +27,8 @@ export interface SignContext {
 
 const MAX_REVERSAL_SHARE = 1 / 3;
 const MIN_AGREEMENT_SHARE = 0.8;
+// Fewer negative amounts on a card could all be refunds.
+const MIN_CARD_PURCHASE_COUNT = 5;
 
 /** Positive when most amounts are positive, negative when most are negative. */
 function getPositiveLead(evidence: SignEvidence[]): number {
@@ -73,30 +75,26 @@ function inferFromDirections(evidence: SignEvidence[]): SignConvention | null {
     : null;
 }
 
+function inferFromMarkers(evidence: SignEvidence[]): SignConvention | null {
+  const markers = new Set(evidence.map(({marker}) => marker));
+  const isUnsigned = evidence.every(({cents}) => cents > 0);
+  if (markers.has('debit')) {
+    return 'positiveIsIncome';
+  }
+  if (markers.has('plus')) {
+    return isUnsigned && markers.has(null)
+      ? 'positiveIsExpense'
+      : 'positiveIsIncome';
+  }
+  return isUnsigned && markers.has('credit') ? 'positiveIsExpense' : null;
+}
+
 function inferFromAmounts(
   evidence: SignEvidence[],
   {header, columns, hasBalance}: SignContext,
 ): SignConvention | null {
   const negativeCount = countMatches(evidence, ({cents}) => cents < 0);
-  const positiveCount = evidence.length - negativeCount;
-  const hasMarker = (kind: AmountValue['marker']): boolean =>
-    evidence.some(({marker}) => marker === kind);
-  const isCardStatement = header?.some(name =>
-    CARD_STATEMENT_HEADER.test(normalizeTerm(name)),
-  );
-
-  if (hasMarker('debit')) {
-    return 'positiveIsIncome';
-  }
-  if (negativeCount === 0) {
-    if (hasMarker('plus')) {
-      return hasMarker(null) ? 'positiveIsExpense' : 'positiveIsIncome';
-    }
-    return hasMarker('credit') || isCardStatement ? 'positiveIsExpense' : null;
-  }
-  if (negativeCount > positiveCount || hasMarker('plus')) {
-    return 'positiveIsIncome';
-  }
+  const positiveLead = getPositiveLead(evidence);
   const incomeLead = getPositiveLead(
     evidence.filter(({row}) =>
       [columns.note, columns.merchant, columns.category].some(columnIndex =>
@@ -104,22 +102,38 @@ function inferFromAmounts(
       ),
     ),
   );
+  const isCardStatement = header?.some(name =>
+    CARD_STATEMENT_HEADER.test(normalizeTerm(name)),
+  );
+
+  if (negativeCount === 0) {
+    if (hasBalance && incomeLead === evidence.length) {
+      return 'positiveIsIncome';
+    }
+    return isCardStatement ? 'positiveIsExpense' : null;
+  }
   if (incomeLead > 0) {
     return 'positiveIsIncome';
+  }
+  if (positiveLead < 0) {
+    // In a quiet month, a card's repayments and refunds outnumber its purchases.
+    if (-incomeLead >= negativeCount / 2) {
+      return isCardStatement ? 'positiveIsExpense' : null;
+    }
+    return isCardStatement && negativeCount < MIN_CARD_PURCHASE_COUNT
+      ? null
+      : 'positiveIsIncome';
   }
   if (isCardStatement) {
     return 'positiveIsExpense';
   }
+  // Most rows of any account are expenses, so mostly positive ones may be a card's.
+  const resemblesCard = !hasBalance && positiveLead > 0;
   if (incomeLead < 0) {
     // An employer's account pays salaries and refunds, and looks the same as a card.
-    return hasBalance || positiveCount === negativeCount
-      ? null
-      : 'positiveIsExpense';
+    return resemblesCard ? 'positiveIsExpense' : null;
   }
-  // Most rows of any account are expenses, so mostly positive ones may be a card's.
-  return hasBalance || positiveCount === negativeCount
-    ? 'positiveIsIncome'
-    : null;
+  return resemblesCard ? null : 'positiveIsIncome';
 }
 
 /** The convention of the amount column, or null when the file does not show it. */
@@ -140,5 +154,9 @@ export function inferSign(context: SignContext): SignConvention | null {
   if (evidence.length === 0) {
     return 'positiveIsIncome';
   }
-  return inferFromDirections(evidence) ?? inferFromAmounts(evidence, context);
+  return (
+    inferFromDirections(evidence) ??
+    inferFromMarkers(evidence) ??
+    inferFromAmounts(evidence, context)
+  );
 }

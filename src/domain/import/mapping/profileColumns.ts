@@ -17,6 +17,8 @@ export interface ColumnProfile {
   values: string[];
   /** What the header and values together show the column to be. */
   kind: HeaderKind | null;
+  /** False when only the values show the kind. */
+  isNamed: boolean;
   isNumeric: boolean;
 }
 
@@ -101,9 +103,15 @@ function profileColumn(
       : null;
   }
 
-  const kind =
-    listHeaderKinds(header).find(fitsValues) ?? inferKindFromValues();
-  return {index, term: normalizeTerm(header), values, kind, isNumeric};
+  const namedKind = listHeaderKinds(header).find(fitsValues);
+  return {
+    index,
+    term: normalizeTerm(header),
+    values,
+    kind: namedKind ?? inferKindFromValues(),
+    isNamed: namedKind !== undefined,
+    isNumeric,
+  };
 }
 
 export function profileColumns(

@@ -1,6 +1,6 @@
 import {isUndefined, omitBy} from 'lodash-es';
 
-import {listValues, sampleRows} from '../cells';
+import {getValue, listValues, sampleRows} from '../cells';
 import type {
   AmbiguousField,
   ColumnIndexes,
@@ -9,10 +9,11 @@ import type {
   TableRow,
 } from '../types';
 import {inferDecimalSeparator} from '../values/amounts';
+import {parseStatusText} from '../values/statuses';
 import {inferDateOrder} from './inferDateOrder';
 import {inferSign} from './inferSign';
-import {profileColumns} from './profileColumns';
-import {selectColumns} from './selectColumns';
+import {profileColumns, type ColumnProfile} from './profileColumns';
+import {rankColumns, selectColumns} from './selectColumns';
 import {selectMoneyColumns, type MoneyColumns} from './selectMoneyColumns';
 
 const CONSECUTIVE_ROW_COUNT = 200;
@@ -71,11 +72,28 @@ export function proposeFormats(
   };
 }
 
-export function proposeMapping(table: Table): MappingProposal {
-  const profiles = profileColumns(
-    table,
-    filterDataRows(sampleRows(table.rows)),
+/** A pending row often lacks its date or amount, which would rank the right column too low. */
+function profileSettledRows(table: Table): ColumnProfile[] {
+  const rows = filterDataRows(sampleRows(table.rows));
+  const profiles = profileColumns(table, rows);
+  const [status] = rankColumns(profiles, 'status');
+  if (!status) {
+    return profiles;
+  }
+  const settledRows = rows.filter(
+    row => parseStatusText(getValue(row, status.index)) !== 'pending',
   );
+  const settledProfiles =
+    settledRows.length > 0 && settledRows.length < rows.length
+      ? profileColumns(table, settledRows)
+      : profiles;
+  return settledProfiles.map(profile =>
+    profile.index === status.index ? status : profile,
+  );
+}
+
+export function proposeMapping(table: Table): MappingProposal {
+  const profiles = profileSettledRows(table);
   const money = selectMoneyColumns(
     profiles,
     filterDataRows(table.rows.slice(0, CONSECUTIVE_ROW_COUNT)),

@@ -1,5 +1,6 @@
 import {maxBy, sortBy, sumBy} from 'lodash-es';
 
+import {countMatches} from '../cells';
 import {COLUMN_ROLES, type ColumnIndexes} from '../types';
 import {
   PREFERRED_HEADERS,
@@ -14,16 +15,19 @@ export function rankColumns(
   kind: HeaderKind,
 ): ColumnProfile[] {
   const candidates = profiles.filter(profile => profile.kind === kind);
-  const maxValueCount = Math.max(
-    ...candidates.map(({values}) => values.length),
-  );
+  // A column of foreign amounts holds 0 for domestic purchases.
+  const countValues = ({values}: ColumnProfile): number =>
+    kind === 'amount'
+      ? countMatches(values, value => /[1-9]/.test(value))
+      : values.length;
+  const maxValueCount = Math.max(...candidates.map(countValues));
   const minValueCount =
     maxValueCount * (kind === 'date' || kind === 'amount' ? 0.8 : 0.3);
   return sortBy(candidates, [
-    ({values}) => values.length < minValueCount,
+    profile => countValues(profile) < minValueCount,
     ({term}) => !PREFERRED_HEADERS[kind]?.test(term),
     ({term}) => Boolean(SECONDARY_HEADERS[kind]?.test(term)),
-    ({term}) => term === '',
+    ({isNamed}) => !isNamed,
   ]);
 }
 

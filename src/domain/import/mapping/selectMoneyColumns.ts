@@ -1,11 +1,7 @@
 import {countMatches, getValue} from '../cells';
 import type {ColumnIndexes, DecimalSeparator, TableRow} from '../types';
 import {inferDecimalSeparator, parseAmountText} from '../values/amounts';
-import {
-  listHeaderKinds,
-  NET_AMOUNT_HEADER,
-  PAYMENTS_HEADER,
-} from '../vocabulary/headers';
+import {NET_AMOUNT_HEADER, PAYMENTS_HEADER} from '../vocabulary/headers';
 import type {ColumnProfile} from './profileColumns';
 import {rankColumns} from './selectColumns';
 
@@ -116,8 +112,8 @@ function selectUnnamedColumns(
       ...balances.map(balance => countBalanceMatches(balance, changes)),
     );
 
-  for (const [position, first] of candidates.entries()) {
-    const second = candidates[position + 1];
+  for (const [candidateIndex, first] of candidates.entries()) {
+    const second = candidates[candidateIndex + 1];
     const isPair =
       second?.index === first.index + 1 &&
       first.cents.some(Boolean) &&
@@ -174,20 +170,10 @@ function selectAmountColumn(
   if (amount || (debit && credit)) {
     return amount;
   }
-  const loneSide = debit ?? credit;
-  if (!loneSide) {
-    // Such as "Amount incl. fees".
-    return profiles.find(
-      ({term, kind, isNumeric}) =>
-        isNumeric &&
-        kind !== 'balance' &&
-        listHeaderKinds(term).includes('amount'),
-    );
-  }
   const hasBothSides =
     profiles.some(({kind}) => kind === 'direction') ||
     credit?.values.some(value => value.includes('-'));
-  return hasBothSides ? loneSide : undefined;
+  return hasBothSides ? (debit ?? credit) : undefined;
 }
 
 /** `rows` must be consecutive, so that their balances can be compared. */

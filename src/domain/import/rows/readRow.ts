@@ -12,6 +12,7 @@ import type {
   Table,
   TableRow,
 } from '../types';
+import {hasRefundAnnotation} from '../values/amounts';
 import {parseDateText, parseTimeText} from '../values/dates';
 import {parseStatusText} from '../values/statuses';
 import {BALANCE_TEXT, REFUND_TEXT} from '../vocabulary/phrases';
@@ -128,7 +129,10 @@ export function createRowReader(
       memberName: readText(source, columns.member),
       projectName: readText(source, columns.project),
     };
-    if (status === 'closed') {
+    const isRefundedOrder =
+      direction === 'neutral' &&
+      hasRefundAnnotation(getValue(source, columns.amount));
+    if (status === 'closed' || isRefundedOrder) {
       return {source, row, reason: 'closed'};
     }
     if (direction === 'transfer') {

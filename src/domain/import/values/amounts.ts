@@ -26,6 +26,9 @@ const MINUS_SIGNS = /[−‐‑‒–—△▲]/g;
 const ZERO_CENTS_DASH = /^[.,]-+/;
 const DIRECTION_MARK = /^\(?(?:(cr?|h|bij)|dr?|db|s|af)\)?$/;
 
+// A shop's bill annotates an order, as in "129.00(已退款30.00)", and lists the refund as another row.
+const REFUND_ANNOTATION = /[(（][^()]{0,9}(?:退款|refund)[^()]{0,20}[)）]$/i;
+
 const GROUPED_NUMBER = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,'’ ]\d{2,3})*[,'’ ]\d{3})(?:\.(\d+))?$/,
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’ ]\d{2,3})*[.'’ ]\d{3})(?:,(\d+))?$/,
@@ -53,7 +56,10 @@ function splitAmountText(text: string): AmountParts | null {
     : text;
   // The point of "Rs.500" belongs to the currency.
   const match = AMOUNT_PARTS.exec(
-    plainText.toLowerCase().replace(/([a-zа-я])\.(?=\d)/, '$1 '),
+    plainText
+      .toLowerCase()
+      .replace(REFUND_ANNOTATION, '')
+      .replace(/([a-zа-я])\.(?=\d)/, '$1 '),
   );
   if (!match) {
     return null;
@@ -106,6 +112,10 @@ export function parseAmountText(
   return parts && cents !== null
     ? {cents: parts.isNegative ? -cents : cents, marker: parts.marker}
     : null;
+}
+
+export function hasRefundAnnotation(text: string): boolean {
+  return REFUND_ANNOTATION.test(text);
 }
 
 export function isAmountText(text: string): boolean {

@@ -209,7 +209,7 @@ export function isDateText(text: string): boolean {
   );
 }
 
-/** Excludes bare numbers that are dates only under a date header, such as 46083 or 260302. */
+/** Excludes bare numbers that are dates only under a date header, such as 46083, 260302 or 260302101500. */
 export function isEvidentDateText(text: string): boolean {
-  return !/^\d{5,6}([.,]\d+)?$/.test(text) && isDateText(text);
+  return !/^(\d{5,6}([.,]\d+)?|\d{12})$/.test(text) && isDateText(text);
 }

@@ -7,6 +7,7 @@ import {
   EXPENSE_WORD,
   FALSE_WORD,
   INCOME_WORD,
+  MEMO_WORD,
   NEUTRAL_WORD,
   PAYMENT_WORD,
   PURCHASE_WORD,
@@ -39,6 +40,7 @@ export function createDirectionParser(
     [PURCHASE_WORD, 'expense'],
     [INCOME_WORD, 'income'],
     [CREDIT_WORD, 'income'],
+    [MEMO_WORD, 'neutral'],
     // Beside purchases, a payment repays the card.
     [PAYMENT_WORD, hasTerm(PURCHASE_WORD) ? 'income' : 'expense'],
   ];

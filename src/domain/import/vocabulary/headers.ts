@@ -17,7 +17,7 @@ const TERMS_BY_KIND: Record<HeaderKind, string> = {
   direction: `*type, typ, tipo, art, kind, direction, indicator, sign, sens, dr cr, cr dr, d c, c d, dc, db cr, debit credit,
     credit debit, in out, *income*, *expense*, soll haben, s h, af bij, natureza, segno, jenis, тип, 收支, 收 支, 借贷, 借 贷,
     借貸, 类型, 類型, 方向, 区分, 入出金, 収支, 구분`,
-  balance: `*balance*, bal, *saldo*, solde, *kontostand, zůstatek, zostatok, egyenleg, sold, bakiye*, baki, số dư, остаток,
+  balance: `*balance*, bal, *saldo*, solde, *kontostand, =guthaben, zůstatek, zostatok, egyenleg, sold, bakiye*, baki, số dư, остаток,
     баланс, залишок, υπόλοιπο, יתרה, *رصيد, คงเหลือ, 余额, 餘額, 結餘, 结余, 残高, 잔액`,
   ignored: `original amount, orig amount, original currency, foreign, local amount, local currency, *ursprung*, original*betrag,
     originalbetrag, fremdwährung*, auslagenersatz, rate, *kurs, taux, cambio, limit, tax, vat, mwst, tip, cashback, points,
@@ -66,8 +66,13 @@ const TERMS_BY_KIND: Record<HeaderKind, string> = {
     beschreibung, bezeichnung, libellé*, intitulé, nature, concepto, descripción, detalle*, movimiento, descrição, descritivo,
     histórico, lançamento, título, descrizione, causale, *omschrijving*, beskrivning, beskrivelse, rubrik, forklaring, selitys,
     opis*, tytuł*, popis, közlemény, descriere, açıklama, keterangan, uraian, nội dung, mô tả, diễn giải, описание, опис,
-    назначение, περιγραφή, תיאור, *وصف, รายการ, รายละเอียด, 商品, 摘要, 说明, 說明, 描述, 用途, 内容, 적요, 내용`,
+    назначение, περιγραφή, תיאור, *وصف, รายการ, รายละเอียด, 商品, 标题, 標題, 詳細, 摘要, 说明, 說明, 描述, 用途, 内容, 적요, 내용`,
 };
+
+// "Amount (after fees)" is an amount, not a fee.
+const FEE_QUALIFIER =
+  compileTerms(`incl fee*, including fee*, excl fee*, excluding fee*, after fee*, before fee*,
+  net of fee*, inkl gebühr*, 含手续费, 含手續費, 手数料込`);
 
 const KIND_PATTERNS = Object.entries(TERMS_BY_KIND).map(([kind, terms]) => ({
   kind: kind as HeaderKind,
@@ -75,7 +80,7 @@ const KIND_PATTERNS = Object.entries(TERMS_BY_KIND).map(([kind, terms]) => ({
 }));
 
 export function listHeaderKinds(header: string): HeaderKind[] {
-  const term = normalizeTerm(header);
+  const term = normalizeTerm(header).replace(FEE_QUALIFIER, '');
   const kinds = KIND_PATTERNS.filter(({pattern}) => pattern.test(term)).map(
     ({kind}) => kind,
   );
@@ -92,7 +97,7 @@ export const PREFERRED_HEADERS: Partial<Record<HeaderKind, RegExp>> = {
     消費日, 利用日`),
   amount:
     compileTerms(`net, netto, billing amount, billed amount, account currency, сумма платежа, в валюте счёта, 入账金额,
-    入帳金額, 人民币金额, 臺幣金額, 台幣金額`),
+    入帳金額, 实付, 實付, 实际金额, amount paid, paid amount, 人民币金额, 臺幣金額, 台幣金額`),
   debit: compileTerms('利用金額'),
   note: compileTerms(
     `=description, verwendungszweck, narrati*, libellé*, descrizione, 商品`,
@@ -107,7 +112,9 @@ export const SECONDARY_HEADERS: Partial<Record<HeaderKind, RegExp>> = {
   amount: compileTerms('total, price, value'),
 };
 
-export const NET_AMOUNT_HEADER = compileTerms('net, netto');
+export const NET_AMOUNT_HEADER = compileTerms(
+  'net, netto, incl fee*, including fee*, inkl gebühr*, 手数料込',
+);
 export const PAYMENTS_HEADER = compileTerms('=payment, =payments');
 export const INCOME_FLAG_HEADER = compileTerms('=income, =is income');
 export const EXPENSE_FLAG_HEADER = compileTerms('=expense, =is expense');
@@ -115,4 +122,4 @@ export const EXPENSE_FLAG_HEADER = compileTerms('=expense, =is expense');
 /** Columns that credit card statements have and bank statements lack. */
 export const CARD_STATEMENT_HEADER =
   compileTerms(`card member, card holder, purchased by, karteninhaber,
-  titulaire de la carte, titular de la tarjeta, 卡号末四位, 卡號末四碼, 持卡人`);
+  titulaire de la carte, titular de la tarjeta, nome no cartão, final do cartão, 卡号末四位, 卡號末四碼, 持卡人`);

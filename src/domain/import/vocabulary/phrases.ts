@@ -24,6 +24,8 @@ export const CREDIT_WORD =
   =receipt, ^deposit, =refund, =return, =h, =haben, =gutschrift, =eingang, =bij, =kredit, =k, =abono, =depósito, =crédito,
   =entrada, =accredito, =entrata, =insättning, =uznanie, =alacak, =masuk, =пополнение, =зачисление, =кредит, =贷, =貸, =贷方,
   =入, =转入, =存入, =退款, =入金, =입금`);
+/** Marks a row that does not change the balance, such as an authorisation. */
+export const MEMO_WORD = compileTerms('=memo');
 export const PURCHASE_WORD = compileTerms(
   '=purchase, =sale, =charge, =achat, =compra, =消费, =消費',
 );
@@ -36,13 +38,15 @@ export const FALSE_WORD = compileTerms('=false, =no, =n, =0, =falsch, =faux');
 export const CLOSED_STATUS = compileTerms('=closed, 关闭, 關閉');
 export const FAILED_STATUS =
   compileTerms(`fail*, declined, denied, reverted, rejected, cancel*, void*, expired, unsuccessful,
-  not completed, abgelehnt, storniert, fehlgeschlagen, annul*, refusé*, rejeté*, échoué*, échec, rechazad*, anulad*, fallid*,
+  not completed, deleted, removed, slettet, afvist, avvist, annullere*, makulerad, nekad, avbruten, hylätty, peruttu,
+  zamítnut*, zrušen*, iptal, reddedildi, abgelehnt, storniert, fehlgeschlagen, annul*, refusé*, rejeté*, échoué*, échec, rechazad*, anulad*, fallid*,
   recusad*, revertid*, rifiutat*, geweigerd, geannuleerd, mislukt, odrzucon*, anulowan*, отклонен*, отменен*, ошибка, gagal,
   失败, 失敗, 撤销, 取消, 未成功, キャンセル, 취소, 실패`);
 export const PENDING_STATUS =
   compileTerms(`pending, processing, in progress, on hold, =hold, scheduled, unpaid, =authorised,
   =authorized, =authorisation, =authorization, vorgemerkt, ausstehend, =offen, en attente, en cours, pendiente, pendente,
-  in sospeso, in attesa, non contabilizzato, in behandeling, reserv*, väntande, venter, oczekując*, blokada, в обработке,
+  in sospeso, in attesa, =autorizzato, =autorisiert, =autorisé, =autorizado, =autorizada, odottaa, katevaraus, beklemede,
+  non contabilizzato, in behandeling, reserv*, väntande, venter, oczekując*, blokada, в обработке,
   待付款, 待支付, 未支付, 处理中, 處理中, 未入账, 未確定, 保留, 대기`);
 export const COMPLETED_STATUS =
   compileTerms(`complete*, posted, cleared, settled, booked, success*, succeeded, approved, =ok,
@@ -53,7 +57,8 @@ export const REFUND_TEXT = compileTerms('^refund*, ^退款');
 /** Descriptions of money that the user received, which reveal a file's sign convention. */
 export const INCOME_TEXT =
   compileTerms(`salary, payroll, wages, paycheck, refund*, thank you, payment received, cashback,
-  statement credit, interest earned, direct deposit, dividend*, =interest, =pay, gehalt, lohn, *erstattung, gutschrift, zahlung erhalten, salaire,
+  statement credit, interest earned, direct deposit, dividend*, =interest, =pay, auto pay payment, 自动还款, 自動扣繳,
+  gehalt, lohn, *erstattung, gutschrift, zahlung erhalten, salaire,
   remboursement, paiement reçu, nómina, salario, reembolso, devolución, pago recibido, su pago, pagamento recebido, estorno,
   stipendio, rimborso, salaris, lön, lønn, wynagrodzenie, зарплата, возврат, 工资, 薪資, 退款, 給与, 給料, 返金, 급여, 환불`);
 
