@@ -23,7 +23,7 @@ const UNCOMPILED_PACKAGES = [
   'react-error-boundary',
   'react-native',
   'react-redux',
-  'read-excel-file',
+  'saxen',
   'standard-navigation',
 ];
 

@@ -6,10 +6,10 @@ import {
 } from '../errors';
 import {ignoreProgress, type ProgressListener} from '../progress';
 import type {ReadOptions, Statement} from '../types';
+import {readWorkbook} from '../workbook/readWorkbook';
 import {decodeText, detectEncoding} from './decodeText';
 import {findTable, scoreRows} from './findTable';
 import {readDelimitedText} from './readDelimitedText';
-import {readWorkbook} from './readWorkbook';
 
 const ZIP_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
 const REFUSED_SIGNATURES: [string, ImportErrorCode][] = [
@@ -23,8 +23,9 @@ const OTHER_TEXT_FORMAT = /^\s*(<[a-z?!]|OFXHEADER|!Type:|\[?\s*\{)/i;
 async function readWorkbookStatement(
   bytes: Uint8Array,
   options: ReadOptions,
+  onProgress: ProgressListener,
 ): Promise<Statement> {
-  const sheets = (await readWorkbook(bytes)).filter(
+  const sheets = (await readWorkbook(bytes, onProgress)).filter(
     ({rows}) => rows.length > 0,
   );
   const scores = sheets.map(({rows}) =>
@@ -60,7 +61,7 @@ export async function readStatement(
   }
   await onProgress(0);
   if (ZIP_SIGNATURES.some(signature => leadingBytes.startsWith(signature))) {
-    return readWorkbookStatement(bytes, options);
+    return readWorkbookStatement(bytes, options, onProgress);
   }
   const encoding = options.encoding ?? detectEncoding(bytes);
   await onProgress(0);
