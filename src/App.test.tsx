@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../dev/fakes/createFakeServices';
+import {listDatabaseRecords} from '../test/openStore';
 import {
   changeAppState,
   launchApp,
@@ -21,9 +22,7 @@ it('acceptance check 1: shows empty states and holds no record after onboarding'
   expect(screen.getByRole('button', {name: 'Create plan'})).toBeOnTheScreen();
   await openTab('Bookkeeping');
   expect(screen.getByText('No entries yet')).toBeOnTheScreen();
-  const records = store.dispatch((_dispatch, _getState, {database}) =>
-    database.listRecords(),
-  );
+  const records = listDatabaseRecords({store});
   expect(countRecords({...records, settings: []})).toBe(0);
 });
 

@@ -9,7 +9,7 @@ import {
 } from '../src/store/preferencesSlice';
 import {saveRecords} from '../src/store/records/recordThunks';
 import {loadStoredData, waitUntilSaved} from '../src/store/storageThunks';
-import type {RecordBatch} from '../src/types/records';
+import type {RecordBatch, RecordSet} from '../src/types/records';
 import {PRODUCT_IDS} from '../src/services/types';
 
 export interface StoreOptions {
@@ -57,4 +57,13 @@ export async function reopenStore({
 }: TestDevice): Promise<TestDevice> {
   await store.dispatch(waitUntilSaved());
   return openStore({services: {...services}});
+}
+
+/** Deleted records included. */
+export function listDatabaseRecords({
+  store,
+}: Pick<TestDevice, 'store'>): RecordSet {
+  return store.dispatch((_dispatch, _getState, {database}) =>
+    database.listRecords(),
+  );
 }

@@ -35,6 +35,16 @@ export function createScheduledPlan(
   return {plans: [plan], planSlots};
 }
 
+/** Three daily slots of 5.00, of which the last is due today. */
+export function createFixedPlan(
+  fields: Partial<Plan> & {doneCount?: number} = {},
+): PlanRecords {
+  return createScheduledPlan(
+    {mode: 'fixed', baseAmount: '5.00', periodCount: 3},
+    {startDate: '2027-03-10', ...fields},
+  );
+}
+
 /** A plan with the id "plan" and no schedule. */
 export function createAdHocPlan(
   fields: Partial<Plan> = {},

@@ -9,7 +9,7 @@ import {saveRecords} from '../../src/store/records/recordThunks';
 import {retryWrite, waitUntilSaved} from '../../src/store/storageThunks';
 import {createAccount, createEntry} from '../factories';
 import {importFile} from '../importFile';
-import {openStore} from '../openStore';
+import {openStore, listDatabaseRecords} from '../openStore';
 
 // Each action spans several chunks.
 const RECORD_COUNT = 1200;
@@ -34,13 +34,10 @@ const planDraft = {
   amounts: Array(RECORD_COUNT).fill('1.00'),
 };
 
-const readRecords = store =>
-  store.dispatch((_dispatch, _getState, {database}) => database.listRecords());
-
 /** The records that a new process finds in storage that holds `values`. */
 async function reopenValues(values) {
   const services = createFakeServices({storage: createFakeStorage(values)});
-  return readRecords((await openStore({services})).store);
+  return listDatabaseRecords(await openStore({services}));
 }
 
 it.each([
@@ -69,7 +66,7 @@ it.each([
       isPremium: true,
     });
     const values = Object.fromEntries(services.storage.values);
-    const recordsBefore = readRecords(store);
+    const recordsBefore = listDatabaseRecords({store});
     services.storage.writes.length = 0;
     await runAction(store);
     await store.dispatch(waitUntilSaved());
@@ -84,7 +81,7 @@ it.each([
     );
     expect([...distinctStates].map(state => JSON.parse(state))).toEqual([
       recordsBefore,
-      readRecords(store),
+      listDatabaseRecords({store}),
     ]);
   },
 );

@@ -121,7 +121,7 @@ export const savings = {
     depositAhead: 'Deposit {{amount}} early',
     overdue_one: '{{count, number}} missed · {{amount}}',
     overdue_other: '{{count, number}} missed · {{amount}}',
-    catchUp: 'Catch up',
+    depositOverdue: 'Catch up',
     suggestion: 'Put aside {{amount}} a day to reach your goal by {{date}}.',
     remainder: 'The deadline was {{date}}. {{amount}} to go.',
     calendar: 'Calendar',
@@ -217,7 +217,7 @@ export const savings = {
   },
   toasts: {
     deposited: '{{amount}} saved in {{name}}',
-    unticked: 'Deposit unticked',
+    slotUndone: 'Deposit unticked',
     depositUpdated: 'Deposit updated',
     depositDeleted: 'Deposit deleted',
     updated: '{{name}} updated',

@@ -90,7 +90,7 @@ export const savings: Translations['savings'] = {
     depositAhead: '提前存入 {{amount}}',
     overdue_one: '漏存 {{count, number}} 笔 · {{amount}}',
     overdue_other: '漏存 {{count, number}} 笔 · {{amount}}',
-    catchUp: '全部补存',
+    depositOverdue: '全部补存',
     suggestion: '每天存 {{amount}}，就能在 {{date}}达成目标。',
     remainder: '截止日期是 {{date}}，还差 {{amount}}。',
     calendar: '日历',
@@ -184,7 +184,7 @@ export const savings: Translations['savings'] = {
   },
   toasts: {
     deposited: '已向“{{name}}”存入 {{amount}}',
-    unticked: '已取消这笔存入',
+    slotUndone: '已取消这笔存入',
     depositUpdated: '存入记录已更新',
     depositDeleted: '存入记录已删除',
     updated: '已更新“{{name}}”',

@@ -4,6 +4,7 @@ import type {TestDevice} from '../../../test/openStore';
 import {
   createAdHocPlan,
   createScheduledPlan,
+  createFixedPlan,
 } from '../../../test/planFactories';
 import {
   fillField,
@@ -18,13 +19,6 @@ import type {RecordBatch} from '../../types/records';
 
 const createDay365 = () =>
   createScheduledPlan({mode: 'day365', baseAmount: '1.00'});
-const createFixedPlan = (
-  fields: Parameters<typeof createScheduledPlan>[1] = {},
-) =>
-  createScheduledPlan(
-    {mode: 'fixed', baseAmount: '5.00', periodCount: 3},
-    {name: 'Bike', startDate: '2027-03-10', ...fields},
-  );
 
 const listSlotAmounts = ({store}: TestDevice) =>
   selectPlanProgresses(store.getState())[0]?.undoneSlots.map(
@@ -93,7 +87,7 @@ describe('acceptance', () => {
 
   it('acceptance check 5: lists an archived plan in Archive, with slots that cannot be edited', async () => {
     await renderApp({records: createFixedPlan({doneCount: 3})});
-    await pressControl('Archive Bike');
+    await pressControl('Archive Rainy day');
     fireEvent.press(screen.getByLabelText('Archive'));
     await pressControl(/Archived 12 Mar/);
     await pressControl(/^Day 1,/, 'checkbox');
@@ -209,7 +203,7 @@ describe('plan detail', () => {
     ['Grid', 60],
     ['Calendar', 20],
   ])(
-    're-renders only the ticked slot and the totals in the %s of 365 slots',
+    're-renders only the changed slot and the totals in the %s of 365 slots',
     async (view, cellCount) => {
       await openPlan(createDay365());
       await pressControl(view, 'radio');
@@ -231,7 +225,7 @@ describe('plan detail', () => {
     },
   );
 
-  it('catches up on the overdue slots', async () => {
+  it('marks the overdue slots done', async () => {
     await openPlan(createFixedPlan());
     expect(screen.getByText('2 missed · $10.00')).toBeOnTheScreen();
     await pressControl('Catch up');

@@ -12,7 +12,7 @@ import {
   createPlan,
 } from '../../../test/factories';
 import {importFile} from '../../../test/importFile';
-import {openStore} from '../../../test/openStore';
+import {openStore, listDatabaseRecords} from '../../../test/openStore';
 import {parseBackup} from '../../domain/export/backup';
 import {getExportRange} from '../../domain/export/periods';
 import {fromCents} from '../../domain/money';
@@ -92,9 +92,6 @@ const entryArbitrary = fc
     ),
   )
   .map(([values, references]) => createEntry({...values, ...references}));
-
-const listRecords = ({store}) =>
-  store.dispatch((_dispatch, _getState, {database}) => database.listRecords());
 
 async function exportCsv({store, services}, language = 'en') {
   const {t} = createI18n(language);
@@ -209,7 +206,9 @@ describe('backup', () => {
 
           await restoreText(target, await exportBackup(source));
 
-          expect(listRecords(target)).toEqual(listRecords(source));
+          expect(listDatabaseRecords(target)).toEqual(
+            listDatabaseRecords(source),
+          );
         },
       ),
       PROPERTY_OPTIONS,
@@ -221,7 +220,7 @@ describe('backup', () => {
 
     await restoreText(device, VERSION_1_BACKUP);
 
-    expect(listRecords(device)).toMatchObject(
+    expect(listDatabaseRecords(device)).toMatchObject(
       JSON.parse(VERSION_1_BACKUP).records,
     );
   });
@@ -233,7 +232,9 @@ describe('backup', () => {
     device.store.dispatch(saveRecords({entries: [{...entry, note: 'Later'}]}));
 
     expect(await restoreText(device, backup)).toBe(0);
-    expect(listRecords(device).entries).toMatchObject([{note: 'Later'}]);
+    expect(listDatabaseRecords(device).entries).toMatchObject([
+      {note: 'Later'},
+    ]);
   });
 
   it('holds no PIN, token or entitlement', async () => {

@@ -4,6 +4,7 @@ import {
   createAdHocPlan,
   createScheduledPlan,
   mergePlanRecords,
+  createFixedPlan,
 } from '../../../test/planFactories';
 import {PremiumRequiredError} from '../../domain/premium';
 import {zPlan, zPlanSlot} from '../../types/api/zod.gen';
@@ -43,13 +44,6 @@ const DRAFT: PlanDraft = {
   amounts: ['5.00', '5.00', '5.00'],
 };
 
-const createFixedPlan = (
-  fields: Parameters<typeof createScheduledPlan>[1] = {},
-) =>
-  createScheduledPlan(
-    {mode: 'fixed', baseAmount: '5.00', periodCount: 3},
-    {startDate: '2027-03-10', ...fields},
-  );
 const createActivePlans = () => [createPlan(), createPlan(), createPlan()];
 const getProgress = (store: AppStore, planId = 'plan') =>
   selectPlanProgress(store.getState(), planId);

@@ -37,7 +37,7 @@ export function OverdueNotice({
       <Button
         variant="text"
         size="compact"
-        label={t('savings.detail.catchUp')}
+        label={t('savings.detail.depositOverdue')}
         onPress={() => depositOverdue(progress)}
       />
     </View>

@@ -58,11 +58,11 @@ export function ScheduleCard({
     (index: number, state?: SlotState) => {
       const slotId = getSlotId(plan.id, index);
       if (state === 'done') {
-        // Undo brings back the day of the deposit, which ticking again would not.
+        // Undo brings back the day of the deposit, which marking the slot again would not.
         writePlan(
           plan.id,
           markSlotUndone(slotId),
-          t('savings.toasts.unticked'),
+          t('savings.toasts.slotUndone'),
         );
       } else {
         writePlan(plan.id, markSlotDone(slotId));
