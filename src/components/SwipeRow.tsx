@@ -2,13 +2,18 @@ import {
   type PropsWithChildren,
   type ReactElement,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
 } from 'react';
-import {type AccessibilityProps, View} from 'react-native';
+import {type AccessibilityProps, type ViewProps} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import {layout} from '../theme/layout';
 import {SPACING} from '../theme/tokens';
 import {createStyles, useTheme} from '../theme/useTheme';
@@ -34,6 +39,18 @@ export function getAccessibilityActionProps(
   };
 }
 
+/** Transparent at rest, because the actions' fill would show at a card's rounded corners. */
+function ActionPanel({
+  translation,
+  style,
+  ...viewProps
+}: ViewProps & {translation: SharedValue<number>}): ReactElement {
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: translation.get() < 0 ? 1 : 0,
+  }));
+  return <Animated.View {...viewProps} style={[style, visibilityStyle]} />;
+}
+
 interface SwipeRowProps {
   /** Closes the row when a list recycles it for another record. */
   recordId: string;
@@ -54,18 +71,27 @@ export function SwipeRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
 
-  useEffect(() => {
+  const resetRow = useEffectEvent(() => {
     swipeableRef.current?.reset();
-    setIsOpen(false);
-  }, [recordId]);
+    // `reset` leaves an open row's tap gesture enabled, which cancels presses.
+    if (isOpen) {
+      swipeableRef.current?.close();
+      setIsOpen(false);
+    }
+  });
+  useEffect(() => resetRow(), [recordId]);
 
   const runAction = (action?: SwipeAction): void => {
     swipeableRef.current?.close();
     action?.onPress();
   };
 
-  const renderActions = (): ReactElement => (
-    <View
+  const renderActions = (
+    _progress: SharedValue<number>,
+    translation: SharedValue<number>,
+  ): ReactElement => (
+    <ActionPanel
+      translation={translation}
       aria-hidden={!isOpen}
       style={[styles.actions, runsOnSwipe && layout.fill]}>
       {actions.map(action => (
@@ -86,7 +112,7 @@ export function SwipeRow({
           </Text>
         </Touchable>
       ))}
-    </View>
+    </ActionPanel>
   );
 
   return (
