@@ -14,7 +14,8 @@ import {
   type SheetOptions,
   type ToastOptions,
 } from '../../context/OverlayContext';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectIsLocked} from '../../store/lock/lockSlice';
 import {waitUntilSaved} from '../../store/storageThunks';
 import {layout} from '../../theme/layout';
 import {Dialog} from './Dialog';
@@ -55,6 +56,7 @@ function LayerContent({
 /** Draws sheets, dialogs and toasts as views, because a native modal would show above the lock screen. */
 export function OverlayProvider({children}: PropsWithChildren): ReactElement {
   const dispatch = useAppDispatch();
+  const isLocked = useAppSelector(selectIsLocked);
   const [layers, setLayers] = useState<Layer[]>([]);
   const [toast, setToast] = useState<{
     id: string;
@@ -79,6 +81,8 @@ export function OverlayProvider({children}: PropsWithChildren): ReactElement {
         if (!options.isError) {
           await dispatch(waitUntilSaved());
         }
+        // The keyboard would cover the toast and its Undo.
+        Keyboard.dismiss();
         setToast({id: uniqueId(), options});
       },
       closeSheets: () =>
@@ -106,7 +110,8 @@ export function OverlayProvider({children}: PropsWithChildren): ReactElement {
           <LayerContent layer={layer} onClose={() => removeLayer(layer.id)} />
         </View>
       ))}
-      {toast && (
+      {/* Behind the lock, a toast would be read out, and would expire unseen. */}
+      {toast && !isLocked && (
         <Toast key={toast.id} {...toast.options} onDismiss={dismissToast} />
       )}
     </OverlayContext.Provider>

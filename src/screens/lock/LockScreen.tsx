@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BackHandler} from 'react-native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
@@ -23,8 +24,8 @@ export function LockScreen({
   const biometricKey = useBiometricUnlock(isAppActive);
   const [isPinForgotten, setIsPinForgotten] = useState(false);
   const showPinPrompt = (): void => setIsPinForgotten(false);
-  // Also keeps Back from reaching the hidden navigator.
-  useBackHandler(showPinPrompt);
+  // Back leaves the app instead of reaching the hidden navigator.
+  useBackHandler(() => BackHandler.exitApp());
 
   if (isPinForgotten) {
     return <ForgotPinScreen onLeave={showPinPrompt} />;

@@ -90,11 +90,34 @@ describe('while locked', () => {
     expect(screen.getByDisplayValue('sam@exam')).toBeVisible();
   });
 
+  it('holds a toast until the app is unlocked', async () => {
+    phone = await launchUnlockedApp();
+    await openScreen('LedgerEditor', {ledgerId: 'ledger.daily'});
+    await pressControl('Hide ledger');
+    await resumeAfter(phone, 60_000);
+    expect(
+      screen.queryByText('Undo', {includeHiddenElements: true}),
+    ).toBeNull();
+    await enterPin(PIN);
+    expect(screen.getByText('Undo')).toBeOnTheScreen();
+  });
+
   it('closes the keyboard', async () => {
     phone = await launchUnlockedApp();
     const dismiss = jest.spyOn(Keyboard, 'dismiss');
     await resumeAfter(phone, 60_000);
     expect(dismiss).toHaveBeenCalled();
+  });
+
+  it('leaves the app on Android’s Back', async () => {
+    const subscribe = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp');
+    phone = await launchUnlockedApp();
+    Platform.OS = 'android';
+    await resumeAfter(phone, 60_000);
+    const [, handleBack] = subscribe.mock.lastCall!;
+    handleBack();
+    expect(exitApp).toHaveBeenCalledTimes(1);
   });
 
   it('keeps Android’s Back from the navigator', async () => {
