@@ -1,5 +1,6 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {
+  AccessibilityInfo,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -26,6 +27,17 @@ const SHRINK_PROPS = {
   minimumFontScale: 0.5,
 };
 
+/** VoiceOver and TalkBack do not read out a new `alert` by themselves. */
+function AlertText(textProps: NativeTextProps): ReactElement {
+  const {children} = textProps;
+  useEffect(() => {
+    if (typeof children === 'string') {
+      AccessibilityInfo.announceForAccessibility(children);
+    }
+  }, [children]);
+  return <NativeText {...textProps} />;
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -35,8 +47,9 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const {colors} = useTheme();
+  const BaseText = textProps.role === 'alert' ? AlertText : NativeText;
   return (
-    <NativeText
+    <BaseText
       maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...(shrinksToFit && SHRINK_PROPS)}
       {...textProps}

@@ -36,7 +36,13 @@ const SCREENS = {
 export function RootNavigator(): ReactElement {
   const isOnboarded = useAppSelector(state => state.preferences.isOnboarded);
   return (
-    <Stack.Navigator screenOptions={{headerShown: false, freezeOnBlur: true}}>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        // From iOS 26 a swipe anywhere goes back, which competes with closing a swiped row.
+        fullScreenGestureEnabled: false,
+      }}>
       {isOnboarded ? (
         <Stack.Screen name="Tabs" component={TabNavigator} />
       ) : (

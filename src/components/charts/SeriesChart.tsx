@@ -81,7 +81,8 @@ export function SeriesChart({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no trait, so VoiceOver could not step through the points.
+      accessibilityRole="adjustable"
       aria-label={summary}
       aria-valuemin={0}
       aria-valuemax={values.length - 1}

@@ -53,7 +53,7 @@ async function openStatistics(records: RecordBatch = RECORDS) {
 }
 
 function getChart() {
-  return screen.getByRole('slider', {name: /Total \S+\. Largest/});
+  return screen.getByRole('adjustable', {name: /Total \S+\. Largest/});
 }
 
 async function layOutChart() {

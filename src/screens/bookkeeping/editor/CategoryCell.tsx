@@ -1,9 +1,13 @@
 import type {ReactElement} from 'react';
 import {type LayoutChangeEvent, StyleSheet} from 'react-native';
+import {estimateLabelWidth} from '../../../components/charts/AxisLabels';
 import {IconTile, type IconTileProps} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {SPACING} from '../../../theme/tokens';
+
+// Phones ignore `minimumFontScale` and shrink text down to 4 points, so a wider name is truncated.
+const MAX_SHRINKABLE_WIDTH = 102;
 
 interface CategoryCellProps {
   name: string;
@@ -33,8 +37,8 @@ export function CategoryCell({
       style={isCompact ? styles.stripCell : styles.gridCell}>
       <IconTile {...tile} size={isCompact ? 32 : 40} isFilled={isSelected} />
       <Text
-        shrinksToFit
-        minimumFontScale={0.75}
+        shrinksToFit={estimateLabelWidth([name], 1) <= MAX_SHRINKABLE_WIDTH}
+        numberOfLines={1}
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? 'text' : 'textSecondary'}
         maxFontSizeMultiplier={isCompact ? 1.1 : 1.3}
