@@ -1,9 +1,10 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../theme/layout';
 import {SPACING} from '../theme/tokens';
 import {createStyles} from '../theme/useTheme';
+import {FormScrollView} from './form/FormScrollView';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -32,11 +33,9 @@ export function Screen({
         style={[layout.fill, {paddingTop: insets.top}]}>
         {header}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
+          <FormScrollView contentStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={layout.fill}>{children}</View>
         )}

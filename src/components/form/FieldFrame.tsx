@@ -1,14 +1,24 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react';
 import {View} from 'react-native';
 import {layout} from '../../theme/layout';
 import {RADIUS, SPACING} from '../../theme/tokens';
 import {createStyles} from '../../theme/useTheme';
 import {Text} from '../Text';
+import {FieldScrollerContext} from './FormScrollView';
 
 export interface FieldFrameProps {
   label: string;
   hint?: string;
   error?: string;
+  /** Each increase scrolls to the form's first field that has an `error`. */
+  submissionCount?: number;
 }
 
 /** A field's label above its box, and its error or hint below. */
@@ -16,12 +26,35 @@ export function FieldFrame({
   label,
   hint,
   error,
+  submissionCount = 0,
   isFocused = false,
   children,
 }: PropsWithChildren<FieldFrameProps & {isFocused?: boolean}>): ReactElement {
   const styles = useStyles();
+  const scroller = useContext(FieldScrollerContext);
+  const fieldRef = useRef<View>(null);
+
+  useEffect(
+    () =>
+      isFocused && fieldRef.current
+        ? scroller?.trackField(fieldRef.current)
+        : undefined,
+    [isFocused, scroller],
+  );
+
+  const revealIfInvalid = useEffectEvent(() => {
+    if (error && fieldRef.current) {
+      scroller?.revealField(fieldRef.current);
+    }
+  });
+  useEffect(() => {
+    if (submissionCount > 0) {
+      revealIfInvalid();
+    }
+  }, [submissionCount]);
+
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <Text
         aria-hidden
         variant="captionStrong"

@@ -25,6 +25,7 @@ function PickerField({
   label,
   hint,
   error,
+  submissionCount,
   text,
   tile,
   icon = 'chevron-down',
@@ -34,7 +35,11 @@ function PickerField({
   const {t} = useTranslation();
   const shownText = text ?? t('common.fields.notSet');
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={error}
+      submissionCount={submissionCount}>
       <Touchable
         aria-label={`${label}, ${shownText}`}
         disabled={isDisabled}

@@ -1,4 +1,5 @@
 import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import {Text} from '../Text';
 import {TextInput, type TextInputProps} from '../TextInput';
@@ -16,14 +17,21 @@ export function TextField({
   label,
   hint,
   error,
+  submissionCount,
   prefix,
   onChange,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame label={label} hint={hint} error={error} isFocused={isFocused}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={error}
+      submissionCount={submissionCount}
+      isFocused={isFocused}>
       {prefix ? (
         <Text aria-hidden color="textSecondary">
           {prefix}
@@ -32,6 +40,8 @@ export function TextField({
       <TextInput
         aria-label={label}
         returnKeyType="done"
+        // iOS number pads have no return key; this button above them closes them.
+        inputAccessoryViewButtonLabel={t('common.actions.done')}
         {...inputProps}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}

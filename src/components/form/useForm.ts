@@ -5,8 +5,9 @@ import {
   setIn,
   useFormik,
 } from 'formik';
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import type {z} from 'zod';
+import {useSheetDiscardGuard} from '../overlays/useSheetDiscardGuard';
 
 export interface FormOptions<Values, Output> {
   schema: z.ZodType<Output>;
@@ -18,6 +19,8 @@ export interface FormOptions<Values, Output> {
 export interface FieldProps<Value> {
   value: Value;
   error: string | undefined;
+  /** Increases after the validation of each submission. */
+  submissionCount: number;
   onChange(value: Value): void;
   onBlur(): void;
 }
@@ -51,6 +54,7 @@ export function useForm<Values extends FormikValues, Output>({
   onSubmit,
 }: FormOptions<Values, Output>): Form<Values> {
   const submittedValuesRef = useRef<Values>(null);
+  const [submissionCount, setSubmissionCount] = useState(0);
   const formik = useFormik<Values>({
     initialValues,
     validate: values => getErrors(schema.safeParse(values).error),
@@ -63,11 +67,13 @@ export function useForm<Values extends FormikValues, Output>({
       }
     },
   });
+  useSheetDiscardGuard(formik.dirty);
   return {
     formik,
     values: formik.values,
-    submit: () => {
-      formik.submitForm();
+    submit: async () => {
+      await formik.submitForm();
+      setSubmissionCount(count => count + 1);
     },
     isSubmitted: () => submittedValuesRef.current === formik.values,
     getFieldProps: name => {
@@ -75,6 +81,7 @@ export function useForm<Values extends FormikValues, Output>({
       return {
         value: formik.values[name],
         error: touched && typeof error === 'string' ? error : undefined,
+        submissionCount,
         onChange: value => formik.setFieldValue(name, value),
         onBlur: () => formik.setFieldTouched(name),
       };

@@ -1,6 +1,6 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import {type PropsWithChildren, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
   SlideInDown,
@@ -11,12 +11,15 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
+import {useDiscardConfirmation} from '../../hooks/useDiscardConfirmation';
 import {layout} from '../../theme/layout';
 import {RADIUS, SPACING} from '../../theme/tokens';
 import {createStyles} from '../../theme/useTheme';
+import {FormScrollView} from '../form/FormScrollView';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 import {OVERLAY_ANIMATION_MS, Scrim} from './Scrim';
+import {DirtyIdsContext} from './useSheetDiscardGuard';
 
 const DISMISS_DISTANCE = 80;
 
@@ -35,10 +38,21 @@ export function Sheet({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const confirmDiscard = useDiscardConfirmation();
+  const [dirtyIds] = useState(() => new Set<string>());
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{translateY: dragDistance.get()}],
   }));
+  const dismiss = async (): Promise<void> => {
+    if (dirtyIds.size > 0) {
+      dragDistance.set(withTiming(0));
+      if (!(await confirmDiscard())) {
+        return;
+      }
+    }
+    onClose();
+  };
   const dragGesture = usePanGesture({
     activeOffsetY: 10,
     onUpdate: event => {
@@ -46,7 +60,7 @@ export function Sheet({
     },
     onDeactivate: () => {
       if (dragDistance.get() > DISMISS_DISTANCE) {
-        scheduleOnRN(onClose);
+        scheduleOnRN(dismiss);
       } else {
         dragDistance.set(withTiming(0));
       }
@@ -59,7 +73,7 @@ export function Sheet({
 
   return (
     <>
-      <Scrim onDismiss={onClose} />
+      <Scrim onDismiss={dismiss} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -74,7 +88,7 @@ export function Sheet({
           <Animated.View
             role="dialog"
             aria-label={title}
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={dismiss}
             style={[styles.sheet, dragStyle]}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
@@ -87,20 +101,20 @@ export function Sheet({
                     icon="close"
                     color="textSecondary"
                     label={t('common.actions.close')}
-                    onPress={onClose}
+                    onPress={dismiss}
                   />
                 </View>
               </View>
             </GestureDetector>
-            {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={contentStyle}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[contentStyle, layout.shrink]}>{children}</View>
-            )}
+            <DirtyIdsContext.Provider value={dirtyIds}>
+              {isScrollable ? (
+                <FormScrollView contentStyle={contentStyle}>
+                  {children}
+                </FormScrollView>
+              ) : (
+                <View style={[contentStyle, layout.shrink]}>{children}</View>
+              )}
+            </DirtyIdsContext.Provider>
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>

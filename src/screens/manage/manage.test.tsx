@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {Rect} from 'react-native-svg';
 import {
   createAutoRule,
@@ -165,6 +166,43 @@ it('keeps the typed text when the user declines to discard it', async () => {
   await pressControl('Close');
   await pressControl('Keep editing');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Club');
+});
+
+describe('a sheet with a form', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await openScreen('Labels');
+    await pressControl('Add label');
+  });
+
+  it('closes without a question while it is unchanged', async () => {
+    await pressControl('Close');
+    expect(screen.queryByLabelText('Name')).toBeNull();
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  it('keeps the typed text when the user declines to discard it', async () => {
+    await fillField('Name', 'Sam');
+    await pressControl('Close');
+    await pressControl('Keep editing');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sam');
+  });
+
+  it('closes when the user discards the typed text', async () => {
+    await fillField('Name', 'Sam');
+    await pressControl('Close');
+    await pressControl('Discard');
+    expect(
+      screen.queryByLabelText('Name', {includeHiddenElements: true}),
+    ).toBeNull();
+  });
+
+  it('reads a field’s error to a screen reader', async () => {
+    await pressControl('Save');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      screen.getByRole('alert').props.children,
+    );
+  });
 });
 
 it('creates one ledger on a double tap', async () => {

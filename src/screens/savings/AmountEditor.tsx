@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {AmountKeypad} from '../../components/AmountKeypad';
 import {Button} from '../../components/Button';
 import {getAmountErrorMessage} from '../../components/form/fieldSchemas';
+import {useSheetDiscardGuard} from '../../components/overlays/useSheetDiscardGuard';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../context/FormatContext';
 import {
@@ -38,6 +39,7 @@ export function AmountEditor({
   const [error, setError] = useState<AmountError>();
   const initialExpression = initialAmount ? String(Number(initialAmount)) : '';
   const expression = typedExpression ?? initialExpression;
+  useSheetDiscardGuard(expression !== initialExpression);
 
   const pressKey = (key: KeypadKey): void => {
     const keepsInitialAmount = isOperator(key) || key === 'backspace';

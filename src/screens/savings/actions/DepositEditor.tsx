@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {noteSchema} from '../../../components/form/fieldSchemas';
+import {useSheetDiscardGuard} from '../../../components/overlays/useSheetDiscardGuard';
 import {usePickers} from '../../../components/pickers/usePickers';
 import {TextInput} from '../../../components/TextInput';
 import {useFormat} from '../../../context/FormatContext';
@@ -42,7 +43,9 @@ export function DepositEditor({
   const [chosenDate, setChosenDate] = useState(
     deposit && getDate(deposit.doneAt),
   );
-  const [note, setNote] = useState(deposit?.note ?? '');
+  const initialNote = deposit?.note ?? '';
+  const [note, setNote] = useState(initialNote);
+  useSheetDiscardGuard(note !== initialNote);
   const date = chosenDate ?? today;
   const dateLabel = t('common.fields.date');
   return (

@@ -17,6 +17,7 @@ import {useAmountListEditor} from './useAmountListEditor';
 export function AmountListField({
   value: amounts,
   error,
+  submissionCount,
   onChange,
 }: FieldProps<Amount[]>): ReactElement {
   const {t} = useTranslation();
@@ -36,7 +37,8 @@ export function AmountListField({
     <FieldFrame
       label={t('savings.editor.amounts')}
       hint={amounts.length > 0 ? t('savings.editor.amountsHint') : undefined}
-      error={error}>
+      error={error}
+      submissionCount={submissionCount}>
       <View style={[layout.wrappingRow, styles.buttons]}>
         <Button
           size="compact"
