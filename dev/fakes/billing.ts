@@ -1,5 +1,6 @@
 import {nanoid} from 'nanoid';
 
+import {DAY_MS} from '../../src/domain/dates';
 import {
   PRODUCT_IDS,
   type BillingService,
@@ -38,7 +39,7 @@ interface FakeBillingOptions {
   onPurchasesChange?: (purchases: FakePurchase[]) => void;
 }
 
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 
 const PRODUCTS: Product[] = [
   {id: PRODUCT_IDS.yearly, displayPrice: '$14.99'},

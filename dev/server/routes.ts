@@ -38,7 +38,7 @@ function getUser({users}: ServerContext, accessToken: string): ServerUser {
   return user;
 }
 
-function authenticate(
+function authenticateRequest(
   context: ServerContext,
   request: RouteRequest,
 ): ServerUser {
@@ -57,7 +57,7 @@ function authorizeSync(
       ? new HttpError(426, 'appUpdateRequired', message)
       : new HttpError(400, 'unsupportedRecordFormat', message);
   }
-  const user = authenticate(context, request);
+  const user = authenticateRequest(context, request);
   if (!isEntitlementActive(user.entitlement, context.clock.now())) {
     throw new HttpError(403, 'premiumRequired', 'Sync requires active premium');
   }
@@ -90,14 +90,15 @@ export function createRoutes(context: ServerContext): Routes {
       users.revokeSession(
         parseRequest(schemas.zRefreshTokenRequest, body).refreshToken,
       ),
-    'GET /users/me': request => describeUser(authenticate(context, request)),
+    'GET /users/me': request =>
+      describeUser(authenticateRequest(context, request)),
     'DELETE /users/me': request => {
-      const user = authenticate(context, request);
+      const user = authenticateRequest(context, request);
       users.deleteUser(user);
       sockets.disconnect(user);
     },
     'POST /billing/purchases': request => {
-      const user = authenticate(context, request);
+      const user = authenticateRequest(context, request);
       const previousEntitlement = user.entitlement;
       users.linkPurchase(
         user,

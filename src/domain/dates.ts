@@ -45,6 +45,16 @@ export function getMonth(date: LocalDate | LocalDateTime): Month {
   return date.slice(0, 7);
 }
 
+/** YYYY */
+export function getYear(date: LocalDate | Month): string {
+  return date.slice(0, 4);
+}
+
+/** 0 for January, up to 11 for December. */
+export function getMonthIndex(date: LocalDate | Month): number {
+  return Number(date.slice(5, 7)) - 1;
+}
+
 export function getTime(dateTime: LocalDateTime): LocalTime {
   return dateTime.slice(11, 16);
 }
@@ -108,7 +118,7 @@ export function getMonthRange(month: Month): DateRange {
 }
 
 export function getYearRange(date: LocalDate): DateRange {
-  const year = date.slice(0, 4);
+  const year = getYear(date);
   return {startDate: `${year}-01-01`, endDate: `${year}-12-31`};
 }
 

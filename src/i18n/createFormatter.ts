@@ -12,6 +12,8 @@ import {
   type LocalDate,
   type LocalDateTime,
   type Month,
+  getMonthIndex,
+  getYear,
 } from '../domain/dates';
 import {
   type Amount,
@@ -79,10 +81,6 @@ export interface Formatter {
   /** The user's name for the record, or else its translated built-in name. */
   getName(record: Ledger | Category): string;
 }
-
-const getYear = (date: LocalDate | Month): string => date.slice(0, 4);
-const getMonthIndex = (date: LocalDate | Month): number =>
-  Number(date.slice(5, 7)) - 1;
 
 export function createFormatter({
   t,

@@ -1,11 +1,9 @@
 import {type ReactElement, useState} from 'react';
 
+import {DAY_MS, MINUTE_MS} from '../../../src/domain/dates';
 import {BILLING_OUTCOMES} from '../../fakes/billing';
 import type {PreviewApi} from '../previewApi';
 import {OptionSelect} from './OptionSelect';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const CLOCK_STEPS_MS = {
   '2 minutes': 2 * MINUTE_MS,

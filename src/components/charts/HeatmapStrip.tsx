@@ -15,6 +15,7 @@ import {
   listDates,
   listMonths,
   type LocalDate,
+  getMonthIndex,
 } from '../../domain/dates';
 import {useTheme} from '../../theme/useTheme';
 import {Text} from '../Text';
@@ -85,7 +86,7 @@ export function HeatmapStrip({
             color="textSecondary"
             align="center"
             style={styles.month}>
-            {shortMonthNames[Number(month.slice(5)) - 1]}
+            {shortMonthNames[getMonthIndex(month)]}
           </Text>
         ))}
       </View>

@@ -1,5 +1,12 @@
 import type {Plan} from '../../types/records';
-import {addDays, addMonths, countDaysBetween, type LocalDate} from '../dates';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  type LocalDate,
+  getMonthIndex,
+  getYear,
+} from '../dates';
 import {getPeriodUnit} from './modes';
 
 /* Period n of a plan starts on the due date of slot n and lasts a day, a week or a month. */
@@ -21,7 +28,7 @@ export function getDueDate(
 }
 
 function getMonthNumber(date: LocalDate): number {
-  return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+  return Number(getYear(date)) * 12 + getMonthIndex(date);
 }
 
 /** The index of the period that contains `date`; negative before the start date. */

@@ -5,6 +5,7 @@ import {TabHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import type {LocalDate} from '../../domain/dates';
+import {getYear} from '../../domain/dates';
 import type {Measure} from '../../domain/statistics/entryStatistics';
 import {
   getPeriod,
@@ -117,11 +118,7 @@ export function StatisticsScreen(): ReactElement {
       {subject === 'Bookkeeping' ? (
         <BookkeepingStatistics scope={scope} measure={measure} />
       ) : (
-        <SavingsStatistics
-          period={period}
-          year={date.slice(0, 4)}
-          plan={plan}
-        />
+        <SavingsStatistics period={period} year={getYear(date)} plan={plan} />
       )}
     </Screen>
   );

@@ -1,7 +1,12 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
-import {getDayOfMonth, getMonth, getWeekdayIndex} from '../../domain/dates';
+import {
+  getDayOfMonth,
+  getMonth,
+  getWeekdayIndex,
+  getYear,
+} from '../../domain/dates';
 import {type Bucket, type Period} from '../../domain/statistics/periods';
 
 interface PeriodFormat {
@@ -40,7 +45,7 @@ export function usePeriodFormat(period: Period): PeriodFormat {
         };
       case 'year':
         return {
-          periodTitle: t('dates.year', {year: period.startDate.slice(0, 4)}),
+          periodTitle: t('dates.year', {year: getYear(period.startDate)}),
           pointLabels: format.shortMonthNames,
           formatBucket: ({key}) => format.formatMonth(key),
         };

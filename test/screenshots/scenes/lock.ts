@@ -4,12 +4,9 @@ import {lockChanged} from '../../../src/store/lock/lockSlice';
 import type {PreviewDriver} from '../../support/PreviewDriver';
 import {signInPreview} from '../../support/signInPreview';
 import type {Scene} from '../scene';
+import {openRoute, pressButton} from '../steps';
 
 const PIN = '2580';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', {name}).last().click();
-}
 
 async function typeDigits(page: Page, digits: string): Promise<void> {
   for (const digit of digits) {
@@ -62,7 +59,7 @@ async function forgetPinAsOwner(page: Page, app: PreviewDriver): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  {name: 'off', prepare: (_page, {navigate}) => navigate('LockSettings')},
+  {name: 'off', prepare: openRoute('LockSettings')},
   {
     name: 'signed-out',
     async prepare(page, {navigate}) {
@@ -159,6 +156,6 @@ export const scenes: Scene[] = [
   },
   {
     name: 'replace',
-    prepare: (_page, {navigate}) => navigate('PinEditor', {action: 'replace'}),
+    prepare: openRoute('PinEditor', {action: 'replace'}),
   },
 ];

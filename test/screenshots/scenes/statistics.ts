@@ -11,6 +11,7 @@ import {
 } from '../../factories';
 import type {PreviewDriver} from '../../support/PreviewDriver';
 import type {Scene} from '../scene';
+import {type Step} from '../steps';
 
 interface View {
   subject?: 'Savings' | 'Bookkeeping';
@@ -26,7 +27,7 @@ const CHART_ANIMATION_TIMEOUT_MS = 600;
 const SAMPLE = {sample: true};
 const LONG_NAME = 'Grandmother’s ninetieth birthday party';
 
-async function choose(page: Page, name: string): Promise<void> {
+async function chooseOption(page: Page, name: string): Promise<void> {
   await page.getByRole('radio', {name}).last().click();
 }
 
@@ -40,12 +41,12 @@ function showView({
   kind = 'bar',
   getHeading,
   interact,
-}: View): Scene['prepare'] {
+}: View): Step {
   return async (page, app) => {
     await app.setPreferences({chartKind: kind});
     await app.navigate('Tabs', {screen: 'Statistics'});
-    await choose(page, app.t(`common.tabs.${subject}`));
-    await choose(page, app.t(`statistics.units.${unit}`));
+    await chooseOption(page, app.t(`common.tabs.${subject}`));
+    await chooseOption(page, app.t(`statistics.units.${unit}`));
     await interact?.(page, app);
     await app.waitUntilIdle();
     if (getHeading) {
@@ -59,7 +60,7 @@ function showView({
 
 async function showBalance(page: Page, {t}: PreviewDriver): Promise<void> {
   await openFilter(page, t('statistics.measure'));
-  await choose(page, t('common.balance'));
+  await chooseOption(page, t('common.balance'));
 }
 
 const combinationScenes = (['Bookkeeping', 'Savings'] as const).flatMap(
@@ -102,7 +103,7 @@ const extremes = {
 
 async function showLongLedger(page: Page, {t}: PreviewDriver): Promise<void> {
   await openFilter(page, t('common.fields.ledger'));
-  await choose(page, LONG_NAME);
+  await chooseOption(page, LONG_NAME);
 }
 
 export const scenes: Scene[] = [

@@ -137,7 +137,7 @@ export function useEntryForm(
       }),
     [setValues, store],
   );
-  const submit = (addsAnother: boolean): void => {
+  const submitForm = (addsAnother: boolean): void => {
     addsAnotherRef.current = addsAnother;
     form.submit();
   };
@@ -146,7 +146,7 @@ export function useEntryForm(
     ...form,
     previousSave,
     changeValues,
-    save: () => submit(false),
-    saveAndAddAnother: () => submit(true),
+    save: () => submitForm(false),
+    saveAndAddAnother: () => submitForm(true),
   };
 }

@@ -7,7 +7,11 @@ import {Icon, type IconName} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useFormat} from '../../../context/FormatContext';
-import {getDayOfMonth, type LocalDate} from '../../../domain/dates';
+import {
+  getDayOfMonth,
+  type LocalDate,
+  getMonthIndex,
+} from '../../../domain/dates';
 import {type Amount, formatAmount} from '../../../domain/money';
 import type {PeriodUnit} from '../../../domain/plans/modes';
 import type {SlotState} from '../../../domain/plans/slots';
@@ -101,7 +105,7 @@ export const SlotCell = memo(function SlotCellContent({
   const number = index + 1;
   const gridCaption =
     unit === 'month'
-      ? shortMonthNames[Number(dueDate.slice(5, 7)) - 1]
+      ? shortMonthNames[getMonthIndex(dueDate)]
       : t(`savings.shortPeriod.${unit}`, {number});
   const amountText = formatAmount(amount, {trimsZeroCents: true});
   const label = compact([
