@@ -50,7 +50,7 @@ export function getDateSpan(
     : null;
 }
 
-export function listReferencedIds(
+export function collectReferencedIds(
   entries: readonly Entry[],
 ): Set<string | null> {
   const ids = new Set<string | null>();
@@ -72,7 +72,7 @@ export function createUndoBatch(
   records: RecordSet,
   batchId: string,
 ): RecordBatch {
-  const usedIds = listReferencedIds(
+  const usedIds = collectReferencedIds(
     omitDeleted(records.entries).filter(
       entry => entry.importBatchId !== batchId,
     ),

@@ -4,16 +4,19 @@ import type {TableRow} from './types';
 const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
 const PLACEHOLDER_PATTERN = /^(\/|[-–—]+)$/;
 
+export function normalizeCell(cell: string): string {
+  const text = cell.trim();
+  return text[0] === '=' ? text.replace(TEXT_FORMULA_PATTERN, '$1') : text;
+}
+
 /** Empty for an unmapped column or a row that ends before it. */
 export function getCell(
   row: TableRow,
   columnIndex: number | undefined,
 ): string {
-  if (columnIndex === undefined) {
-    return '';
-  }
-  const text = row.cells[columnIndex]?.trim() ?? '';
-  return text[0] === '=' ? text.replace(TEXT_FORMULA_PATTERN, '$1') : text;
+  return columnIndex === undefined
+    ? ''
+    : normalizeCell(row.cells[columnIndex] ?? '');
 }
 
 /** Like `getCell`, but a placeholder such as "/" or "--" is empty too. */

@@ -31,7 +31,7 @@ describe('a file saved another way', () => {
       'spaces before quoted cells',
       BILL.replace(/[^,\n]+/g, '"$&"').replaceAll(',', ', '),
     ],
-    ['a qualified amount header', BILL.replace('Amount', 'Amount incl. fees')],
+    ['a qualified amount header', BILL.replace('Amount', 'Total incl. fees')],
     ['spaces after the separators', BILL.replaceAll(',', ', ')],
   ])('gives the same result with %s', async (_, text) => {
     const {entries, skippedRows} = await inspectText(text);

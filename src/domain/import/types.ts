@@ -54,6 +54,13 @@ export const COLUMN_ROLES = [
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 export type ColumnIndexes = Partial<Record<ColumnRole, number>>;
 
+export interface MoneyColumns {
+  columns: Pick<ColumnIndexes, 'amount' | 'debit' | 'credit' | 'fee'>;
+  hasBalance: boolean;
+  /** True for two unnamed columns of which either could be the debit. */
+  isPairAmbiguous: boolean;
+}
+
 export const DATE_ORDERS = ['DMY', 'MDY', 'YMD'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 

@@ -9,7 +9,7 @@ import {
   MAX_FILE_BYTE_COUNT,
 } from '../../domain/import/errors';
 import {preloadEncodingDetector} from '../../domain/import/file/decodeText';
-import {listInitialSelection} from '../../domain/import/preview/editPreview';
+import {getInitialSelection} from '../../domain/import/preview/editPreview';
 import type {
   ImportDestination,
   ImportPreview,
@@ -153,7 +153,7 @@ export function useImportFlow({run}: CancellableTask): ImportFlow {
               name: 'preview',
               draft,
               preview,
-              selection: listInitialSelection(preview),
+              selection: getInitialSelection(preview),
             }),
           onError: showError,
         },

@@ -1,6 +1,11 @@
-import {findLastIndex, maxBy} from 'lodash-es';
+import {findLastIndex} from 'lodash-es';
 
-import {countMatches, getCell, hasSplitNumber, sampleRows} from '../cells';
+import {
+  countMatches,
+  hasSplitNumber,
+  normalizeCell,
+  sampleRows,
+} from '../cells';
 import {ImportError, MAX_COLUMN_COUNT, MAX_ROW_COUNT} from '../errors';
 import type {Table, TableRow} from '../types';
 import {isAmountText} from '../values/amounts';
@@ -16,9 +21,7 @@ export function assertRowCount(rowCount: number): void {
 }
 
 function listTexts(cells: string[]): string[] {
-  return cells
-    .slice(0, MAX_COLUMN_COUNT)
-    .map((_, columnIndex) => getCell({lineNumber: 0, cells}, columnIndex));
+  return cells.slice(0, MAX_COLUMN_COUNT).map(normalizeCell);
 }
 
 function isTransaction(cells: string[]): boolean {
@@ -124,7 +127,7 @@ export function findTable(fileRows: TableRow[]): Table {
     throw new ImportError('empty');
   }
   const head = fileRows.slice(0, MAX_PREAMBLE_ROW_COUNT);
-  if ((maxBy(head, ({cells}) => cells.length)?.cells.length ?? 0) < 2) {
+  if (head.every(({cells}) => cells.length < 2)) {
     throw new ImportError('notTable');
   }
   const headerIndex = findHeaderIndex(head);

@@ -3,6 +3,7 @@ import {isUndefined, omitBy, uniqBy} from 'lodash-es';
 import {sampleRows} from '../cells';
 import {createRowReader} from '../rows/readRow';
 import type {
+  AmbiguousField,
   ColumnIndexes,
   ColumnRole,
   Mapping,
@@ -27,7 +28,13 @@ const EXCLUDED_COLUMNS: Partial<Record<ColumnRole, ColumnIndexes>> = {
   debit: {amount: undefined},
   credit: {amount: undefined},
 };
-const SIGN_ROLES: ColumnRole[] = ['amount', 'debit', 'credit', 'direction'];
+const DEPENDENT_FIELDS: Partial<Record<ColumnRole, AmbiguousField>> = {
+  date: 'dateOrder',
+  amount: 'sign',
+  debit: 'sign',
+  credit: 'sign',
+  direction: 'sign',
+};
 const COMPARED_ROW_COUNT = 50;
 
 /** Gives `role` another column or none, and decides again the formats that depend on it. */
@@ -43,8 +50,7 @@ export function assignColumn(
     {...mapping.columns, ...excludedColumns, [role]: columnIndex},
     isUndefined,
   );
-  const field =
-    role === 'date' ? 'dateOrder' : SIGN_ROLES.includes(role) ? 'sign' : null;
+  const field = DEPENDENT_FIELDS[role];
   if (!field) {
     return {mapping: {...mapping, columns}, ambiguousFields};
   }

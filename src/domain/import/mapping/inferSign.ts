@@ -1,3 +1,5 @@
+import {sumBy} from 'lodash-es';
+
 import {countMatches, getCell, getValue} from '../cells';
 import type {
   ColumnIndexes,
@@ -30,9 +32,9 @@ const MIN_AGREEMENT_SHARE = 0.8;
 // Fewer negative amounts on a card could all be refunds.
 const MIN_CARD_PURCHASE_COUNT = 5;
 
-/** Positive when most amounts are positive, negative when most are negative. */
-function getPositiveLead(evidence: SignEvidence[]): number {
-  return evidence.length - 2 * countMatches(evidence, ({cents}) => cents < 0);
+/** The number of positive amounts minus the number of negative ones. */
+function sumSigns(evidence: SignEvidence[]): number {
+  return sumBy(evidence, ({cents}) => Math.sign(cents));
 }
 
 function inferFromDirections(evidence: SignEvidence[]): SignConvention | null {
@@ -94,8 +96,8 @@ function inferFromAmounts(
   {header, columns, hasBalance}: SignContext,
 ): SignConvention | null {
   const negativeCount = countMatches(evidence, ({cents}) => cents < 0);
-  const positiveLead = getPositiveLead(evidence);
-  const incomeLead = getPositiveLead(
+  const signSum = sumSigns(evidence);
+  const incomeSignSum = sumSigns(
     evidence.filter(({row}) =>
       [columns.note, columns.merchant, columns.category].some(columnIndex =>
         INCOME_TEXT.test(normalizeTerm(getValue(row, columnIndex))),
@@ -107,17 +109,17 @@ function inferFromAmounts(
   );
 
   if (negativeCount === 0) {
-    if (hasBalance && incomeLead === evidence.length) {
+    if (hasBalance && incomeSignSum === evidence.length) {
       return 'positiveIsIncome';
     }
     return isCardStatement ? 'positiveIsExpense' : null;
   }
-  if (incomeLead > 0) {
+  if (incomeSignSum > 0) {
     return 'positiveIsIncome';
   }
-  if (positiveLead < 0) {
+  if (signSum < 0) {
     // In a quiet month, a card's repayments and refunds outnumber its purchases.
-    if (-incomeLead >= negativeCount / 2) {
+    if (-incomeSignSum >= negativeCount / 2) {
       return isCardStatement ? 'positiveIsExpense' : null;
     }
     return isCardStatement && negativeCount < MIN_CARD_PURCHASE_COUNT
@@ -128,8 +130,8 @@ function inferFromAmounts(
     return 'positiveIsExpense';
   }
   // Most rows of any account are expenses, so mostly positive ones may be a card's.
-  const resemblesCard = !hasBalance && positiveLead > 0;
-  if (incomeLead < 0) {
+  const resemblesCard = !hasBalance && signSum > 0;
+  if (incomeSignSum < 0) {
     // An employer's account pays salaries and refunds, and looks the same as a card.
     return resemblesCard ? 'positiveIsExpense' : null;
   }

@@ -5,6 +5,7 @@ import type {
   AmbiguousField,
   ColumnIndexes,
   MappingProposal,
+  MoneyColumns,
   Table,
   TableRow,
 } from '../types';
@@ -14,7 +15,7 @@ import {inferDateOrder} from './inferDateOrder';
 import {inferSign} from './inferSign';
 import {profileColumns, type ColumnProfile} from './profileColumns';
 import {rankColumns, selectColumns} from './selectColumns';
-import {selectMoneyColumns, type MoneyColumns} from './selectMoneyColumns';
+import {selectMoneyColumns} from './selectMoneyColumns';
 
 const CONSECUTIVE_ROW_COUNT = 200;
 

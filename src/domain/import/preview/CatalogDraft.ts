@@ -18,7 +18,7 @@ const NEW_RECORD_COLORS = [
   'blue',
 ] as const;
 
-function toName(text: string): string {
+function sanitizeName(text: string): string {
   return sanitizeText(text, MAX_NAME_LENGTH);
 }
 
@@ -31,7 +31,9 @@ export class CatalogDraft {
     labels: [],
   };
   private readonly idsByKey = new Map<string, string>();
-  private readonly foldName = memoize((name: string) => foldText(toName(name)));
+  private readonly foldName = memoize((name: string) =>
+    foldText(sanitizeName(name)),
+  );
   private readonly firstSortIndex: number;
   private recordCount = 0;
 
@@ -48,12 +50,12 @@ export class CatalogDraft {
       ...accounts,
     ]);
     ledgers.forEach(ledger =>
-      this.register('ledger', listNames(ledger), ledger.id),
+      this.registerNames('ledger', listNames(ledger), ledger.id),
     );
-    accounts.forEach(({id, name}) => this.register('account', [name], id));
-    labels.forEach(({id, kind, name}) => this.register(kind, [name], id));
+    accounts.forEach(({id, name}) => this.registerNames('account', [name], id));
+    labels.forEach(({id, kind, name}) => this.registerNames(kind, [name], id));
     categories.forEach(category =>
-      this.register(
+      this.registerNames(
         category.parentId ?? category.type,
         listNames(category),
         category.id,
@@ -61,7 +63,7 @@ export class CatalogDraft {
     );
     // A file without a subcategory column may still name a subcategory.
     categories.forEach(category =>
-      this.register(category.type, listNames(category), category.id),
+      this.registerNames(category.type, listNames(category), category.id),
     );
   }
 
@@ -83,7 +85,7 @@ export class CatalogDraft {
         ...createRecordBase(id),
         ...this.getAppearance('tag-outline'),
         type,
-        name: toName(name),
+        name: sanitizeName(name),
         parentId,
         budgetMonthly: null,
       }),
@@ -95,7 +97,7 @@ export class CatalogDraft {
       this.newRecords.ledgers.push({
         ...createRecordBase(id),
         ...this.getAppearance('notebook-outline'),
-        name: toName(name),
+        name: sanitizeName(name),
       }),
     );
   }
@@ -104,7 +106,7 @@ export class CatalogDraft {
     return this.resolveId('account', name, id =>
       this.newRecords.accounts.push({
         ...createRecordBase(id),
-        name: toName(name),
+        name: sanitizeName(name),
         kind: 'other',
         openingBalance: ZERO_AMOUNT,
         openedOn: this.today,
@@ -119,7 +121,7 @@ export class CatalogDraft {
       this.newRecords.labels.push({
         ...createRecordBase(id),
         kind,
-        name: toName(name),
+        name: sanitizeName(name),
       }),
     );
   }
@@ -144,7 +146,7 @@ export class CatalogDraft {
     return `${scope} ${this.foldName(name)}`;
   }
 
-  private register(scope: string, names: string[], id: string): void {
+  private registerNames(scope: string, names: string[], id: string): void {
     for (const key of names.map(name => this.getKey(scope, name))) {
       this.idsByKey.set(key, this.idsByKey.get(key) ?? id);
     }
@@ -161,7 +163,7 @@ export class CatalogDraft {
     }
     const id = `${this.batchId}:${this.recordCount++}`;
     draftRecord(id);
-    this.register(scope, [name], id);
+    this.registerNames(scope, [name], id);
     return id;
   }
 }

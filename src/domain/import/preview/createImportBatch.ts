@@ -1,7 +1,7 @@
 import type {Entry, RecordBatch, StoredRecord} from '../../../types/records';
 import {EPOCH_MS, getNextUpdatedAt} from '../../records';
 import {MAX_NOTE_LENGTH, sanitizeText} from '../../text';
-import {listReferencedIds} from '../batches';
+import {collectReferencedIds} from '../batches';
 import {forEachInBatches, type ProgressListener} from '../progress';
 import {getImportedEntryId, isIdAvailable} from './importIds';
 import type {ExistingRecords, ImportPreview, PreviewRow} from './types';
@@ -78,19 +78,19 @@ export async function createImportBatch(
   });
 
   const {ledgers, categories, accounts, labels} = preview.newRecords;
-  const usedIds = listReferencedIds(entries);
+  const usedIds = collectReferencedIds(entries);
   categories
     .filter(({id}) => usedIds.has(id))
     .forEach(({parentId}) => usedIds.add(parentId));
-  const stampUsed = <T extends StoredRecord>(records: T[]): T[] =>
+  const stampUsedRecords = <T extends StoredRecord>(records: T[]): T[] =>
     records
       .filter(({id}) => usedIds.has(id))
       .map(record => ({...record, updatedAt: nowMs}));
   return {
-    ledgers: stampUsed(ledgers),
-    categories: stampUsed(categories),
-    accounts: stampUsed(accounts),
-    labels: stampUsed(labels),
+    ledgers: stampUsedRecords(ledgers),
+    categories: stampUsedRecords(categories),
+    accounts: stampUsedRecords(accounts),
+    labels: stampUsedRecords(labels),
     entries,
   };
 }

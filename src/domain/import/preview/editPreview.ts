@@ -11,7 +11,7 @@ export interface CategoryGroup {
 }
 
 /** Rows are identified by line number. Duplicates and deleted rows start unselected. */
-export function listInitialSelection({rows}: ImportPreview): Set<number> {
+export function getInitialSelection({rows}: ImportPreview): Set<number> {
   return new Set(
     rows.filter(({status}) => status === 'new').map(({row}) => row.lineNumber),
   );

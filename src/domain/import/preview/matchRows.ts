@@ -106,9 +106,10 @@ async function matchByContent(
     scaleProgress(onProgress, 0, 0.4),
     entry => {
       addToIndex(entriesByContent, getContentKey(entry), entry);
-      for (const key of entry.source === 'import'
-        ? []
-        : listPaymentKeys(entry)) {
+      if (entry.source === 'import') {
+        return;
+      }
+      for (const key of listPaymentKeys(entry)) {
         paymentKeys.add(key);
         addToIndex(entriesByPaymentDay, `${key} ${getDayNumber(entry)}`, entry);
       }
@@ -146,6 +147,14 @@ async function matchByContent(
   );
 }
 
+/** `entry` is the stored entry with the row's id. */
+function getRowStatus(entry: Entry | undefined): PreviewRow['status'] {
+  if (isIdAvailable(entry)) {
+    return 'new';
+  }
+  return entry?.deleted ? 'deleted' : 'duplicate';
+}
+
 /** Finds which rows the phone already has. */
 export async function matchRows(
   rows: ParsedRow[],
@@ -162,11 +171,7 @@ export async function matchRows(
     occurrenceCounts.set(importHash, occurrenceIndex + 1);
     const id = getImportedEntryId(importHash, occurrenceIndex);
     const entry = existing.getEntry(id);
-    const status = isIdAvailable(entry)
-      ? 'new'
-      : entry?.deleted
-        ? 'deleted'
-        : 'duplicate';
+    const status = getRowStatus(entry);
     if (status === 'duplicate') {
       matchedIds.add(id);
     }

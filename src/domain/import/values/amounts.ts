@@ -130,16 +130,19 @@ export function isAmountText(text: string): boolean {
 export function inferDecimalSeparator(
   texts: readonly string[],
 ): DecimalSeparator | null {
-  let pointLead = 0;
-  let weakPointLead = 0;
+  let pointScore = 0;
+  let tiebreakScore = 0;
   for (const text of texts) {
     const digits = splitAmountText(text)?.digits ?? '';
     const fitsPoint = GROUPED_NUMBER['.'].test(digits);
     const fitsComma = GROUPED_NUMBER[','].test(digits);
-    pointLead += Number(fitsPoint) - Number(fitsComma);
-    weakPointLead +=
+    pointScore += Number(fitsPoint) - Number(fitsComma);
+    tiebreakScore +=
       Number(digits.includes(',')) - Number(digits.includes('.'));
   }
-  const lead = pointLead || weakPointLead;
-  return lead === 0 ? null : lead > 0 ? '.' : ',';
+  const score = pointScore || tiebreakScore;
+  if (score === 0) {
+    return null;
+  }
+  return score > 0 ? '.' : ',';
 }

@@ -57,16 +57,16 @@ const TERMS_BY_KIND: Record<HeaderKind, string> = {
   merchant: `payee*, merchant*, counter party, beneficiary, recipient, vendor, store, shop, =name, partner name, *empfänger*,
     *empfaenger*, begünstigter, beguenstigter, auftraggeber, name zahlungsbeteiligter, bénéficiaire, commerçant, tiers,
     beneficiario, comercio, estabelecimento, esercente, naam*, tegenpartij, mottagare, =namn, mottaker, saaja*, odbiorca,
-    kontrahent*, получатель, контрагент, 交易对方, 对方户名, 对方名称, 商户名, =商户, =商家, 商店, 店名, 利用先, 取引先,
+    kontrahent*, получатель, контрагент, 交易对方, 对方户名, 对方名称, 商户名, =商户, =商家, 商店, お店, 店名, 利用先, 取引先,
     가맹점, 받는분`,
   memo: `memo, note, notes, remark*, comment*, message, =reference, payment reference, notiz*, bemerkung*, kommentar, remarque*,
     communication, nota, notas, observa*, mededeling*, meddelande, viesti, poznámka, zpráva*, комментарий, примечание,
     备注, 備註, 附言, メモ, 備考, 메모, 비고, description 2, additional, 摘要内容`,
-  note: `*description*, desc, narrati*, particulars, detail*, title, item, subject, purpose, *text, *tekst, verwendungszweck,
+  note: `*description*, desc, ref 1, narrati*, particulars, detail*, title, item, subject, purpose, *text, *tekst, verwendungszweck,
     beschreibung, bezeichnung, libellé*, intitulé, nature, concepto, descripción, detalle*, movimiento, descrição, descritivo,
     histórico, lançamento, título, descrizione, causale, *omschrijving*, beskrivning, beskrivelse, rubrik, forklaring, selitys,
     opis*, tytuł*, popis, közlemény, descriere, açıklama, keterangan, uraian, nội dung, mô tả, diễn giải, описание, опис,
-    назначение, περιγραφή, תיאור, *وصف, รายการ, รายละเอียด, 商品, 标题, 標題, 詳細, 摘要, 说明, 說明, 描述, 用途, 内容, 적요, 내용`,
+    назначение, περιγραφή, תיאור, *وصف, รายการ, รายละเอียด, 商品, 品目, 标题, 標題, 詳細, 摘要, 说明, 說明, 描述, 用途, 内容, 적요, 내용`,
 };
 
 // "Amount (after fees)" is an amount, not a fee.
@@ -80,7 +80,7 @@ const KIND_PATTERNS = Object.entries(TERMS_BY_KIND).map(([kind, terms]) => ({
 }));
 
 export function listHeaderKinds(header: string): HeaderKind[] {
-  const term = normalizeTerm(header).replace(FEE_QUALIFIER, '');
+  const term = normalizeTerm(header).replace(FEE_QUALIFIER, ' ');
   const kinds = KIND_PATTERNS.filter(({pattern}) => pattern.test(term)).map(
     ({kind}) => kind,
   );
@@ -102,6 +102,8 @@ export const PREFERRED_HEADERS: Partial<Record<HeaderKind, RegExp>> = {
   note: compileTerms(
     `=description, verwendungszweck, narrati*, libellé*, descrizione, 商品`,
   ),
+  // A column called just "Name" can hold the account owner's.
+  merchant: compileTerms('counter party, tegenpartij, 对方, 對方'),
   category: compileTerms('=category'),
 };
 

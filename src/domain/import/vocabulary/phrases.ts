@@ -45,7 +45,7 @@ export const FAILED_STATUS =
 export const PENDING_STATUS =
   compileTerms(`pending, processing, in progress, on hold, =hold, scheduled, unpaid, =authorised,
   =authorized, =authorisation, =authorization, vorgemerkt, ausstehend, =offen, en attente, en cours, pendiente, pendente,
-  in sospeso, in attesa, =autorizzato, =autorisiert, =autorisé, =autorizado, =autorizada, odottaa, katevaraus, beklemede,
+  in sospeso, in attesa, =autorizzato, =autorisiert, odottaa, katevaraus, beklemede,
   non contabilizzato, in behandeling, reserv*, väntande, venter, oczekując*, blokada, в обработке,
   待付款, 待支付, 未支付, 处理中, 處理中, 未入账, 未確定, 保留, 대기`);
 export const COMPLETED_STATUS =

@@ -67,7 +67,7 @@ export function PreviewStep({
     selection.has(row.lineNumber),
   );
 
-  const select = (rows: PreviewRow[], isSelected: boolean): void =>
+  const updateSelection = (rows: PreviewRow[], isSelected: boolean): void =>
     onChange({
       ...state,
       selection: setRowsSelected(selection, rows, isSelected),
@@ -83,7 +83,7 @@ export function PreviewStep({
         previewRow={item}
         isSelected={isSelected}
         getCategoryName={categories.getCategoryName}
-        onToggle={() => select([item], !isSelected)}
+        onToggle={() => updateSelection([item], !isSelected)}
         onEditCategory={() => categories.editRow(item)}
       />
     );
@@ -122,7 +122,7 @@ export function PreviewStep({
               label={t(
                 `importing.preview.${isAllSelected ? 'selectNone' : 'selectAll'}`,
               )}
-              onPress={() => select(selectableRows, !isAllSelected)}
+              onPress={() => updateSelection(selectableRows, !isAllSelected)}
             />
           )}
         </View>
