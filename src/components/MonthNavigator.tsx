@@ -9,6 +9,7 @@ import {
   type Month,
   shiftMonth,
 } from '../domain/dates';
+import {closeBefore} from './overlays/closeBefore';
 import {PeriodNavigator} from './PeriodNavigator';
 import {MonthPicker} from './pickers/MonthPicker';
 
@@ -29,13 +30,7 @@ export function MonthNavigator({
     showSheet({
       title: t('dates.chooseMonth'),
       renderContent: close => (
-        <MonthPicker
-          month={month}
-          onSelect={selectedMonth => {
-            close();
-            onChange(selectedMonth);
-          }}
-        />
+        <MonthPicker month={month} onSelect={closeBefore(close, onChange)} />
       ),
     });
   return (

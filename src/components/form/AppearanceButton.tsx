@@ -6,9 +6,9 @@ import {layout} from '../../theme/layout';
 import {RADIUS} from '../../theme/tokens';
 import {createStyles} from '../../theme/useTheme';
 import {Icon, IconTile} from '../Icon';
+import {closeBefore} from '../overlays/closeBefore';
 import {type Appearance, AppearancePicker} from '../pickers/AppearancePicker';
 import {DraftEditor} from '../pickers/DraftEditor';
-import {closeBefore} from '../pickers/usePickers';
 import {Touchable} from '../Touchable';
 
 interface AppearanceButtonProps {

@@ -5,6 +5,7 @@ import type {LocalTime} from '../../domain/dates';
 import {Button} from '../Button';
 import {RowCard} from '../Card';
 import {Icon, type IconName} from '../Icon';
+import {closeBefore} from '../overlays/closeBefore';
 import {Row} from '../Row';
 import {DatePicker, type DatePickerProps} from './DatePicker';
 import {DraftEditor} from './DraftEditor';
@@ -35,17 +36,6 @@ interface Pickers {
   /** `onClear` adds a button that removes an optional date. */
   pickDate(request: DatePickerProps & {title: string; onClear?(): void}): void;
   pickTime(request: PickerRequest<LocalTime>): void;
-}
-
-/** Wraps a sheet's callback so that the sheet closes first. */
-export function closeBefore<Parameters extends unknown[]>(
-  close: () => void,
-  callback: (...parameters: Parameters) => void,
-): (...parameters: Parameters) => void {
-  return (...parameters) => {
-    close();
-    callback(...parameters);
-  };
 }
 
 export function usePickers(): Pickers {

@@ -1,22 +1,12 @@
+import {randomLcg} from 'd3-random';
 import {clamp, random, sortBy, times} from 'lodash-es';
 import {type Amount, fromCents, MAX_AMOUNT} from '../money';
 
 const MAX_UNITS = Math.floor(Number(MAX_AMOUNT));
-// The Park–Miller generator, whose products fit in a double.
-const RANDOM_MODULUS = 2 ** 31 - 1;
-const RANDOM_MULTIPLIER = 48_271;
-
-/** Seeded, so that the preview and the saved plan have the same amounts. */
-function createRandom(seed: number): () => number {
-  let state = 1 + (seed % (RANDOM_MODULUS - 1));
-  return () => {
-    state = (state * RANDOM_MULTIPLIER) % RANDOM_MODULUS;
-    return state / RANDOM_MODULUS;
-  };
-}
+const MAX_SEED = 2 ** 31 - 1;
 
 export function createSeed(): number {
-  return random(1, RANDOM_MODULUS);
+  return random(1, MAX_SEED);
 }
 
 /**
@@ -44,7 +34,8 @@ export function splitRandomly(
   slotCount: number,
   seed: number,
 ): Amount[] {
-  const getRandom = createRandom(seed);
+  // Seeded, so that the preview and the saved plan have the same amounts.
+  const getRandom = randomLcg(seed);
   let remainingUnits = Number(target);
   const minUnits = Math.ceil(remainingUnits / (2 * slotCount));
   const maxUnits = Math.floor((3 * remainingUnits) / (2 * slotCount));

@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {TabHeader} from '../../components/Header';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
-import {closeBefore} from '../../components/pickers/usePickers';
+import {closeBefore} from '../../components/overlays/closeBefore';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFormat} from '../../context/FormatContext';

@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {closeBefore} from '../../components/overlays/closeBefore';
 import {CurrencyPicker} from '../../components/pickers/CurrencyPicker';
 import type {Option} from '../../components/pickers/OptionList';
-import {closeBefore, usePickers} from '../../components/pickers/usePickers';
+import {usePickers} from '../../components/pickers/usePickers';
 import {Text} from '../../components/Text';
 import {Row} from '../../components/Row';
 import {useOverlays} from '../../context/OverlayContext';

@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {closeBefore} from '../../../components/overlays/closeBefore';
 import {type Option, OptionList} from '../../../components/pickers/OptionList';
-import {
-  closeBefore,
-  type PickerRequest,
-} from '../../../components/pickers/usePickers';
+import {type PickerRequest} from '../../../components/pickers/usePickers';
 import {useOverlays} from '../../../context/OverlayContext';
 
 type AccountRequest = PickerRequest<string | null> & {

@@ -2,7 +2,8 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {RowCard} from '../../../components/Card';
-import {closeBefore, usePickers} from '../../../components/pickers/usePickers';
+import {closeBefore} from '../../../components/overlays/closeBefore';
+import {usePickers} from '../../../components/pickers/usePickers';
 import {useRecordOptions} from '../../../components/pickers/useRecordOptions';
 import {getRecordTile} from '../../../components/recordTiles';
 import {Row} from '../../../components/Row';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {closeBefore} from '../../../components/pickers/usePickers';
+import {closeBefore} from '../../../components/overlays/closeBefore';
 import {useFormat} from '../../../context/FormatContext';
 import {useOverlays} from '../../../context/OverlayContext';
 import type {Amount} from '../../../domain/money';

@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {closeBefore} from '../../../components/pickers/usePickers';
+import {closeBefore} from '../../../components/overlays/closeBefore';
 import {useOverlays} from '../../../context/OverlayContext';
 import {useServices} from '../../../context/ServicesContext';
 import {formatAmount, MAX_AMOUNT} from '../../../domain/money';

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {FieldFrame} from '../../../components/form/FieldFrame';
 import type {FieldProps} from '../../../components/form/useForm';
-import {closeBefore} from '../../../components/pickers/usePickers';
+import {closeBefore} from '../../../components/overlays/closeBefore';
 import {useOverlays} from '../../../context/OverlayContext';
 import type {Amount} from '../../../domain/money';
 import {MAX_SLOT_COUNT} from '../../../domain/plans/schedule';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {closeBefore} from '../../../components/pickers/usePickers';
+import {closeBefore} from '../../../components/overlays/closeBefore';
 import {useOverlays} from '../../../context/OverlayContext';
 import type {Amount} from '../../../domain/money';
 import {AmountEditor} from '../AmountEditor';
