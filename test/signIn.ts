@@ -9,6 +9,7 @@ import {
 import {submitStorePurchases} from '../src/store/sync/syncThunks';
 import type {SignInResponse} from '../src/types/api/types.gen';
 import {openStore, type StoreOptions, type TestDevice} from './openStore';
+import {saveEntry, syncInOrder, takeRequestPaths} from './syncHelpers';
 
 export const EMAIL = 'sam@example.com';
 
@@ -52,5 +53,16 @@ export async function openSignedInStore(
   const device = await openStore({isPremium: true, ...options});
   device.services.network.backend = server;
   await signInDevice(device, server);
+  return device;
+}
+
+/** A signed-in phone that has synced the entry "first", and has an empty request log. */
+export async function openSyncedStore(
+  server: InMemoryServer,
+): Promise<TestDevice> {
+  const device = await openSignedInStore(server);
+  saveEntry(device, {id: 'first'});
+  await syncInOrder(device);
+  takeRequestPaths(device);
   return device;
 }

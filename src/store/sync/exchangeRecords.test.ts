@@ -1,7 +1,12 @@
 import type {InMemoryServer} from '../../../dev/server/InMemoryServer';
 import {createAccount, createEntry} from '../../../test/factories';
 import {reopenStore, type TestDevice} from '../../../test/openStore';
-import {createServer, EMAIL, openSignedInStore} from '../../../test/signIn';
+import {
+  createServer,
+  EMAIL,
+  openSignedInStore,
+  openSyncedStore,
+} from '../../../test/signIn';
 import {
   afterRequests,
   failConnection,
@@ -28,10 +33,7 @@ let phone: TestDevice;
 
 beforeEach(async () => {
   server = createServer();
-  phone = await openSignedInStore(server);
-  saveEntry(phone, {id: 'first'});
-  await syncInOrder(phone);
-  takeRequestPaths(phone);
+  phone = await openSyncedStore(server);
 });
 
 function listServerIds() {

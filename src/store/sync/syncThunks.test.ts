@@ -1,7 +1,11 @@
 import type {InMemoryServer} from '../../../dev/server/InMemoryServer';
 import {createEntry} from '../../../test/factories';
 import {openStore, type TestDevice} from '../../../test/openStore';
-import {createServer, openSignedInStore} from '../../../test/signIn';
+import {
+  createServer,
+  openSignedInStore,
+  openSyncedStore,
+} from '../../../test/signIn';
 import {
   failConnection,
   holdResponses,
@@ -25,10 +29,7 @@ let phone: TestDevice;
 
 beforeEach(async () => {
   server = createServer();
-  phone = await openSignedInStore(server);
-  saveEntry(phone, {id: 'first'});
-  await syncInOrder(phone);
-  takeRequestPaths(phone);
+  phone = await openSyncedStore(server);
 });
 
 describe('failures', () => {
