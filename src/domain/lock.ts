@@ -2,7 +2,7 @@ import {pbkdf2Async} from '@noble/hashes/pbkdf2.js';
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {nanoid} from 'nanoid';
-import {z} from 'zod';
+import type {PinAttempts, PinHash} from './lockSchemas';
 
 export const MIN_PIN_LENGTH = 4;
 export const MAX_PIN_LENGTH = 6;
@@ -16,27 +16,7 @@ const HASH_ITERATION_COUNT = 5000;
 // Each yield is a timer, which can wait for the next frame.
 const HASH_YIELD_INTERVAL_MS = 100;
 
-const pinSchema = z
-  .string()
-  .regex(/^\d+$/)
-  .min(MIN_PIN_LENGTH)
-  .max(MAX_PIN_LENGTH);
-
-export const pinHashSchema = z.object({
-  salt: z.string(),
-  iterationCount: z.int().positive(),
-  digest: z.string(),
-  /** Lets the keypad submit at the last digit. */
-  pinLength: z.int().min(MIN_PIN_LENGTH).max(MAX_PIN_LENGTH),
-});
-export type PinHash = z.infer<typeof pinHashSchema>;
-
-export const pinAttemptsSchema = z.object({
-  failureCount: z.int().nonnegative(),
-  /** Milliseconds since the Unix epoch; zero before the first lockout. */
-  lockoutEndsAt: z.number(),
-});
-export type PinAttempts = z.infer<typeof pinAttemptsSchema>;
+const PIN_PATTERN = new RegExp(`^\\d{${MIN_PIN_LENGTH},${MAX_PIN_LENGTH}}$`);
 
 export const NO_ATTEMPTS: PinAttempts = {failureCount: 0, lockoutEndsAt: 0};
 
@@ -49,7 +29,7 @@ async function computeDigest(
 }
 
 export async function hashPin(pin: string): Promise<PinHash> {
-  if (!pinSchema.safeParse(pin).success) {
+  if (!PIN_PATTERN.test(pin)) {
     throw new RangeError(
       `pin must be ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} decimal digits`,
     );

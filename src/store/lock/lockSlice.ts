@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {NO_ATTEMPTS, type PinAttempts} from '../../domain/lock';
+import {NO_ATTEMPTS} from '../../domain/lock';
+import type {PinAttempts} from '../../domain/lockSchemas';
 import {dataErased} from '../storageSlice';
 import type {RootState} from '../types';
 

@@ -7,10 +7,12 @@ import {
   isPinCorrect,
   limitLockout,
   NO_ATTEMPTS,
+} from '../../domain/lock';
+import {
   type PinAttempts,
   pinAttemptsSchema,
   pinHashSchema,
-} from '../../domain/lock';
+} from '../../domain/lockSchemas';
 import type {SecureKey, SecureStorage} from '../../services/types';
 import {preferencesChanged} from '../preferencesSlice';
 import type {AppThunk} from '../types';
@@ -18,13 +20,14 @@ import {lockChanged} from './lockSlice';
 
 export type PinCheckResult = 'correct' | 'incorrect' | 'lockedOut' | 'failed';
 
+/** `getSchema` is called only for a stored item, because it loads zod. */
 async function readItem<Value>(
   secureStorage: SecureStorage,
   key: SecureKey,
-  schema: z.ZodType<Value>,
+  getSchema: () => z.ZodType<Value>,
 ): Promise<Value | null> {
   const text = await secureStorage.getItem(key);
-  return text === null ? null : schema.parse(JSON.parse(text));
+  return text === null ? null : getSchema().parse(JSON.parse(text));
 }
 
 /** Resolves false, and reports the error, when the keychain refuses `operation`. */
@@ -53,10 +56,18 @@ export function loadLock(): AppThunk<Promise<void>> {
   return async dispatch => {
     const isRead = await dispatch(
       tryKeychain(async secureStorage => {
-        const pinHash = await readItem(secureStorage, 'pinHash', pinHashSchema);
+        const pinHash = await readItem(
+          secureStorage,
+          'pinHash',
+          () => pinHashSchema,
+        );
         const attempts =
           pinHash &&
-          (await readItem(secureStorage, 'pinAttempts', pinAttemptsSchema));
+          (await readItem(
+            secureStorage,
+            'pinAttempts',
+            () => pinAttemptsSchema,
+          ));
         dispatch(
           lockChanged({
             pinStatus: pinHash ? 'enabled' : 'disabled',
@@ -95,7 +106,11 @@ export function checkPin(pin: string): AppThunk<Promise<PinCheckResult>> {
     }
     try {
       const {secureStorage, clock} = services;
-      const pinHash = await readItem(secureStorage, 'pinHash', pinHashSchema);
+      const pinHash = await readItem(
+        secureStorage,
+        'pinHash',
+        () => pinHashSchema,
+      );
       // Stored as a failure first, so that killing the app during the check gains no attempt.
       const attempts = addFailure(getState().lock.attempts, clock.now());
       await writeAttempts(secureStorage, attempts);
