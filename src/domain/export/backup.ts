@@ -1,9 +1,11 @@
 import {utf8toStringLoose} from '@exodus/bytes/utf8.js';
+import {memoize} from 'lodash-es';
 import {z} from 'zod';
 
 import {zRecordSet, zTimestamp} from '../../types/api/zod.gen';
 import {
   COLLECTION_NAMES,
+  type CollectionName,
   type RecordSet,
   type StoredRecord,
 } from '../../types/records';
@@ -51,6 +53,10 @@ export function serializeBackup(
   });
 }
 
+const getRecordSchema = memoize((name: CollectionName) =>
+  z.compile(zRecordSet.shape[name].element),
+);
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -91,7 +97,7 @@ export async function parseBackup(
 
   const records = mapCollections((): StoredRecord[] => []);
   for (const name of COLLECTION_NAMES) {
-    const schema = zRecordSet.shape[name].element;
+    const schema = getRecordSchema(name);
     const ids = new Set<string>();
     const onCollectionProgress =
       name === 'entries' ? onProgress : () => onProgress(0);

@@ -26,17 +26,18 @@ function encodeDictionary<Field extends keyof Entry>(
 ): DictionaryColumn<Entry[Field]> {
   const values: Entry[Field][] = [];
   const indexesByKey = new Map<unknown, number>();
-  const indexes = entries.map(entry => {
-    const value = entry[field];
+  const addValue = (value: Entry[Field]): number => {
     // An id contains no comma, so `join` identifies a list of ids.
     const key = Array.isArray(value) ? value.join() : value;
-    let index = indexesByKey.get(key);
-    if (index === undefined) {
-      index = values.push(value) - 1;
-      indexesByKey.set(key, index);
+    if (!indexesByKey.has(key)) {
+      indexesByKey.set(key, values.push(value) - 1);
     }
-    return index;
-  });
+    return indexesByKey.get(key)!;
+  };
+  // Most columns hold one value, which then needs no lookup.
+  const indexes = entries.map(entry =>
+    entry[field] === values[0] ? 0 : addValue(entry[field]),
+  );
   return {values, indexes};
 }
 
