@@ -111,7 +111,7 @@ export function PlanSummary({progress}: PlanSummaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figures: {flexGrow: 1, flexShrink: 1},
+  figures: {flexGrow: 1, maxWidth: '100%'},
   savedCard: {
     justifyContent: 'center',
     gap: SPACING.lg,

@@ -182,6 +182,6 @@ export function PlanCardFooter({
 
 const styles = StyleSheet.create({
   row: {justifyContent: 'flex-end'},
-  label: {flexGrow: 1, flexShrink: 1},
+  label: {flexGrow: 1, maxWidth: '100%'},
   doneLabel: {gap: SPACING.xs},
 });
