@@ -55,7 +55,12 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: {flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg},
+  container: {
+    flexGrow: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xl,
+  },
   title: {marginTop: SPACING.md},
   message: {maxWidth: 300, lineHeight: 21},
   action: {marginTop: SPACING.md, minWidth: 190},

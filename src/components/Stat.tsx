@@ -60,8 +60,9 @@ export function StatRow({stats, isOnSummary}: StatRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stat: {gap: 2},
+  // Chinese makes a line taller, so values align at the bottom.
+  stat: {flexShrink: 1, justifyContent: 'space-between', gap: 2},
   value: {fontVariant: ['tabular-nums']},
-  row: {alignItems: 'flex-start', columnGap: SPACING.md},
-  column: {flexGrow: 1, maxWidth: '100%'},
+  row: {alignItems: 'stretch', columnGap: SPACING.md},
+  column: {flexDirection: 'row', flexGrow: 1, maxWidth: '100%'},
 });

@@ -29,6 +29,11 @@ it('has the same keys in both languages', () => {
   expect(listKeys(simplifiedChinese)).toEqual(listKeys(english));
 });
 
+it('uses no straight quotation mark or apostrophe', () => {
+  const texts = [...flatten(english), ...flatten(simplifiedChinese)];
+  expect(texts.filter(([, text]) => /['"]/.test(text))).toEqual([]);
+});
+
 it('uses the same placeholders in both languages', () => {
   expect(mapPlaceholders(simplifiedChinese)).toEqual(mapPlaceholders(english));
 });

@@ -40,6 +40,7 @@ const useStyles = createStyles(({colors}) => ({
     flexDirection: 'row',
     flexShrink: 1,
     flexWrap: 'wrap',
+    alignItems: 'baseline',
     justifyContent: 'center',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.sm + 2,

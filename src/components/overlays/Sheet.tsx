@@ -94,7 +94,10 @@ export function Sheet({
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={[layout.row, styles.header]}>
-                  <Text role="heading" variant="heading" style={layout.fill}>
+                  <Text
+                    role="heading"
+                    variant="heading"
+                    style={[layout.fill, styles.title]}>
                     {title}
                   </Text>
                   <IconButton
@@ -145,5 +148,6 @@ const useStyles = createStyles(({colors}) => ({
     paddingRight: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
+  title: {paddingVertical: SPACING.sm},
   content: {gap: SPACING.md, paddingHorizontal: SPACING.lg},
 }));

@@ -46,7 +46,7 @@ export function Toast({message, action, onDismiss}: ToastProps): ReactElement {
         !action && styles.passThrough,
         {bottom: insets.bottom + BOTTOM_OFFSET},
       ]}>
-      <Text color="onInverseSurface" style={[layout.fill, styles.message]}>
+      <Text color="onInverseSurface" style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -71,12 +71,19 @@ const useStyles = createStyles(({colors}) => ({
     left: SPACING.lg,
     right: SPACING.lg,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: RADIUS.button,
     backgroundColor: colors.inverseSurface,
     boxShadow: FLOATING_SHADOW,
   },
   passThrough: {pointerEvents: 'none'},
-  message: {paddingHorizontal: SPACING.lg, paddingVertical: 14},
+  message: {
+    flexGrow: 1,
+    flexBasis: 170,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 14,
+  },
   action: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg},
 }));

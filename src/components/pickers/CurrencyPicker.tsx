@@ -60,7 +60,7 @@ export function CurrencyPicker({
                   <Text
                     shrinksToFit
                     allowFontScaling={false}
-                    variant="heading"
+                    variant="bodyStrong"
                     color="accentText">
                     {CURRENCY_SYMBOLS[code]}
                   </Text>

@@ -11,7 +11,7 @@ export const importing = {
     premium: 'Importing bills is part of Premium.',
     recent: 'Recent imports',
     undoLabel: 'Undo the import of {{time}}',
-    undone: 'Import undone',
+    undone: 'Imported entries deleted',
   },
   progress: {
     reading: 'Reading the file',

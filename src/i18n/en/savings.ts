@@ -154,8 +154,10 @@ export const savings = {
   },
   editor: {
     baseAmount: 'Base amount',
-    day365Hint: 'Day 1 is this amount, day 2 is twice as much, and so on.',
-    week52Hint: 'Week 1 is this amount, week 2 is twice as much, and so on.',
+    day365Hint:
+      'Day 1 is this amount, day 2 twice that, day 3 three times, and so on.',
+    week52Hint:
+      'Week 1 is this amount, week 2 twice that, week 3 three times, and so on.',
     goal: 'Goal',
     orGoal: 'Or set a goal',
     goalHint: 'We’ll work out the base amount that reaches it.',

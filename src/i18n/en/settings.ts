@@ -20,7 +20,7 @@ export const settings = {
   followsPhone: 'Same as your phone',
   manage: 'Manage',
   manageDetail: 'Ledgers, categories, budgets, labels',
-  autoRules: 'Automatic recording',
+  autoRules: 'Automatic rules',
   import: 'Import bills',
   export: 'Export and backup',
   version: 'Version',

@@ -11,7 +11,7 @@ export const bookkeeping: Translations['bookkeeping'] = {
   deleted_other: '已删除 {{count, number}} 笔账目',
   empty: {
     title: '还没有账目',
-    month: '这个账本在{{month}}还没有账目，点 + 记一笔吧。',
+    month: '{{month}}还没有记账，点 + 记一笔吧。',
     day: '点 + 为这一天记一笔。',
   },
   budget: {

@@ -20,7 +20,7 @@ export const debts: Translations['debts'] = {
   },
   state: {
     due: '{{date}}到期',
-    next: '下期 {{date}}',
+    next: '下期{{date}}',
     dueToday: '今天到期',
     overdue: '{{date}}到期，已逾期',
     paidCount: '已还 {{paidCount}}/{{instalmentCount}} 期',

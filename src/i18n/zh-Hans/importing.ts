@@ -13,7 +13,7 @@ export const importing: Translations['importing'] = {
     premium: '导入账单是高级版功能。',
     recent: '最近导入',
     undoLabel: '撤销 {{time}} 的导入',
-    undone: '已撤销导入',
+    undone: '已删除导入的账目',
   },
   progress: {
     reading: '正在读取文件',
@@ -58,7 +58,7 @@ export const importing: Translations['importing'] = {
     remembered: '已沿用上次的选择',
     chooseColumn: '{{message}}请在“列对应”中指定。',
     otherSheets: '只会导入工作表“{{name}}”。可在“格式”中改选。',
-    example: '第 {{lineNumber}} 行会读作',
+    example: '第 {{lineNumber}} 行的识别结果',
     noExample: '按当前的选择，没有一行能读取。',
     dateQuestion: '{{text}} 是哪一天？',
     signQuestion: '{{text}} 是支出还是收入？',
@@ -160,7 +160,7 @@ export const importing: Translations['importing'] = {
     skippedLine: '第 {{lineNumber}} 行：{{reason}}',
     duplicate: '账本里已有',
     deleted: '你删除过这笔账目',
-    similar: '可能与 {{date}} 的“{{title}}”是同一笔',
+    similar: '可能与{{date}}的“{{title}}”是同一笔',
     similarNotice_one:
       '有 {{count, number}} 行与你记过的账相似。如果是同一笔，请取消勾选。',
     similarNotice_other:
@@ -225,7 +225,7 @@ export const importing: Translations['importing'] = {
   },
   restore: {
     recordCount: '{{recordCount, number}}',
-    savedAt: '保存于 {{time}}',
+    savedAt: '保存时间：{{time}}',
     contents: '备份内容',
     mergeHint:
       '手机和备份里都有的数据，以较晚的修改为准。手机上的其他数据保持不变。',

@@ -22,7 +22,7 @@ export const settings: Translations['settings'] = {
   followsPhone: '跟随手机设置',
   manage: '管理',
   manageDetail: '账本、分类、预算、标签',
-  autoRules: '自动记账',
+  autoRules: '自动记账规则',
   import: '导入账单',
   export: '导出与备份',
   version: '版本',
@@ -50,7 +50,7 @@ export const settings: Translations['settings'] = {
     },
     account: {
       title: '如果你登录',
-      body: '我们的服务器会保存你的邮箱地址和购买凭证。开通高级版后，还会保存一份你的记录，用于备份和同步。在设置中删除账号，即可抹掉这份记录和你的邮箱地址。',
+      body: '我们的服务器会保存你的邮箱地址和购买凭证。开通高级版后，还会保存一份你的记录，用于备份和同步。在设置中注销账号，即可抹掉这份记录和你的邮箱地址。',
     },
     purchases: {
       title: '购买',

@@ -70,7 +70,6 @@ export function DebtsScreen({navigation}: ScreenProps<'Debts'>): ReactElement {
   const footer =
     debts.length === 0 ? (
       <EmptyState
-        isCompact
         icon={showsOpenDebts ? 'handshake-outline' : 'check'}
         title={t(`debts.empty.${status}.title`)}
         message={t(`debts.empty.${status}.message`)}

@@ -30,6 +30,7 @@ export function HiddenRows<T extends {id: string}>({
         {records.map(record => (
           <Row
             key={record.id}
+            isSingleLine
             tile={{...getTile(record), color: 'grey'}}
             title={getName(record)}
             titleColor="textSecondary"

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   amounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },

@@ -51,6 +51,7 @@ export function PlanForm({
   return (
     <PlanFormLayout
       form={form}
+      isNew={isNew}
       title={isNew ? t(`savings.modes.${mode}.name`) : t('savings.menu.edit')}
       summary={
         amounts.length > 0

@@ -15,6 +15,8 @@ import type {PlanFormValues} from './planFormValues';
 
 interface PlanFormLayoutProps {
   title: string;
+  /** A new plan's form goes back to the mode picker instead of closing. */
+  isNew?: boolean;
   form: Form<PlanFormValues>;
   /** Shown above the button, where the keyboard does not cover it. */
   summary?: string;
@@ -25,6 +27,7 @@ interface PlanFormLayoutProps {
 /** The name, icon and colour of a plan, followed by `children`. */
 export function PlanFormLayout({
   title,
+  isNew = false,
   form,
   summary,
   submitLabel,
@@ -37,7 +40,9 @@ export function PlanFormLayout({
   const footerText = isRefused ? t('savings.editor.invalid') : summary;
   return (
     <Screen
-      header={<StackHeader title={title} />}
+      header={
+        <StackHeader title={title} leaveAction={isNew ? 'back' : 'close'} />
+      }
       footer={
         <>
           {footerText !== undefined && (
