@@ -4,6 +4,7 @@ import {name as appName} from '../../app.json';
 import {registerApp} from '../../src/registerApp';
 import {PRODUCT_IDS} from '../../src/services/types';
 import {loadStoredData} from '../../src/store/storageThunks';
+import {cancelClicksAfterDrag} from './emulation/dragClicks';
 import {emulateSystemBars} from './emulation/systemBars';
 import {emulateTextScaling} from './emulation/textScaling';
 import {createPreviewApi, type PreviewApi} from './previewApi';
@@ -50,6 +51,7 @@ export async function startApp(
   document.documentElement.lang = options.language ?? 'en';
   emulateSystemBars(options, services.clock);
   emulateTextScaling(options.textScale ?? 1);
+  cancelClicksAfterDrag();
 
   registerApp(services);
   AppRegistry.runApplication(appName, {rootTag: rootElement});

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layout} from '../theme/layout';
 import {type ColorName, RADIUS, SPACING} from '../theme/tokens';
@@ -31,6 +32,7 @@ interface NoticeProps {
   tone?: NoticeTone;
   icon?: IconName;
   action?: {label: string; onPress(): void};
+  onDismiss?(): void;
 }
 
 export function Notice({
@@ -38,7 +40,9 @@ export function Notice({
   tone = 'info',
   icon,
   action,
+  onDismiss,
 }: NoticeProps): ReactElement {
+  const {t} = useTranslation();
   const {colors} = useTheme();
   const {fill, color, icon: defaultIcon} = TONES[tone];
   return (
@@ -52,6 +56,14 @@ export function Notice({
           {message}
         </Text>
       </View>
+      {onDismiss && (
+        <Button
+          variant="text"
+          size="compact"
+          label={t('common.actions.dismiss')}
+          onPress={onDismiss}
+        />
+      )}
       {action && <Button {...action} variant="text" size="compact" />}
     </View>
   );

@@ -29,6 +29,8 @@ export interface Preferences {
   ledgerId: string;
   entryGrouping: 'day' | 'week';
   bookkeepingView: 'list' | 'calendar';
+  /** Hides the notice of paused rules until they have run again. */
+  isRulePauseDismissed: boolean;
   lastAccountId: string | null;
   /** The last entry was saved without an account, although one existed. */
   isAccountDeclined: boolean;
@@ -55,6 +57,7 @@ const INITIAL_PREFERENCES: Preferences = {
   ledgerId: DEFAULT_LEDGER_ID,
   entryGrouping: 'day',
   bookkeepingView: 'list',
+  isRulePauseDismissed: false,
   lastAccountId: null,
   isAccountDeclined: false,
   lastCategoryIds: {},

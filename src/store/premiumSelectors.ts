@@ -29,3 +29,10 @@ export function assertRequestAllowed(
     throw new PremiumRequiredError(request.feature);
   }
 }
+
+export function selectHasLifetime({preferences}: RootState): boolean {
+  return (
+    preferences.storeEntitlement.lifetime ||
+    preferences.accountEntitlement.lifetime
+  );
+}

@@ -7,6 +7,7 @@ export const common = {
     close: 'Close',
     continue: 'Continue',
     delete: 'Delete',
+    dismiss: 'Dismiss',
     done: 'Done',
     edit: 'Edit',
     more: 'More',

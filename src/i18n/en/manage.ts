@@ -85,7 +85,8 @@ export const manage = {
     emptyTitle: 'No rules yet',
     emptyMessage:
       'Add your rent, salary or subscriptions once, and they are recorded on time.',
-    paused: 'Your rules are paused because Premium is not active.',
+    paused:
+      'Your automatic rules are paused. They catch up when Premium is active again.',
     getPremium: 'Get Premium',
     intervals: {
       daily: 'Daily',

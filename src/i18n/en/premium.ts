@@ -57,6 +57,13 @@ export const premium = {
         'Your {{store}} account is charged {{price}} once. Nothing renews.',
     },
   },
+  upgrade: {
+    title: 'Switch to Lifetime',
+    message:
+      'Pay once and keep Premium for good. Afterwards, cancel your subscription so that it does not renew.',
+    cancelSubscription:
+      'Your subscription still renews until you cancel it in the store where you bought it.',
+  },
   loadingPrices: 'Loading prices',
   storeUnavailable:
     'Prices could not be loaded. Check your connection and your {{store}} account.',

@@ -65,6 +65,8 @@ export const sync = {
     title_other: '{{count, number}} records not backed up',
     message:
       'The server refused these records. They stay on this phone, and are sent again when you edit them or update the app.',
+    invalidField: 'Not accepted: {{label}}',
+    invalidRecord: 'One of its details was not accepted',
     more: 'And {{count, number}} more',
   },
   collections: {

@@ -9,6 +9,7 @@ export const common: Translations['common'] = {
     close: '关闭',
     continue: '继续',
     delete: '删除',
+    dismiss: '知道了',
     done: '完成',
     edit: '编辑',
     more: '更多',

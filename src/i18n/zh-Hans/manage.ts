@@ -83,7 +83,7 @@ export const manage: Translations['manage'] = {
     switchDetail: '到期自动添加，错过的也会补上',
     emptyTitle: '还没有规则',
     emptyMessage: '房租、工资或订阅只需添加一次，之后按时自动记录。',
-    paused: '高级版未生效，规则已暂停。',
+    paused: '自动记账规则已暂停，恢复高级版后会自动补记。',
     getPremium: '开通高级版',
     intervals: {
       daily: '每天',

@@ -56,6 +56,11 @@ export const premium: Translations['premium'] = {
       terms: '将从你的 {{store}} 账号一次性扣款 {{price}}，不会续费。',
     },
   },
+  upgrade: {
+    title: '升级为永久版',
+    message: '一次付费，永久使用高级版。购买后请取消订阅，以免自动续费。',
+    cancelSubscription: '原订阅仍会自动续费，请到购买时的应用商店取消。',
+  },
   loadingPrices: '正在获取价格',
   storeUnavailable: '无法获取价格，请检查网络和你的 {{store}} 账号。',
   restore: '恢复购买',

@@ -59,6 +59,8 @@ export const sync: Translations['sync'] = {
     title_other: '{{count, number}} 条记录未能备份',
     message:
       '服务器未接受这些记录。它们仍保存在本机，修改记录或更新应用后会重新上传。',
+    invalidField: '{{label}}未被接受',
+    invalidRecord: '其中一项内容未被接受',
     more: '还有 {{count, number}} 条',
   },
   collections: {

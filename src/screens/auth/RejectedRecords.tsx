@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RowCard} from '../../components/Card';
@@ -10,6 +11,28 @@ import {listRejectedRecords} from '../../store/sync/syncThunks';
 import type {StoredRecord} from '../../types/records';
 
 const MAX_ROW_COUNT = 20;
+
+const FIELD_LABEL_KEYS = [
+  ['amount', 'common.fields.amount'],
+  ['principal', 'common.fields.amount'],
+  ['name', 'common.fields.name'],
+  ['counterparty', 'common.fields.name'],
+  ['note', 'common.fields.note'],
+  ['occurredAt', 'common.fields.date'],
+  ['categoryId', 'common.fields.category'],
+  ['accountId', 'common.fields.account'],
+  ['labelIds', 'bookkeeping.labels.title'],
+] as const;
+
+/** `reason` is technical English that starts with the path of the invalid field. */
+function getReasonText(t: TFunction, reason: string): string {
+  const labelKey = FIELD_LABEL_KEYS.find(([field]) =>
+    reason.startsWith(field),
+  )?.[1];
+  return labelKey
+    ? t('sync.rejected.invalidField', {label: t(labelKey)})
+    : t('sync.rejected.invalidRecord');
+}
 
 /** The text by which the user knows the record, if it has any. */
 function getRecordText(record: StoredRecord): string | null {
@@ -52,7 +75,7 @@ export function RejectedRecords(): ReactElement | null {
               ]
                 .filter(Boolean)
                 .join(' · ')}
-              subtitle={reason}
+              subtitle={getReasonText(t, reason)}
               hasChevron={isEditable}
               onPress={isEditable ? openEditor : undefined}
             />

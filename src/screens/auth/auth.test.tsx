@@ -191,6 +191,7 @@ describe('while signed in', () => {
     await openScreen('Sync');
     await saveEntryAndWait({note: 'Lunch', labelIds: ['a', 'b', 'c', 'd']});
     expect(screen.getByText('Entry · Lunch')).toBeOnTheScreen();
+    expect(screen.getByText('Not accepted: Labels')).toBeOnTheScreen();
   });
 
   it('prompts to sign in when the refresh is refused', async () => {

@@ -6,6 +6,7 @@ import {MonthNavigator} from '../../components/MonthNavigator';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useFormat} from '../../context/FormatContext';
 import {getWeekRange, type LocalDate, type Month} from '../../domain/dates';
+import {selectAreRulesPaused} from '../../store/autoRules/autoRuleSelectors';
 import {
   selectDayGroups,
   selectMonthTotals,
@@ -15,6 +16,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {preferencesChanged} from '../../store/preferencesSlice';
 import {layout} from '../../theme/layout';
 import {SPACING} from '../../theme/tokens';
+import {RulesPausedNotice} from '../manage/autoRules/RulesPausedNotice';
 import {EntryList} from './EntryList';
 import {MonthSummaryCard} from './MonthSummaryCard';
 import {SwipeableEntryRow} from './SwipeableEntryRow';
@@ -40,6 +42,10 @@ export function MonthListView({
   );
   const totals = useAppSelector(state =>
     selectMonthTotals(state, month, ledgerId),
+  );
+  const showsRulePause = useAppSelector(
+    state =>
+      selectAreRulesPaused(state) && !state.preferences.isRulePauseDismissed,
   );
   const formatWeek = (monday: LocalDate): string =>
     formatDateRange(getWeekRange(monday));
@@ -67,7 +73,18 @@ export function MonthListView({
         renderEntry={entry => (
           <SwipeableEntryRow entry={entry} showsDate={isByWeek} />
         )}
-        header={<MonthSummaryCard month={month} totals={totals} />}
+        header={
+          <View style={layout.stack}>
+            {showsRulePause && (
+              <RulesPausedNotice
+                onDismiss={() =>
+                  dispatch(preferencesChanged({isRulePauseDismissed: true}))
+                }
+              />
+            )}
+            <MonthSummaryCard month={month} totals={totals} />
+          </View>
+        }
         emptyState={
           <View style={styles.emptyState}>
             <EmptyState

@@ -12,6 +12,7 @@ import {
   openScreen,
   pressControl,
   renderApp,
+  openTab,
 } from '../../../test/renderApp';
 import {createAutoEntry} from '../../domain/autoRules';
 import {BUILT_IN_LEDGERS} from '../../domain/builtInRecords';
@@ -105,6 +106,14 @@ it('says that rules are paused without premium', async () => {
   await renderApp({records: {autoRules: [createAutoRule()]}});
   await openScreen('AutoRules');
   expect(screen.getByText(/rules are paused/)).toBeOnTheScreen();
+});
+
+it('says on the Bookkeeping tab that rules are paused, until dismissed', async () => {
+  await renderApp({records: {autoRules: [createAutoRule()]}});
+  await openTab('Bookkeeping');
+  expect(screen.getByText(/rules are paused/)).toBeOnTheScreen();
+  await pressControl('Dismiss');
+  expect(screen.queryByText(/rules are paused/)).toBeNull();
 });
 
 it('keeps a built-in name translated when only the colour changes', async () => {

@@ -84,19 +84,27 @@ function PurchaseTerms({product}: {product?: Product}): ReactElement {
 
 export function PremiumOffer({
   feature,
+  isUpgrade = false,
 }: {
   feature?: PremiumFeature;
+  /** Offers a subscriber the lifetime purchase alone. */
+  isUpgrade?: boolean;
 }): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {height, fontScale} = useWindowDimensions();
   const isShortWindow = height / fontScale < MIN_HEIGHT_FOR_BENEFITS_FIRST;
-  const {products, reload} = useProducts();
+  const {products, reload} = useProducts(
+    isUpgrade ? PRODUCT_IDS.lifetime : undefined,
+  );
   const [selectedId, setSelectedId] = useState<ProductId>(PRODUCT_IDS.yearly);
   const [transaction, setTransaction] = useState<Transaction | null>(null);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   // State would not stop a second press that comes before the next render.
   const isRunningRef = useRef(false);
+  const pitchKey = isUpgrade
+    ? 'premium.upgrade'
+    : (`premium.pitches.${feature ?? 'general'}` as const);
   const product = Array.isArray(products)
     ? (products.find(({id}) => id === selectedId) ?? products[0])
     : undefined;
@@ -150,8 +158,8 @@ export function PremiumOffer({
         </>
       }>
       <PremiumBanner
-        title={t(`premium.pitches.${feature ?? 'general'}.title`)}
-        message={t(`premium.pitches.${feature ?? 'general'}.message`, {
+        title={t(`${pitchKey}.title`)}
+        message={t(`${pitchKey}.message`, {
           planLimit: FREE_ACTIVE_PLAN_LIMIT,
           ledgerLimit: FREE_CUSTOM_LEDGER_LIMIT,
         })}

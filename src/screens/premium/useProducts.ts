@@ -1,16 +1,23 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useServices} from '../../context/ServicesContext';
-import type {Product} from '../../services/types';
+import type {Product, ProductId} from '../../services/types';
 
 export type ProductsState = Product[] | 'loading' | 'unavailable';
 
-export function useProducts(): {products: ProductsState; reload(): void} {
+/** All products, or only the one with `productId`. */
+export function useProducts(productId?: ProductId): {
+  products: ProductsState;
+  reload(): void;
+} {
   const {billing} = useServices();
   const [products, setProducts] = useState<ProductsState>('loading');
   const reload = useCallback(() => {
     setProducts('loading');
-    billing.getProducts().then(setProducts, () => setProducts('unavailable'));
-  }, [billing]);
+    billing.getProducts().then(
+      all => setProducts(all.filter(({id}) => id === (productId ?? id))),
+      () => setProducts('unavailable'),
+    );
+  }, [billing, productId]);
   useEffect(reload, [reload]);
   return {products, reload};
 }

@@ -9,8 +9,12 @@ import {Touchable} from '../../components/Touchable';
 import {useServices} from '../../context/ServicesContext';
 import {useEraseConfirmation} from '../../hooks/useEraseConfirmation';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
-import {selectAutoRules} from '../../store/autoRules/autoRuleSelectors';
-import {useAppSelector} from '../../store/hooks';
+import {
+  selectAreRulesPaused,
+  selectAutoRules,
+} from '../../store/autoRules/autoRuleSelectors';
+import {useAppSelector, useAppStore} from '../../store/hooks';
+import {selectImportBatches} from '../../store/import/importSelectors';
 import {selectIsLockEnabled} from '../../store/lock/lockSlice';
 import {selectIsRequestAllowed} from '../../store/premiumSelectors';
 import {selectSyncStatus} from '../../store/sync/syncSelectors';
@@ -42,9 +46,19 @@ function BookkeepingSection(): ReactElement {
   const navigation = useNavigation();
   const runIfAllowed = usePremiumGate();
   const ruleCount = useAppSelector(state => selectAutoRules(state).length);
+  const areRulesPaused = useAppSelector(selectAreRulesPaused);
+  const store = useAppStore();
   const isImportAllowed = useAppSelector(state =>
     selectIsRequestAllowed(state, {feature: 'import'}),
   );
+  const openImport = (): void => {
+    // Earlier imports can be undone without premium.
+    if (selectImportBatches(store.getState()).length > 0) {
+      navigation.navigate('Import');
+    } else {
+      runIfAllowed({feature: 'import'}, () => navigation.navigate('Import'));
+    }
+  };
   return (
     <SettingsSection title={t('settings.sections.bookkeeping')}>
       <Row
@@ -59,6 +73,7 @@ function BookkeepingSection(): ReactElement {
         hasChevron
         tile={FEATURE_TILES.autoRules}
         title={t('settings.autoRules')}
+        subtitle={areRulesPaused ? t('manage.rules.inactive') : undefined}
         value={ruleCount > 0 ? String(ruleCount) : t('common.none')}
         onPress={() => navigation.navigate('AutoRules')}
       />
@@ -67,9 +82,7 @@ function BookkeepingSection(): ReactElement {
         tile={FEATURE_TILES.import}
         title={t('settings.import')}
         value={isImportAllowed ? undefined : t('premium.title')}
-        onPress={() =>
-          runIfAllowed({feature: 'import'}, () => navigation.navigate('Import'))
-        }
+        onPress={openImport}
       />
     </SettingsSection>
   );

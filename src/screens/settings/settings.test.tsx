@@ -155,6 +155,13 @@ describe('reminders', () => {
   });
 });
 
+it('opens earlier imports without premium', async () => {
+  const entries = [createEntry({source: 'import', importBatchId: 'batch'})];
+  await openSettings({records: {entries}});
+  await pressControl(/^Import bills/);
+  expect(screen.getByText('Recent imports')).toBeOnTheScreen();
+});
+
 describe('the paywall', () => {
   beforeEach(async () => {
     await openSettings();
@@ -218,6 +225,15 @@ describe('the paywall', () => {
     phone.services.billing.outcome = 'succeed';
     await pressControl('Try again');
     expect(screen.getByText('$39.99')).toBeOnTheScreen();
+  });
+
+  it('sells the lifetime purchase to a subscriber, with a reminder to cancel', async () => {
+    await pressControl(/^Subscribe/);
+    await pressControl('Continue');
+    await openScreen('Paywall');
+    await pressControl('Switch to Lifetime');
+    await pressControl('Buy for $39.99');
+    expect(screen.getByText(/subscription still renews/)).toBeOnTheScreen();
   });
 
   it('links to the store’s subscription page', async () => {

@@ -44,3 +44,12 @@ export function selectAutoRecordingStatus(
   }
   return selectIsAutoRecordingEnabled(state) ? 'running' : 'disabled';
 }
+
+/** Whether rules would be running if premium were active. */
+export function selectAreRulesPaused(state: RootState): boolean {
+  return (
+    selectAutoRecordingStatus(state) === 'premiumRequired' &&
+    selectIsAutoRecordingEnabled(state) &&
+    selectAutoRules(state).some(rule => rule.active)
+  );
+}

@@ -41,6 +41,7 @@ export function runAutoRules(): AppThunk<number> {
     const entryCount = dispatch(mergeLocalRecords({entries}));
     dispatch(
       preferencesChanged({
+        isRulePauseDismissed: false,
         unseenAutoEntryCount:
           state.preferences.unseenAutoEntryCount + entryCount,
       }),

@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {BillingOutcome} from '../../../dev/fakes/billing';
+import {PRODUCT_IDS} from '../../../src/services/types';
+import {createAutoRule} from '../../factories';
 import type {Scene} from '../scene';
 
 function setOutcome(page: Page, outcome: BillingOutcome): Promise<void> {
@@ -59,6 +61,25 @@ export const scenes: Scene[] = [
   createTransactionScene('nothing-to-restore', 'succeed', 'restore'),
   createTransactionScene('restore-failed', 'fail', 'restore'),
   createTransactionScene('yearly', 'succeed'),
+  {
+    name: 'upgrade',
+    async prepare(page, {navigate, t, waitUntilIdle}) {
+      await page.evaluate(productId => {
+        window.tallyjar.services.billing.grantPurchase(productId);
+        window.tallyjar.resumeAfter(0);
+      }, PRODUCT_IDS.yearly);
+      await waitUntilIdle();
+      await navigate('Paywall');
+      await page
+        .getByRole('button', {name: t('premium.upgrade.title')})
+        .click();
+    },
+  },
+  {
+    name: 'rules-paused',
+    records: {autoRules: [createAutoRule()]},
+    prepare: (_page, {navigate}) => navigate('Tabs', {screen: 'Bookkeeping'}),
+  },
   {
     name: 'lifetime',
     options: {premium: true},

@@ -4,7 +4,6 @@ import {Button} from '../../../components/Button';
 import {RowCard} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {StackHeader} from '../../../components/Header';
-import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {usePremiumGate} from '../../../hooks/usePremiumGate';
 import type {ScreenProps} from '../../../navigation/types';
@@ -15,6 +14,7 @@ import {
 import {useAppSelector} from '../../../store/hooks';
 import {AutoRecordingSwitch} from './AutoRecordingSwitch';
 import {AutoRuleRow} from './AutoRuleRow';
+import {RulesPausedNotice} from './RulesPausedNotice';
 
 export function AutoRulesScreen({
   navigation,
@@ -39,15 +39,7 @@ export function AutoRulesScreen({
         />
       }>
       {status === 'premiumRequired' && rules.length > 0 ? (
-        <Notice
-          tone="warning"
-          message={t('manage.rules.paused')}
-          action={{
-            label: t('manage.rules.getPremium'),
-            onPress: () =>
-              navigation.navigate('Paywall', {feature: 'autoRules'}),
-          }}
-        />
+        <RulesPausedNotice />
       ) : (
         <RowCard>
           <AutoRecordingSwitch />
