@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useOverlays} from '../context/OverlayContext';
 import {useServices} from '../context/ServicesContext';
 import {isOperator, type KeypadKey} from '../domain/keypad';
 import {layout} from '../theme/layout';
@@ -30,6 +31,9 @@ export function AmountKeypad({
   const {t} = useTranslation();
   const styles = useStyles();
   const {haptics} = useServices();
+  const {dismissToast} = useOverlays();
+  // A toast would cover the keys, and its Undo would take a tap meant for one.
+  useEffect(dismissToast, [dismissToast]);
   const labels: Partial<Record<KeypadKey, string>> = {
     '.': t('common.keypad.point'),
     '+': t('common.keypad.plus'),

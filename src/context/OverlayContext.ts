@@ -30,6 +30,7 @@ export interface Overlays {
   /** Resolves true when the user confirms. */
   showDialog(options: DialogOptions): Promise<boolean>;
   showToast(options: ToastOptions): void;
+  dismissToast(): void;
   closeSheets(): void;
 }
 

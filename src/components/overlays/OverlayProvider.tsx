@@ -85,10 +85,11 @@ export function OverlayProvider({children}: PropsWithChildren): ReactElement {
         Keyboard.dismiss();
         setToast({id: uniqueId(), options});
       },
+      dismissToast,
       closeSheets: () =>
         setLayers(current => current.filter(layer => layer.kind !== 'sheet')),
     };
-  }, [dispatch]);
+  }, [dismissToast, dispatch]);
 
   const removeLayer = (id: string): void =>
     setLayers(current => current.filter(layer => layer.id !== id));

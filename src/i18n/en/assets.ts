@@ -51,6 +51,7 @@ export const assets = {
       'Enter the real balance. The difference is not counted as income or expense.',
     adjusted: 'Balance adjusted',
     addEntry: 'Add entry',
+    repayCard: 'Repay card',
     moveToTop: 'Move to top of the list',
     movedToTop: '{{name}} is now listed first',
     hide: 'Hide account',

@@ -51,6 +51,7 @@ export const assets: Translations['assets'] = {
     adjustHint: '填写账户现在的实际金额。差额不计入收入或支出。',
     adjusted: '余额已调整',
     addEntry: '记一笔',
+    repayCard: '信用卡还款',
     moveToTop: '置顶',
     movedToTop: '已置顶“{{name}}”',
     hide: '隐藏账户',

@@ -12,6 +12,7 @@ import {Screen} from '../../components/Screen';
 import {Stat} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../context/FormatContext';
+import {isNegative} from '../../domain/money';
 import type {ScreenProps} from '../../navigation/types';
 import {selectBalance} from '../../store/assets/balanceSelectors';
 import {useAppSelector} from '../../store/hooks';
@@ -64,6 +65,16 @@ function AccountDetail({account}: {account: Account}): ReactElement {
           {describeAccount(t, account)}
         </Text>
       </Card>
+      {account.kind === 'card' && !account.deleted && isNegative(balance) && (
+        <Button
+          variant="secondary"
+          icon="swap-horizontal"
+          label={t('assets.account.repayCard')}
+          onPress={() =>
+            navigation.navigate('EntryEditor', {repaidAccountId: accountId})
+          }
+        />
+      )}
       {account.deleted && (
         <Notice
           icon="archive-outline"

@@ -16,6 +16,7 @@ import {
   restartApp,
 } from '../../../test/renderApp';
 import {navigationRef} from '../../navigation/navigationRef';
+import {selectBalance} from '../../store/assets/balanceSelectors';
 import {selectDebtProgress} from '../../store/debts/debtSelectors';
 
 const BANK = createAccount({id: 'bank', openingBalance: '500.00'});
@@ -36,6 +37,23 @@ describe('accounts', () => {
     await pressControl('Save');
 
     expectLabel('Net worth −$642.40');
+  });
+
+  it('repays what a card owes from the first other account', async () => {
+    const card = createAccount({
+      id: 'card',
+      kind: 'card',
+      openingBalance: '-120.50',
+    });
+    const {store} = await renderApp({records: {accounts: [card, BANK]}});
+    await openScreen('AccountDetail', {accountId: 'card'});
+
+    await pressControl('Repay card');
+    await pressControl('Save');
+
+    expect(
+      ['card', 'bank'].map(id => selectBalance(store.getState(), id)),
+    ).toEqual(['0.00', '379.50']);
   });
 
   it('adjusts a balance, and keeps it when the account is renamed', async () => {

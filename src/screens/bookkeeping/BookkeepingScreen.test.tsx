@@ -116,6 +116,13 @@ describe('the editor', () => {
     ]);
   });
 
+  it('opens without the toast that would cover its keypad', async () => {
+    await openBookkeeping({records: {entries: [createEntry({note: 'Lunch'})]}});
+    await runRowAction(/Lunch/, 'Delete');
+    await pressControl('Add entry');
+    expect(screen.queryByText('Entry deleted')).toBeNull();
+  });
+
   it('starts the next entry with the last account and category, and no note', async () => {
     const device = await openEditor({records: {accounts: ACCOUNTS}});
     await pressControl('Transport', 'radio');

@@ -8,6 +8,7 @@ import {useAppDispatch, useAppStore} from '../../store/hooks';
 import {EntryEditor} from './editor/EntryEditor';
 import {
   createNewEntryValues,
+  createRepaymentValues,
   createStoredEntryValues,
   type EntryFormValues,
 } from './editor/entryForm';
@@ -15,7 +16,7 @@ import {
 export function EntryEditorScreen({
   route,
 }: ScreenProps<'EntryEditor'>): ReactElement {
-  const {entryId, date, accountId} = route.params ?? {};
+  const {entryId, date, accountId, repaidAccountId} = route.params ?? {};
   const {clock} = useServices();
   const store = useAppStore();
   const dispatch = useAppDispatch();
@@ -26,6 +27,9 @@ export function EntryEditorScreen({
   const [initialValues] = useState((): EntryFormValues => {
     if (storedEntry) {
       return createStoredEntryValues(store.getState(), storedEntry);
+    }
+    if (repaidAccountId) {
+      return createRepaymentValues(store.getState(), repaidAccountId);
     }
     const defaults = createNewEntryValues(store.getState());
     const time = getTime(toLocalDateTime(clock.now()));

@@ -1,3 +1,4 @@
+import {isEmpty} from 'lodash-es';
 import {isEntitlementActive} from '../../domain/premium';
 import {
   type ApiFailureCode,
@@ -87,11 +88,16 @@ function exchangeWithPurchases(
   };
 }
 
-/** The size of the first download is unknown until its first page arrives. */
+/**
+ * The size of the first download is unknown until its first page arrives. A
+ * phone with entries or plans is more likely making its first backup.
+ */
 function selectIsRestoreStarting(state: RootState): boolean {
   return (
     state.preferences.lastSyncAt === null &&
     state.sync.restoreProgress === null &&
+    isEmpty(state.records.entries) &&
+    isEmpty(state.records.plans) &&
     selectIsPremium(state)
   );
 }

@@ -6,13 +6,17 @@ import {
 } from '../../../components/form/fieldSchemas';
 import type {LocalDateTime} from '../../../domain/dates';
 import {parseExpression} from '../../../domain/keypad';
-import type {Amount} from '../../../domain/money';
+import {type Amount, getAbsoluteAmount} from '../../../domain/money';
+import {selectBalance} from '../../../store/assets/balanceSelectors';
 import {
   selectDefaultAccountId,
   selectDefaultCategoryId,
   selectNoteCategoryId,
 } from '../../../store/entries/entryEditorSelectors';
-import {selectCurrentLedgerId} from '../../../store/records/catalogSelectors';
+import {
+  selectAccounts,
+  selectCurrentLedgerId,
+} from '../../../store/records/catalogSelectors';
 import type {RootState} from '../../../store/types';
 import type {CategoryType, Entry, EntryType} from '../../../types/records';
 
@@ -70,6 +74,27 @@ export function createNewEntryValues(state: RootState): EntryFormValues {
   };
 }
 
+/** Without trailing zeros, so that backspace removes a digit that matters. */
+function toExpression(amount: Amount): string {
+  return amount.replace(/\.00$|0$/, '');
+}
+
+/** A transfer of all that `cardId` owes, from the first account that is not a card. */
+export function createRepaymentValues(
+  state: RootState,
+  cardId: string,
+): EntryFormValues {
+  const owedAmount = getAbsoluteAmount(selectBalance(state, cardId));
+  return {
+    ...createNewEntryValues(state),
+    type: 'transfer',
+    expression: state.preferences.hideBalances ? '' : toExpression(owedAmount),
+    accountId:
+      selectAccounts(state).find(({kind}) => kind !== 'card')?.id ?? null,
+    toAccountId: cardId,
+  };
+}
+
 export function createStoredEntryValues(
   state: RootState,
   entry: Entry,
@@ -78,8 +103,7 @@ export function createStoredEntryValues(
   return {
     ...defaults,
     type: entry.type,
-    // Without trailing zeros, so that backspace removes a digit that matters.
-    expression: entry.amount.replace(/\.00$|0$/, ''),
+    expression: toExpression(entry.amount),
     ledgerId: entry.ledgerId,
     categoryIds: {...defaults.categoryIds, [entry.type]: entry.categoryId},
     isCategoryChosen: true,

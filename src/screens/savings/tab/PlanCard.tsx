@@ -24,12 +24,16 @@ interface PlanCardProps {
 function PlanSubtitle({progress}: PlanCardProps): ReactElement {
   const {t} = useTranslation();
   const paceLabel = usePaceLabel(progress);
-  const {mode} = progress.plan;
+  const {mode, name} = progress.plan;
+  const modeName = t(`savings.modes.${mode}.name`);
+  // A plan is named after its mode by default, which is not repeated here.
+  const isModeNamed = name === modeName;
   const showsPeriod = paceLabel?.isOnTrack && isScheduledMode(mode);
   return (
     <Text variant="caption" color="textSecondary">
-      {t(`savings.modes.${mode}.name`)}
-      {paceLabel && ' · '}
+      {paceLabel
+        ? !isModeNamed && `${modeName} · `
+        : t(`savings.modes.${mode}.${isModeNamed ? 'summary' : 'name'}`)}
       {showsPeriod
         ? t(`savings.period.${getPeriodUnit(mode)}`, {
             number: progress.currentIndex + 1,
