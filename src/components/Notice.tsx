@@ -56,15 +56,18 @@ export function Notice({
           {message}
         </Text>
       </View>
-      {onDismiss && (
-        <Button
-          variant="text"
-          size="compact"
-          label={t('common.actions.dismiss')}
-          onPress={onDismiss}
-        />
-      )}
-      {action && <Button {...action} variant="text" size="compact" />}
+      <View style={styles.actions}>
+        {' '}
+        {onDismiss && (
+          <Button
+            variant="text"
+            size="compact"
+            label={t('common.actions.dismiss')}
+            onPress={onDismiss}
+          />
+        )}
+        {action && <Button {...action} variant="text" size="compact" />}
+      </View>
     </View>
   );
 }
@@ -76,6 +79,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     borderRadius: RADIUS.card,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    justifyContent: 'flex-end',
   },
   message: {flexGrow: 1, flexBasis: 200, padding: SPACING.md},
 });
