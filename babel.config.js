@@ -11,4 +11,15 @@ module.exports = {
     // Must be the last plugin.
     'react-native-worklets/plugin',
   ],
+  env: {
+    production: {
+      plugins: [
+        // Metro has no tree shaking, and lodash's index evaluates 640 modules at launch.
+        [
+          'transform-imports',
+          {'lodash-es': {transform: 'lodash-es/${member}'}},
+        ],
+      ],
+    },
+  },
 };
