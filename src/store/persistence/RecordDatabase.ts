@@ -27,7 +27,7 @@ import {
 } from './storageFormat';
 import {type WriteListeners, WriteQueue} from './WriteQueue';
 
-// About 3 ms on Hermes.
+// 2,500 ids, which keeps a step within a frame.
 const CHUNKS_PER_INDEX_STEP = 5;
 
 export interface RejectedRecord extends Rejection {
