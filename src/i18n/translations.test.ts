@@ -1,28 +1,44 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import {createI18n, resolveLanguage} from './createI18n';
 import {english} from './en';
 import {simplifiedChinese} from './zh-Hans';
 
-function flatten(value, path = ''): [key: string, text: string][] {
+function flattenTranslations(
+  value,
+  prefix = '',
+): [key: string, text: string][] {
   return typeof value === 'string'
-    ? [[path, value]]
+    ? [[prefix, value]]
     : Object.entries(value).flatMap(([key, child]) =>
-        flatten(child, `${path}.${key}`),
+        flattenTranslations(child, `${prefix}.${key}`),
       );
 }
 
 const listKeys = translations =>
-  flatten(translations)
+  flattenTranslations(translations)
     .map(([key]) => key)
     .sort();
 
 /** A singular form may spell out its count. */
 function mapPlaceholders(translations) {
   return Object.fromEntries(
-    flatten(translations).map(([key, text]) => [
+    flattenTranslations(translations).map(([key, text]) => [
       key,
       new Set(text.match(/(?<={{)\w+/g)?.filter(name => name !== 'count')),
     ]),
   );
+}
+
+function readAppSource() {
+  const sourceDirectory = path.join(__dirname, '..');
+  return fs
+    .readdirSync(sourceDirectory, {recursive: true})
+    .filter(fileName => /(?<!\.test)\.tsx?$/.test(fileName))
+    .map(fileName =>
+      fs.readFileSync(path.join(sourceDirectory, fileName), 'utf8'),
+    )
+    .join('\n');
 }
 
 it('has the same keys in both languages', () => {
@@ -38,10 +54,28 @@ it('uses the same placeholders in both languages', () => {
   expect(mapPlaceholders(simplifiedChinese)).toEqual(mapPlaceholders(english));
 });
 
+// A key that a template such as `savings.modes.${mode}.name` can produce counts as used.
+it('has no key that the app does not use', () => {
+  const source = readAppSource();
+  const templatePatterns = source
+    .match(/(?<=`)\w+\.[^`]*\${[^`]*(?=`)/g)
+    .map(template => new RegExp(`^${template.replace(/\${[^}]*}/g, '.+')}$`));
+
+  const unusedKeys = listKeys(english)
+    .map(key => key.replace(/^\.|_(one|other)$|\.\d+$/g, ''))
+    .filter(
+      key =>
+        !source.includes(`'${key}'`) &&
+        !templatePatterns.some(pattern => pattern.test(key)),
+    );
+
+  expect(unusedKeys).toEqual([]);
+});
+
 it('keeps users’ text literal when it looks like i18next syntax', () => {
-  const name = '$t(common.appName) {{name}} <b>';
+  const name = '$t(common.none) {{name}} <b>';
   expect(createI18n('en').t('manage.unhideNamed', {name})).toBe(
-    'Unhide $t(common.appName) {{name}} <b>',
+    'Unhide $t(common.none) {{name}} <b>',
   );
 });
 

@@ -1,6 +1,5 @@
 export const common = {
   actions: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',
@@ -9,7 +8,6 @@ export const common = {
     delete: 'Delete',
     dismiss: 'Dismiss',
     done: 'Done',
-    edit: 'Edit',
     more: 'More',
     ok: 'OK',
     restore: 'Restore',
@@ -26,12 +24,10 @@ export const common = {
     Assets: 'Assets',
     Settings: 'Settings',
   },
-  appName: 'Tallyjar',
   loading: 'Loading',
   none: 'None',
   noMatches: 'Nothing matches your search.',
   undoRefused: 'Not undone: this has changed since, perhaps on another phone.',
-  hiddenAmount: 'Amount hidden',
   fields: {
     account: 'Account',
     amount: 'Amount',

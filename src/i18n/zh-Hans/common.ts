@@ -2,7 +2,6 @@ import type {Translations} from '../en';
 
 export const common: Translations['common'] = {
   actions: {
-    add: '添加',
     back: '返回',
     cancel: '取消',
     clear: '清除',
@@ -11,7 +10,6 @@ export const common: Translations['common'] = {
     delete: '删除',
     dismiss: '知道了',
     done: '完成',
-    edit: '编辑',
     more: '更多',
     ok: '好',
     restore: '恢复',
@@ -28,12 +26,10 @@ export const common: Translations['common'] = {
     Assets: '资产',
     Settings: '设置',
   },
-  appName: 'Tallyjar',
   loading: '加载中',
   none: '无',
   noMatches: '没有匹配的结果。',
   undoRefused: '无法撤销：内容已被修改，可能来自另一部手机。',
-  hiddenAmount: '金额已隐藏',
   fields: {
     account: '账户',
     amount: '金额',
