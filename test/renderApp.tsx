@@ -65,6 +65,10 @@ export async function openScreen(
   await flushUpdates();
 }
 
+export function getRouteName(): string | undefined {
+  return navigationRef.getCurrentRoute()?.name;
+}
+
 /** Calls the listeners that are subscribed to React Native's AppState mock. */
 export async function changeAppState(appState: AppStateStatus): Promise<void> {
   const {calls, results} = jest.mocked(AppState.addEventListener).mock;

@@ -4,7 +4,7 @@ import {
   selectSyncStatus,
   type SyncStatus,
 } from '../src/store/sync/syncSelectors';
-import {synchronize} from '../src/store/sync/syncThunks';
+import {syncRecords} from '../src/store/sync/syncThunks';
 import type {Entry} from '../src/types/records';
 import {createEntry} from './factories';
 import type {TestDevice} from './openStore';
@@ -36,7 +36,7 @@ export function getPendingCount({store}: HasStore): number {
 
 export async function syncInOrder(...devices: HasStore[]): Promise<void> {
   for (const {store} of devices) {
-    await store.dispatch(synchronize());
+    await store.dispatch(syncRecords());
   }
 }
 

@@ -3,7 +3,7 @@ import {runAutoRules} from './autoRules/autoRuleThunks';
 import {refreshClock} from './clockSlice';
 import {loadStoredData, waitUntilSaved} from './storageThunks';
 import {selectSignedInUser, selectSyncStatus} from './sync/syncSelectors';
-import {synchronize} from './sync/syncThunks';
+import {syncRecords} from './sync/syncThunks';
 import type {AppThunk} from './types';
 
 /**
@@ -17,7 +17,7 @@ export function runBackgroundWork(): AppThunk<Promise<void>> {
       // Another phone may have changed a rule, or renewed the premium that rules need.
       await Promise.all([
         dispatch(reloadAccountEntitlement()),
-        dispatch(synchronize()),
+        dispatch(syncRecords()),
       ]);
     }
     if (getState().storage.status !== 'ready') {
@@ -26,7 +26,7 @@ export function runBackgroundWork(): AppThunk<Promise<void>> {
     dispatch(refreshClock());
     dispatch(runAutoRules());
     if (selectSyncStatus(getState()) === 'pending') {
-      await dispatch(synchronize());
+      await dispatch(syncRecords());
     }
     await dispatch(waitUntilSaved());
   };

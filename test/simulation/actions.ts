@@ -10,7 +10,7 @@ import {
   mergeLocalRecords,
   saveRecords,
 } from '../../src/store/records/recordThunks';
-import {synchronize} from '../../src/store/sync/syncThunks';
+import {syncRecords} from '../../src/store/sync/syncThunks';
 import {COLLECTION_NAMES} from '../../src/types/records';
 import {importFile} from '../importFile';
 import {EMAIL, signInDevice} from '../signIn';
@@ -87,10 +87,10 @@ export const ACTIONS = {
     weight: 3,
     run: ({phone}) => selectBalances(phone.store.getState()),
   },
-  synchronize: {
+  syncRecords: {
     weight: 16,
     run: ({simulation, phone}) =>
-      simulation.startTask(phone, phone.store.dispatch(synchronize())),
+      simulation.startTask(phone, phone.store.dispatch(syncRecords())),
   },
   runBackgroundWork: {
     weight: 5,

@@ -44,7 +44,7 @@ export function Sheet({
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{translateY: dragDistance.get()}],
   }));
-  const dismiss = async (): Promise<void> => {
+  const dismissSheet = async (): Promise<void> => {
     if (dirtyIds.size > 0) {
       dragDistance.set(withTiming(0));
       if (!(await confirmDiscard())) {
@@ -60,7 +60,7 @@ export function Sheet({
     },
     onDeactivate: () => {
       if (dragDistance.get() > DISMISS_DISTANCE) {
-        scheduleOnRN(dismiss);
+        scheduleOnRN(dismissSheet);
       } else {
         dragDistance.set(withTiming(0));
       }
@@ -73,7 +73,7 @@ export function Sheet({
 
   return (
     <>
-      <Scrim onDismiss={dismiss} />
+      <Scrim onDismiss={dismissSheet} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -88,7 +88,7 @@ export function Sheet({
           <Animated.View
             role="dialog"
             aria-label={title}
-            onAccessibilityEscape={dismiss}
+            onAccessibilityEscape={dismissSheet}
             style={[styles.sheet, dragStyle]}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
@@ -104,7 +104,7 @@ export function Sheet({
                     icon="close"
                     color="textSecondary"
                     label={t('common.actions.close')}
-                    onPress={dismiss}
+                    onPress={dismissSheet}
                   />
                 </View>
               </View>

@@ -13,7 +13,7 @@ import {
   selectSyncStatus,
   type SyncStatus,
 } from '../../store/sync/syncSelectors';
-import {synchronize} from '../../store/sync/syncThunks';
+import {syncRecords} from '../../store/sync/syncThunks';
 import {AccountCard} from './AccountCard';
 import {RejectedRecords} from './RejectedRecords';
 import {SyncIntro} from './SyncIntro';
@@ -44,7 +44,7 @@ function MainAction({status}: {status: SyncStatus}): ReactElement {
           label={t('sync.syncNow')}
           isDisabled={status === 'rateLimited'}
           isLoading={status === 'syncing' || status === 'restoring'}
-          onPress={() => dispatch(synchronize())}
+          onPress={() => dispatch(syncRecords())}
         />
       );
   }

@@ -43,7 +43,7 @@ export function useRequest(): RequestState {
   // State would not stop a second call that comes before the next render.
   const isRunningRef = useRef(false);
 
-  async function run(request: () => Promise<void>): Promise<void> {
+  async function runRequest(request: () => Promise<void>): Promise<void> {
     if (isRunningRef.current) {
       return;
     }
@@ -66,7 +66,7 @@ export function useRequest(): RequestState {
   return {
     isRunning,
     errorMessage,
-    run,
+    run: runRequest,
     clearError: () => setErrorMessage(undefined),
   };
 }

@@ -21,14 +21,12 @@ import {
   openScreen,
   openTab,
   pressControl,
+  getRouteName,
 } from '../../../test/renderApp';
-import {navigationRef} from '../../navigation/navigationRef';
 
 const preferences = {isOnboarded: true};
 
 let phone: TestDevice;
-
-const getRouteName = () => navigationRef.getCurrentRoute()?.name;
 
 beforeEach(() => {
   AppState.currentState = 'active';

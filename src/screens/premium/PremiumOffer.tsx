@@ -94,7 +94,7 @@ export function PremiumOffer({
   const dispatch = useAppDispatch();
   const {height, fontScale} = useWindowDimensions();
   const isShortWindow = height / fontScale < MIN_HEIGHT_FOR_BENEFITS_FIRST;
-  const {products, reload} = useProducts(
+  const {products, reloadProducts} = useProducts(
     isUpgrade ? PRODUCT_IDS.lifetime : undefined,
   );
   const [selectedId, setSelectedId] = useState<ProductId>(PRODUCT_IDS.yearly);
@@ -170,7 +170,7 @@ export function PremiumOffer({
         selectedId={product?.id}
         isDisabled={transaction !== null}
         onSelect={setSelectedId}
-        onRetry={reload}
+        onRetry={reloadProducts}
       />
       <PurchaseTerms product={product} />
       {isShortWindow && <BenefitList firstFeature={feature} />}

@@ -7,17 +7,17 @@ export type ProductsState = Product[] | 'loading' | 'unavailable';
 /** All products, or only the one with `productId`. */
 export function useProducts(productId?: ProductId): {
   products: ProductsState;
-  reload(): void;
+  reloadProducts(): void;
 } {
   const {billing} = useServices();
   const [products, setProducts] = useState<ProductsState>('loading');
-  const reload = useCallback(() => {
+  const reloadProducts = useCallback(() => {
     setProducts('loading');
     billing.getProducts().then(
       all => setProducts(all.filter(({id}) => id === (productId ?? id))),
       () => setProducts('unavailable'),
     );
   }, [billing, productId]);
-  useEffect(reload, [reload]);
-  return {products, reload};
+  useEffect(reloadProducts, [reloadProducts]);
+  return {products, reloadProducts};
 }

@@ -11,14 +11,13 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  getRouteName,
 } from '../../../test/renderApp';
 import {listEntries} from '../../../test/syncHelpers';
 import {navigationRef} from '../../navigation/navigationRef';
 import type {ReminderId} from '../../services/types';
 
 let phone: TestDevice;
-
-const getRouteName = () => navigationRef.getCurrentRoute()?.name;
 
 async function openSettings(...options: Parameters<typeof renderApp>) {
   phone = await renderApp(...options);

@@ -114,7 +114,7 @@ export function deleteAutoRule(rule: AutoRule): AppThunk<UndoBatch> {
   return saveRecords({autoRules: [{...rule, deleted: true}]});
 }
 
-/** The Settings switch. Turning it on catches up at once. */
+/** The Settings switch. Turning it on creates the due entries at once. */
 export function setAutoRecordingEnabled(isEnabled: boolean): AppThunk {
   return dispatch => {
     dispatch(preferencesChanged({isAutoRecordingEnabled: isEnabled}));

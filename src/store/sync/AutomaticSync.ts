@@ -9,7 +9,7 @@ import {
   selectSyncStatus,
   type SyncStatus,
 } from './syncSelectors';
-import {synchronize} from './syncThunks';
+import {syncRecords} from './syncThunks';
 
 const RETRIED_STATUSES: readonly SyncStatus[] = [
   'offline',
@@ -39,7 +39,7 @@ class AutomaticSync {
     this.status = status;
     clearTimeout(this.retryTimer);
     if (status === 'pending') {
-      this.dispatch(synchronize());
+      this.dispatch(syncRecords());
     } else if (RETRIED_STATUSES.includes(status)) {
       this.scheduleRetry();
     }
@@ -62,7 +62,7 @@ class AutomaticSync {
     const delayMs =
       Math.max(retryAtMs - this.context.services.clock.now(), 0) +
       getBackoffDelayMs(consecutiveFailureCount);
-    this.retryTimer = setTimeout(() => this.dispatch(synchronize()), delayMs);
+    this.retryTimer = setTimeout(() => this.dispatch(syncRecords()), delayMs);
   }
 
   private connect(): void {
@@ -85,12 +85,12 @@ class AutomaticSync {
   private async handleMessage(message: ServerMessage): Promise<void> {
     switch (message.type) {
       case 'ready':
-        return this.dispatch(synchronize());
+        return this.dispatch(syncRecords());
       case 'recordsChanged':
         return this.pullRevision(message.revision);
       case 'entitlementChanged':
         await this.dispatch(reloadAccountEntitlement());
-        return this.dispatch(synchronize());
+        return this.dispatch(syncRecords());
     }
   }
 
@@ -100,7 +100,7 @@ class AutomaticSync {
     await this.context.lastSync;
     const {cursor} = this.context.database.getCheckpoint();
     if (revision === null || this.announcedRevision !== cursor) {
-      await this.dispatch(synchronize());
+      await this.dispatch(syncRecords());
     }
   }
 }

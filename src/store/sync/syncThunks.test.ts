@@ -22,7 +22,7 @@ import {
 } from '../../../test/syncHelpers';
 import {signOut} from '../auth/authThunks';
 import {eraseLocalData} from '../storageThunks';
-import {synchronize} from './syncThunks';
+import {syncRecords} from './syncThunks';
 
 let server: InMemoryServer;
 let phone: TestDevice;
@@ -99,11 +99,11 @@ describe('runs', () => {
       phone.services.network,
       '/sync/pull',
     );
-    const runs = [phone.store.dispatch(synchronize())];
+    const runs = [phone.store.dispatch(syncRecords())];
     await handled;
     runs.push(
-      phone.store.dispatch(synchronize()),
-      phone.store.dispatch(synchronize()),
+      phone.store.dispatch(syncRecords()),
+      phone.store.dispatch(syncRecords()),
     );
     release();
     await Promise.all(runs);

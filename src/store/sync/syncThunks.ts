@@ -136,7 +136,7 @@ function runSync(): AppThunk<Promise<void>> {
  * Resolves when a run that started after this call has ended or failed, and
  * never rejects. Calls made during a run share the next one.
  */
-export function synchronize(): AppThunk<Promise<void>> {
+export function syncRecords(): AppThunk<Promise<void>> {
   return (dispatch, _getState, context) => {
     context.queuedSync ??= context.lastSync.then(() => {
       context.queuedSync = null;
@@ -156,7 +156,7 @@ export function submitStorePurchases(): AppThunk<Promise<void>> {
     const session = dispatch(getSession());
     if (session) {
       await dispatch(linkPurchases(session)).catch(() => []);
-      await dispatch(synchronize());
+      await dispatch(syncRecords());
     }
   };
 }
