@@ -46,7 +46,10 @@ it('has the same keys in both languages', () => {
 });
 
 it('uses no straight quotation mark or apostrophe', () => {
-  const texts = [...flatten(english), ...flatten(simplifiedChinese)];
+  const texts = [
+    ...flattenTranslations(english),
+    ...flattenTranslations(simplifiedChinese),
+  ];
   expect(texts.filter(([, text]) => /['"]/.test(text))).toEqual([]);
 });
 
@@ -54,7 +57,8 @@ it('uses the same placeholders in both languages', () => {
   expect(mapPlaceholders(simplifiedChinese)).toEqual(mapPlaceholders(english));
 });
 
-// A key that a template such as `savings.modes.${mode}.name` can produce counts as used.
+// A key also counts as used if the source names its parent, or has a template
+// such as `savings.modes.${mode}.name` that can produce it.
 it('has no key that the app does not use', () => {
   const source = readAppSource();
   const templatePatterns = source
@@ -62,10 +66,11 @@ it('has no key that the app does not use', () => {
     .map(template => new RegExp(`^${template.replace(/\${[^}]*}/g, '.+')}$`));
 
   const unusedKeys = listKeys(english)
-    .map(key => key.replace(/^\.|_(one|other)$|\.\d+$/g, ''))
+    .map(key => key.replace(/^\.|_(one|other)$/g, ''))
     .filter(
       key =>
         !source.includes(`'${key}'`) &&
+        !source.includes(`'${key.replace(/(?<=\..+)\.[^.]+$/, '')}'`) &&
         !templatePatterns.some(pattern => pattern.test(key)),
     );
 
