@@ -4,6 +4,7 @@ import {SPACING} from './tokens';
 /** Layout styles that do not depend on the theme. */
 export const layout = StyleSheet.create({
   fill: {flex: 1},
+  grow: {flexGrow: 1},
   shrink: {flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   spacedRow: {

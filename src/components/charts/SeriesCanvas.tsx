@@ -1,7 +1,8 @@
-import {Canvas, Circle, Line, Path} from '@shopify/react-native-skia';
+import {Circle, Line, Path} from '@shopify/react-native-skia';
 import {type ReactElement, useMemo} from 'react';
 import {useTheme} from '../../theme/useTheme';
 import {BarSeries} from './BarSeries';
+import {ChartCanvas} from './ChartCanvas';
 import {LineSeries, ReferenceLine} from './LineSeries';
 import {
   buildBreaksPath,
@@ -47,7 +48,7 @@ export function SeriesCanvas({
   };
 
   return (
-    <Canvas style={{width: plot.width, height: plot.height}}>
+    <ChartCanvas style={{width: plot.width, height: plot.height}}>
       <Path
         path={gridPath}
         color={colors.divider}
@@ -103,6 +104,6 @@ export function SeriesCanvas({
           <Circle c={selectedPoint} r={3.5} color={colors.surface} />
         </>
       )}
-    </Canvas>
+    </ChartCanvas>
   );
 }

@@ -55,7 +55,7 @@ export const assets = {
     moveToTop: 'Move to top of the list',
     movedToTop: '{{name}} is now listed first',
     hide: 'Hide account',
-    hideHint: 'It leaves net worth, and its entries stay.',
+    hideHint: 'It no longer counts in net worth. Its entries stay.',
     hidden: '{{name}} hidden',
     unhide: 'Unhide',
     unhidden: '{{name}} is back in your accounts',

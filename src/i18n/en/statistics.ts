@@ -16,6 +16,7 @@ export const statistics = {
   monthlyAverage: 'Monthly average',
   upcoming: 'Still to come',
   change: {
+    summary: '<size>{{arrow}} {{size}}</size> {{comparison}}',
     up: 'Up {{size}} {{comparison}}',
     down: 'Down {{size}} {{comparison}}',
     none: 'No change {{comparison}}',

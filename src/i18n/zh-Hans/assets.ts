@@ -20,7 +20,7 @@ export const assets: Translations['assets'] = {
   noAccounts: '现金、银行账户、信用卡或电子钱包',
   empty: {
     title: '还没有账户',
-    message: '添加现金、银行账户和信用卡，就能看到净资产和它的变化。',
+    message: '添加现金、银行账户和信用卡，随时查看净资产的变化。',
     debts: '记一笔债务',
   },
   keepHiddenAmount: '金额已隐藏。留空则保持原金额。',
@@ -36,7 +36,7 @@ export const assets: Translations['assets'] = {
       other: '如：理财',
     },
     includeInNet: '计入净资产',
-    includeInNetHint: '代管的钱等不属于你的资金可以不计入。',
+    includeInNetHint: '替别人保管的钱可以不计入。',
   },
   balance: {
     label: '余额',

@@ -6,7 +6,7 @@ export const premium: Translations['premium'] = {
   activeTitle: '你已开通高级版',
   status: {
     lifetime: '永久有效，感谢支持！',
-    yearly: '有效期至 {{date}}，感谢支持！',
+    yearly: '有效期至{{date}}，感谢支持！',
   },
   pitches: {
     general: {
@@ -23,7 +23,7 @@ export const premium: Translations['premium'] = {
     },
     import: {
       title: '账单一键导入',
-      message: '高级版可以把银行、支付宝或微信支付的账单变成账目。',
+      message: '高级版支持导入银行、支付宝和微信账单。',
     },
     plans: {
       title: '同时为更多目标存钱',

@@ -4,7 +4,7 @@ export const savings: Translations['savings'] = {
   createPlan: '创建计划',
   newPlan: '新建计划',
   empty: {
-    title: '开始第一个存钱计划',
+    title: '开始第一个计划',
     message: '选一种存法，我们帮你算好每天存多少。',
     nextTitle: '准备好下一个目标了吗？',
     nextMessage: '已完成的计划都在归档里。',

@@ -18,6 +18,7 @@ export const statistics: Translations['statistics'] = {
   monthlyAverage: '月均',
   upcoming: '尚未到来',
   change: {
+    summary: '{{comparison}} <size>{{arrow}} {{size}}</size>',
     up: '{{comparison}}增加 {{size}}',
     down: '{{comparison}}减少 {{size}}',
     none: '{{comparison}}持平',
@@ -69,10 +70,10 @@ export const statistics: Translations['statistics'] = {
     entriesMessage: '记一笔，或看看其他时间和账本。',
     addEntry: '记一笔',
     deposits: '这段时间没有存入',
-    depositsMessage: '每笔存入会计在打卡的那一天。',
+    depositsMessage: '每笔存入都算在打卡的那一天。',
     openSavings: '去存钱',
     plans: '还没有开始存钱',
-    plansMessage: '创建一个存钱计划，在这里看着积蓄一点点变多。',
+    plansMessage: '创建一个计划，看着积蓄一点点变多。',
   },
   chartFailed: '图表无法显示，你的数据不受影响。',
 };

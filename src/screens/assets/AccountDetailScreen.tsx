@@ -110,17 +110,17 @@ function AccountDetail({account}: {account: Account}): ReactElement {
       }
       footer={
         !account.deleted && (
-          <View style={layout.row}>
+          <View style={layout.wrappingRow}>
             <Button
               variant="secondary"
               label={t('assets.account.adjust')}
               onPress={() => editBalance(balance)}
-              style={layout.fill}
+              style={layout.grow}
             />
             <Button
               label={t('assets.account.addEntry')}
               onPress={() => navigation.navigate('EntryEditor', {accountId})}
-              style={layout.fill}
+              style={layout.grow}
             />
           </View>
         )

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {Trans, useTranslation} from 'react-i18next';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../context/FormatContext';
 import {getAbsoluteAmount, isPositive, isZero} from '../../domain/money';
@@ -42,12 +42,18 @@ export function ChangeText({
         size,
         comparison,
       })}>
-      <Text
-        variant="captionStrong"
-        color={isIncrease === isIncreaseGood ? 'income' : 'expense'}>
-        {isIncrease ? '↑' : '↓'} {size}
-      </Text>{' '}
-      {comparison}
+      <Trans
+        i18nKey="statistics.change.summary"
+        values={{arrow: isIncrease ? '↑' : '↓', size, comparison}}
+        components={{
+          size: (
+            <Text
+              variant="captionStrong"
+              color={isIncrease === isIncreaseGood ? 'income' : 'expense'}
+            />
+          ),
+        }}
+      />
     </Text>
   );
 }

@@ -113,7 +113,7 @@ export function AutoRuleEditorScreen({
 
   return (
     <EditorScreen
-      title={t(originalRule ? 'manage.rules.edit' : 'manage.rules.add')}
+      title={t(originalRule ? 'manage.rules.edit' : 'manage.rules.newTitle')}
       headerAction={
         rule && (
           <IconButton

@@ -96,7 +96,9 @@ export function CategoryEditorScreen({
 
   return (
     <EditorScreen
-      title={t(category ? 'manage.categories.edit' : 'manage.categories.add')}
+      title={t(
+        category ? 'manage.categories.edit' : 'manage.categories.newTitle',
+      )}
       onSave={form.submit}>
       <IdentityFields
         name={form.getFieldProps('name')}

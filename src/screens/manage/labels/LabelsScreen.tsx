@@ -33,7 +33,7 @@ export function LabelsScreen(): ReactElement {
   ]).filter(label => label.kind === kind && label.deleted);
   const showForm = (label?: Label): void =>
     showSheet({
-      title: t(label ? 'manage.labels.edit' : 'manage.labels.add'),
+      title: t(label ? 'manage.labels.edit' : 'manage.labels.newTitle'),
       renderContent: close => (
         <LabelForm kind={kind} label={label} onDone={close} />
       ),

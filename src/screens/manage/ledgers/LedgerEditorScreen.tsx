@@ -89,7 +89,7 @@ export function LedgerEditorScreen({
 
   return (
     <EditorScreen
-      title={t(ledger ? 'manage.ledgers.edit' : 'manage.ledgers.add')}
+      title={t(ledger ? 'manage.ledgers.edit' : 'manage.ledgers.newTitle')}
       onSave={form.submit}>
       <IdentityFields
         name={form.getFieldProps('name')}
