@@ -57,7 +57,6 @@ export function Notice({
         </Text>
       </View>
       <View style={styles.actions}>
-        {' '}
         {onDismiss && (
           <Button
             variant="text"
