@@ -15,6 +15,7 @@ const LIGHT_COLORS = {
   primaryContainer: '#e3f2fd',
   summarySurface: '#1565c0',
   onSummarySecondary: '#e3f2fd',
+  errorOnSummary: '#ff7a70',
   income: '#2e7d32',
   expense: '#c62828',
   error: '#c62828',

@@ -9,14 +9,21 @@ import {Stat, StatRow} from '../../components/Stat';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFormat} from '../../context/FormatContext';
+import type {BudgetLevel} from '../../domain/budgets';
 import type {Month} from '../../domain/dates';
 import type {EntryTotals} from '../../domain/entries';
 import {getAbsoluteAmount, getRatio, isNegative} from '../../domain/money';
 import {selectBudgetSummary} from '../../store/budgets/budgetSelectors';
 import {useAppSelector} from '../../store/hooks';
 import {layout} from '../../theme/layout';
-import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
+import {type ColorName, MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {useTheme} from '../../theme/useTheme';
+
+const BAR_COLORS: Record<BudgetLevel, ColorName> = {
+  normal: 'onPrimary',
+  warning: 'warning',
+  exceeded: 'errorOnSummary',
+};
 
 function BudgetLink({month}: {month: Month}): ReactElement {
   const {t} = useTranslation();
@@ -45,9 +52,7 @@ function BudgetLink({month}: {month: Month}): ReactElement {
           <ProgressBar
             label={usageText}
             ratio={getRatio(summary.spent, summary.budget)}
-            color={
-              summary.level === 'normal' ? colors.onPrimary : colors.warning
-            }
+            color={colors[BAR_COLORS[summary.level]]}
           />
         </View>
       )}

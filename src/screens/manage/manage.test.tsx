@@ -102,6 +102,14 @@ it('keeps a name that a sync changes while the ledger editor is open', async () 
   expect(listLedgers(store)[0].name).toBe('Home');
 });
 
+it('keeps the missed dates of a paused rule that is saved unchanged', async () => {
+  const rule = createAutoRule({effectiveFrom: '2027-03-01'});
+  const {store} = await renderApp({records: {autoRules: [rule]}});
+  await openScreen('AutoRuleEditor', {ruleId: rule.id});
+  await pressControl('Save');
+  expect(selectAutoRules(store.getState())[0].effectiveFrom).toBe('2027-03-01');
+});
+
 it('says that rules are paused without premium', async () => {
   await renderApp({records: {autoRules: [createAutoRule()]}});
   await openScreen('AutoRules');

@@ -1,3 +1,4 @@
+import {isEmpty} from 'lodash-es';
 import {createAutoEntry, listDueDates} from '../../domain/autoRules';
 import {addDays} from '../../domain/dates';
 import {createRecordBase} from '../../domain/records';
@@ -78,6 +79,10 @@ export function updateAutoRule(
   fields: Partial<AutoRuleFields>,
 ): AppThunk {
   return (dispatch, getState, {database}) => {
+    // Saving would skip the dates that a paused rule has yet to record.
+    if (isEmpty(fields)) {
+      return;
+    }
     dispatch(runAutoRules());
     const stored = database.getRecord('autoRules', rule.id) ?? rule;
     const effectiveFrom = addDays(selectToday(getState()), 1);
