@@ -57,7 +57,7 @@ export const premium: Translations['premium'] = {
     },
   },
   upgrade: {
-    title: '升级为永久版',
+    title: '改为永久买断',
     message: '一次付费，永久使用高级版。购买后请取消订阅，以免自动续费。',
     cancelSubscription: '原订阅仍会自动续费，请到购买时的应用商店取消。',
   },
