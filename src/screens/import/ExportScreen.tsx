@@ -67,7 +67,7 @@ export function ExportScreen(): ReactElement {
   }
   if (step) {
     return (
-      <RestoreStep {...step} onRestore={() => flow.restore(step.backup)} />
+      <RestoreStep {...step} onRestore={() => flow.startRestore(step.backup)} />
     );
   }
 

@@ -32,7 +32,10 @@ function readFixture(name: string): Buffer {
   return fs.readFileSync(path.join(__dirname, '../../fixtures', name));
 }
 
-function press(getName: GetName, role: 'button' | 'radio' = 'button'): Step {
+function pressFirstMatch(
+  getName: GetName,
+  role: 'button' | 'radio' = 'button',
+): Step {
   return (page, {t}) =>
     page
       .getByRole(role, {name: getName(t)})
@@ -48,7 +51,7 @@ function pickFile(
   return (page, app) =>
     app.pickFile(
       async () => {
-        await press(getName)(page, app);
+        await pressFirstMatch(getName)(page, app);
       },
       fileName,
       content,
@@ -77,7 +80,7 @@ function openBill(content: string | Buffer, fileName?: string): Step[] {
 function previewBill(content: string): Step[] {
   return [
     ...openBill(content),
-    press(t => t('importing.mapping.preview')),
+    pressFirstMatch(t => t('importing.mapping.preview')),
     waitForText(t => t('importing.preview.selected')),
   ];
 }
@@ -111,11 +114,11 @@ function createScene(
 
 const importBill = [
   ...previewBill(BILL),
-  press(t => t('importing.preview.confirm', {count: 6})),
+  pressFirstMatch(t => t('importing.preview.confirm', {count: 6})),
   waitForText(t => t('importing.summary.undo')),
 ];
 const reopenImport: Step[] = [
-  press(t => t('common.actions.done')),
+  pressFirstMatch(t => t('common.actions.done')),
   (_page, app) => app.waitUntilIdle(),
   (_page, app) => app.navigate('Import'),
 ];
@@ -164,7 +167,7 @@ export const scenes: Scene[] = [
   ]),
   createScene('Import', 'mapping-column', [
     ...openBill(alipayBill),
-    press(t => t('importing.columns.merchant')),
+    pressFirstMatch(t => t('importing.columns.merchant')),
   ]),
   createScene(
     'Import',
@@ -188,7 +191,7 @@ export const scenes: Scene[] = [
   ),
   createScene('Import', 'progress', [
     ...openBill(LARGE_BILL),
-    press(t => t('importing.mapping.preview')),
+    pressFirstMatch(t => t('importing.mapping.preview')),
     waitForText(t => t('importing.progress.checking')),
     suspendTask,
   ]),
@@ -198,22 +201,28 @@ export const scenes: Scene[] = [
     'preview-duplicates',
     [
       ...previewBill(BILL),
-      press(t => t('importing.preview.tabs.duplicate', {rowCount: 1}), 'radio'),
+      pressFirstMatch(
+        t => t('importing.preview.tabs.duplicate', {rowCount: 1}),
+        'radio',
+      ),
     ],
     {records},
   ),
   createScene('Import', 'preview-skipped', [
     ...previewBill(BILL),
-    press(t => t('importing.preview.tabs.skipped', {rowCount: 3}), 'radio'),
+    pressFirstMatch(
+      t => t('importing.preview.tabs.skipped', {rowCount: 3}),
+      'radio',
+    ),
   ]),
   createScene('Import', 'preview-categories', [
     ...previewBill(BILL),
-    press(t => t('importing.preview.setCategories')),
+    pressFirstMatch(t => t('importing.preview.setCategories')),
   ]),
   createScene('Import', 'preview-payee', [
     ...previewBill(BILL),
-    press(() => 'Fernvale Transit'),
-    press(t => t('builtIns.category.expense.transport'), 'radio'),
+    pressFirstMatch(() => 'Fernvale Transit'),
+    pressFirstMatch(t => t('builtIns.category.expense.transport'), 'radio'),
   ]),
   createScene('Import', 'preview-nothing-new', [
     ...importBill,
@@ -229,7 +238,7 @@ export const scenes: Scene[] = [
   createScene('Import', 'summary', importBill),
   createScene('Import', 'undone', [
     ...importBill,
-    press(t => t('importing.summary.undo')),
+    pressFirstMatch(t => t('importing.summary.undo')),
     waitForText(t => t('importing.start.undone')),
   ]),
   createScene('Export', 'export', [], {options: {sample: true}}),
@@ -241,7 +250,7 @@ export const scenes: Scene[] = [
   createScene('Export', 'restore-done', [
     chooseBackup(readFixture('backup/version1.json')),
     waitForText(t => t('importing.restore.contents')),
-    press(t => t('common.actions.restore')),
+    pressFirstMatch(t => t('common.actions.restore')),
     waitForText(t => t('importing.restore.done', {count: 15})),
   ]),
   createScene('Export', 'restore-refused', [

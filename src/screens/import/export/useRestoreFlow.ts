@@ -22,7 +22,7 @@ interface RestoreFlow {
   step: RestoreState | null;
   close(): void;
   chooseFile(): Promise<void>;
-  restore(backup: Backup): void;
+  startRestore(backup: Backup): void;
 }
 
 export function useRestoreFlow({run}: CancellableTask): RestoreFlow {
@@ -66,7 +66,7 @@ export function useRestoreFlow({run}: CancellableTask): RestoreFlow {
     );
   }
 
-  function restore(backup: Backup): void {
+  function startRestore(backup: Backup): void {
     run(
       'restoring',
       async onProgress => {
@@ -88,5 +88,5 @@ export function useRestoreFlow({run}: CancellableTask): RestoreFlow {
     );
   }
 
-  return {step, close: () => setStep(null), chooseFile, restore};
+  return {step, close: () => setStep(null), chooseFile, startRestore};
 }

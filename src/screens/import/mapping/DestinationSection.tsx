@@ -26,7 +26,7 @@ export function DestinationSection({
   const usesFileAccounts =
     columns.account !== undefined && destination.usesFileAccounts;
 
-  const update = (fields: Partial<ImportDestination>): void =>
+  const updateDestination = (fields: Partial<ImportDestination>): void =>
     onChange({...draft, destination: {...destination, ...fields}});
   const listFileOptions = (
     columnIndex: number | undefined,
@@ -51,7 +51,7 @@ export function DestinationSection({
           value={usesFileLedgers ? FROM_FILE : destination.ledgerId}
           options={[...listFileOptions(columns.ledger), ...listLedgerOptions()]}
           onSelect={value =>
-            update(
+            updateDestination(
               value === FROM_FILE
                 ? {usesFileLedgers: true}
                 : {usesFileLedgers: false, ledgerId: value},
@@ -66,7 +66,7 @@ export function DestinationSection({
             ...listOptionalAccountOptions(),
           ]}
           onSelect={value =>
-            update({
+            updateDestination({
               usesFileAccounts: value === FROM_FILE,
               accountId: value === FROM_FILE ? null : value,
             })
@@ -81,7 +81,7 @@ export function DestinationSection({
               title: t(`importing.mapping.${key}`),
               subtitle: t(`importing.mapping.${key}Hint`),
             }))}
-            onSelect={affectsBalance => update({affectsBalance})}
+            onSelect={affectsBalance => updateDestination({affectsBalance})}
           />
         )}
         {columns.category !== undefined && (
@@ -89,7 +89,9 @@ export function DestinationSection({
             title={t('importing.mapping.createsCategories')}
             subtitle={t('importing.mapping.createsCategoriesHint')}
             isOn={destination.createsCategories}
-            onChange={createsCategories => update({createsCategories})}
+            onChange={createsCategories =>
+              updateDestination({createsCategories})
+            }
           />
         )}
       </RowCard>
