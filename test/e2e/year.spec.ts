@@ -60,7 +60,7 @@ test('keeps two devices at the expected balances through a year', async ({
     await openTab(page, 'Settings');
     await tapControls(
       page,
-      /^Automatic recording/,
+      /^Automatic rules/,
       'Add rule',
       /^Subscribe/,
       'Continue',
