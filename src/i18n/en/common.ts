@@ -49,7 +49,8 @@ export const common = {
     amountMalformed:
       '{{label}} must be a number with up to two decimals, like 12.50.',
     range: '{{label}} must be between {{min}} and {{max}}.',
-    integerRange: '{{label}} must be a whole number from {{min}} to {{max}}.',
+    integerRange:
+      '{{label}} must be a whole number from {{min, number}} to {{max, number}}.',
   },
   discard: {
     title: 'Discard your changes?',

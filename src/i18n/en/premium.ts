@@ -72,7 +72,7 @@ export const premium = {
     cancelled: 'Purchase cancelled. You were not charged.',
     pending:
       'Your purchase is waiting for approval or payment. Premium starts once it goes through.',
-    purchaseFailed: 'The purchase did not go through. Please try again.',
+    purchaseFailed: 'The purchase did not go through. Try again.',
     nothingToRestore: 'This {{store}} account has no active Premium purchase.',
     restoreFailed: 'Your purchases could not be restored. Try again.',
   },

@@ -50,7 +50,8 @@ export const common: Translations['common'] = {
     required: '请填写{{label}}。',
     amountMalformed: '{{label}}须为最多两位小数的数字，例如 12.50。',
     range: '{{label}}须在 {{min}} 到 {{max}} 之间。',
-    integerRange: '{{label}}须为 {{min}} 到 {{max}} 之间的整数。',
+    integerRange:
+      '{{label}}须为 {{min, number}} 到 {{max, number}} 之间的整数。',
   },
   discard: {
     title: '放弃修改？',

@@ -187,7 +187,7 @@ describe('the paywall', () => {
 
   it.each([
     ['cancel', /You were not charged/],
-    ['fail', /did not go through. Please try again/],
+    ['fail', /did not go through. Try again/],
     ['pending', /waiting for approval/],
   ] as const)('explains the outcome %s', async (outcome, message) => {
     phone.services.billing.outcome = outcome;

@@ -49,7 +49,7 @@ it.each<[PlanMode, Partial<PlanFormValues>, string]>([
   [
     'fixed',
     {baseAmount: '1', periodCount: '3651'},
-    'periodCount: Number of days must be a whole number from 1 to 3650.',
+    'periodCount: Number of days must be a whole number from 1 to 3,650.',
   ],
   [
     'flexible',
