@@ -27,6 +27,8 @@ export const common = {
   loading: 'Loading',
   none: 'None',
   noMatches: 'Nothing matches your search.',
+  savedAndRestored:
+    'Saved. {{name}} had been deleted on another phone, and is back.',
   undoRefused: 'Not undone: this has changed since, perhaps on another phone.',
   fields: {
     account: 'Account',

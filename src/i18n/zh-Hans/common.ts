@@ -29,6 +29,7 @@ export const common: Translations['common'] = {
   loading: '加载中',
   none: '无',
   noMatches: '没有匹配的结果。',
+  savedAndRestored: '已保存。“{{name}}”曾在另一部手机上被删除，现已恢复。',
   undoRefused: '无法撤销：内容已被修改，可能来自另一部手机。',
   fields: {
     account: '账户',

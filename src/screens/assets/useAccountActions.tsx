@@ -35,7 +35,12 @@ export function useAccountActions(account: Account): AccountActions {
         <BalanceForm
           {...formProps}
           kind={account.kind}
-          onSave={closeBefore(close, onSave)}
+          onSave={closeBefore(close, balance => {
+            // An unchanged balance would reverse what a sync has changed since.
+            if (balance !== formProps.balance) {
+              onSave(balance);
+            }
+          })}
         />
       ),
     });

@@ -7,6 +7,7 @@ import {DateField} from '../../components/form/PickerField';
 import {AmountField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
 import {useFormat} from '../../context/FormatContext';
+import {getChangedFields} from '../../domain/changedFields';
 import {getDate, replaceDate} from '../../domain/dates';
 import {getMaxPaymentAmount} from '../../domain/debts/progress';
 import {compareAmounts, ZERO_AMOUNT} from '../../domain/money';
@@ -43,7 +44,7 @@ export function PaymentForm({
   const maxAmount = progress
     ? getMaxPaymentAmount(progress, payment.id)
     : ZERO_AMOUNT;
-  const isStored = progress?.payments.some(({id}) => id === payment.id);
+  const storedPayment = progress?.payments.find(({id}) => id === payment.id);
   const amountLabel = t('common.fields.amount');
 
   const form = useForm({
@@ -69,15 +70,16 @@ export function PaymentForm({
     onSubmit: ({date, ...fields}) => {
       onClose();
       const occurredAt = replaceDate(payment.occurredAt, date);
-      savePaymentWithUndo({...payment, ...fields, occurredAt});
+      const changes = getChangedFields(payment, {...fields, occurredAt});
+      savePaymentWithUndo({...(storedPayment ?? payment), ...changes});
     },
   });
 
-  const deleteWithUndo = (): void => {
+  const deleteWithUndo = (deletedPayment: DebtPayment): void => {
     onClose();
     showUndoToast(
       t('debts.toasts.paymentDeleted'),
-      dispatch(deletePayment(payment)),
+      dispatch(deletePayment(deletedPayment)),
     );
   };
 
@@ -103,11 +105,11 @@ export function PaymentForm({
         {...form.getFieldProps('accountId')}
       />
       <Button label={t('common.actions.save')} onPress={form.submit} />
-      {isStored && (
+      {storedPayment && (
         <Button
           variant="dangerText"
           label={t('debts.payment.delete')}
-          onPress={deleteWithUndo}
+          onPress={() => deleteWithUndo(storedPayment)}
         />
       )}
     </>

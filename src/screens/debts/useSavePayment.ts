@@ -15,15 +15,20 @@ export function useSavePayment(): (payment: DebtPayment) => void {
   const {haptics} = useServices();
   const showUndoToast = useUndoToast();
   return payment => {
-    const isOpen = (): boolean =>
-      selectDebtProgress(getState(), payment.debtId)?.status === 'open';
-    const wasOpen = isOpen();
+    const previousProgress = selectDebtProgress(getState(), payment.debtId);
     const undoBatch = dispatch(savePayment(payment));
+    const isRepaid =
+      previousProgress?.status === 'open' &&
+      selectDebtProgress(getState(), payment.debtId)?.status === 'ended';
     haptics.trigger('success');
     showUndoToast(
-      t(`debts.toasts.${wasOpen && !isOpen() ? 'repaid' : 'paymentSaved'}`, {
-        amount: formatBalance(payment.amount),
-      }),
+      previousProgress?.debt.deleted
+        ? t('common.savedAndRestored', {
+            name: previousProgress.debt.counterparty,
+          })
+        : t(`debts.toasts.${isRepaid ? 'repaid' : 'paymentSaved'}`, {
+            amount: formatBalance(payment.amount),
+          }),
       undoBatch,
     );
   };

@@ -10,7 +10,7 @@ import {isScheduleLocked, type PlanProgress} from '../../domain/plans/progress';
 import type {ScreenProps} from '../../navigation/types';
 import {selectToday} from '../../store/clockSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectPlanProgress} from '../../store/plans/planSelectors';
+import {selectStoredPlanProgress} from '../../store/plans/planSelectors';
 import {
   addPlan,
   type PlanAppearance,
@@ -130,7 +130,9 @@ export function PlanEditorScreen({
   route: {params},
 }: ScreenProps<'PlanEditor'>): ReactElement {
   const progress = useAppSelector(state =>
-    'planId' in params ? selectPlanProgress(state, params.planId) : undefined,
+    'planId' in params
+      ? selectStoredPlanProgress(state, params.planId)
+      : undefined,
   );
   if ('mode' in params) {
     return <NewPlanEditor key={params.mode} mode={params.mode} />;

@@ -76,14 +76,17 @@ export function settleDebt(debtId: string): AppThunk<UndoBatch> {
     );
 }
 
-/** Also deletes the payment that ended the debt, if there is one. */
+/** Reopens the debt, also a deleted one, and deletes the payment that ended it, if there is one. */
 export function restoreDebt(debtId: string): AppThunk<UndoBatch> {
   return (dispatch, getState) => {
     const progress = requireProgress(getState(), debtId);
     const {debt} = progress;
     return dispatch(
       saveRecords({
-        debts: debt.settledAt === null ? [] : [{...debt, settledAt: null}],
+        debts:
+          debt.settledAt !== null || debt.deleted
+            ? [{...debt, settledAt: null, deleted: false}]
+            : [],
         debtPayments: listClosingPayments(progress).map(payment => ({
           ...payment,
           deleted: true,
@@ -115,6 +118,7 @@ export function createPaymentDraft(
   };
 }
 
+/** Restores the debt if it is deleted, because that would hide `payment`. */
 export function savePayment(payment: DebtPayment): AppThunk<UndoBatch> {
   return (dispatch, getState) => {
     const progress = requireProgress(getState(), payment.debtId);
@@ -122,7 +126,13 @@ export function savePayment(payment: DebtPayment): AppThunk<UndoBatch> {
     if (compareAmounts(payment.amount, maxAmount) > 0) {
       throw new OverpaymentError(payment.debtId);
     }
-    return dispatch(saveRecords({debtPayments: [payment]}));
+    const {debt} = progress;
+    return dispatch(
+      saveRecords({
+        debts: debt.deleted ? [{...debt, deleted: false}] : [],
+        debtPayments: [payment],
+      }),
+    );
   };
 }
 

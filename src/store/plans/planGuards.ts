@@ -1,11 +1,20 @@
 import {PlanError} from '../../domain/plans/errors';
 import type {PlanProgress} from '../../domain/plans/progress';
 import type {RootState} from '../types';
-import {selectPlanProgress} from './planSelectors';
+import {selectStoredPlanProgress} from './planSelectors';
 
-export function requirePlan(state: RootState, planId: string): PlanProgress {
-  const progress = selectPlanProgress(state, planId);
-  if (!progress) {
+export interface GuardOptions {
+  /** For saving a form, which restores a record that a sync deleted while it was open. */
+  acceptsDeleted?: boolean;
+}
+
+export function requirePlan(
+  state: RootState,
+  planId: string,
+  {acceptsDeleted = false}: GuardOptions = {},
+): PlanProgress {
+  const progress = selectStoredPlanProgress(state, planId);
+  if (!progress || (progress.plan.deleted && !acceptsDeleted)) {
     throw new PlanError('notFound', `planId=${planId} is unknown or deleted`);
   }
   return progress;
@@ -14,8 +23,9 @@ export function requirePlan(state: RootState, planId: string): PlanProgress {
 export function requireWritablePlan(
   state: RootState,
   planId: string,
+  options?: GuardOptions,
 ): PlanProgress {
-  const progress = requirePlan(state, planId);
+  const progress = requirePlan(state, planId, options);
   if (progress.status === 'archived') {
     throw new PlanError(
       'archived',

@@ -19,10 +19,11 @@ import {
 import type {Partitions} from '../records/recordsReducer';
 import type {RootState} from '../types';
 
+const selectAllPlans = createCollectionSelector('plans');
+
 /** Oldest first, archived plans included. */
-export const selectPlans = createSelector(
-  [createCollectionSelector('plans')],
-  plans => sortBy(omitDeleted(plans), ['createdAt', 'id']),
+export const selectPlans = createSelector([selectAllPlans], plans =>
+  sortBy(omitDeleted(plans), ['createdAt', 'id']),
 );
 
 function selectSlotPartitions(state: RootState): Partitions<PlanSlot> {
@@ -55,6 +56,17 @@ export function selectPlanProgress(
   planId: string,
 ): PlanProgress | undefined {
   return selectPlanProgresses(state).find(({plan}) => plan.id === planId);
+}
+
+/** Also of a deleted plan. */
+export function selectStoredPlanProgress(
+  state: RootState,
+  planId: string,
+): PlanProgress | undefined {
+  const plan = selectAllPlans(state).find(({id}) => id === planId);
+  return (
+    plan && getProgress(plan, selectSlotPartitions(state), selectToday(state))
+  );
 }
 
 export const selectUnarchivedProgresses = createSelector(

@@ -70,7 +70,9 @@ export function updatePlan(
   }: Omit<PlanDraft, keyof PlanAppearance> & Partial<PlanAppearance>,
 ): AppThunk<UndoBatch> {
   return (dispatch, getState) => {
-    const progress = requireWritablePlan(getState(), planId);
+    const progress = requireWritablePlan(getState(), planId, {
+      acceptsDeleted: true,
+    });
     if (isScheduleLocked(progress)) {
       throw new PlanError(
         'scheduleLocked',
@@ -78,7 +80,12 @@ export function updatePlan(
       );
     }
     assertAmountsValid(progress.plan.mode, amounts);
-    const plan = {...progress.plan, ...fields, periodCount: amounts.length};
+    const plan = {
+      ...progress.plan,
+      ...fields,
+      periodCount: amounts.length,
+      deleted: false,
+    };
     const planSlots = diffSlots(
       progress.undoneSlots,
       buildSlots(plan, amounts),
@@ -92,8 +99,12 @@ export function updatePlanAppearance(
   changes: Partial<PlanAppearance>,
 ): AppThunk<UndoBatch> {
   return (dispatch, getState) => {
-    const {plan} = requireWritablePlan(getState(), planId);
-    return dispatch(saveRecords({plans: [{...plan, ...changes}]}));
+    const {plan} = requireWritablePlan(getState(), planId, {
+      acceptsDeleted: true,
+    });
+    return dispatch(
+      saveRecords({plans: [{...plan, ...changes, deleted: false}]}),
+    );
   };
 }
 

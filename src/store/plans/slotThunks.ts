@@ -18,16 +18,16 @@ import {isScheduledMode} from '../../domain/plans/modes';
 import type {PlanProgress} from '../../domain/plans/progress';
 import {isDeposit} from '../../domain/plans/slots';
 import {createRecordBase} from '../../domain/records';
-import type {PlanSlot} from '../../types/records';
+import type {Plan, PlanSlot} from '../../types/records';
 import {saveRecords, type UndoBatch} from '../records/recordThunks';
 import type {AppThunk, RootState, ThunkContext} from '../types';
-import {requireWritablePlan} from './planGuards';
+import {type GuardOptions, requireWritablePlan} from './planGuards';
 
 type PlanKind = 'scheduled' | 'adHoc';
 
 export interface DepositDraft {
   amount: Amount;
-  /** Defaults to today for a new deposit, and is otherwise kept. */
+  /** Defaults to today. */
   date?: LocalDate;
   note?: string | null;
 }
@@ -36,8 +36,9 @@ function requirePlanOfKind(
   state: RootState,
   planId: string,
   kind: PlanKind,
+  options?: GuardOptions,
 ): PlanProgress {
-  const progress = requireWritablePlan(state, planId);
+  const progress = requireWritablePlan(state, planId, options);
   const {mode} = progress.plan;
   if (isScheduledMode(mode) !== (kind === 'scheduled')) {
     throw new PlanError(
@@ -48,9 +49,13 @@ function requirePlanOfKind(
   return progress;
 }
 
-function requireSlot({database}: ThunkContext, slotId: string): PlanSlot {
+function requireSlot(
+  {database}: ThunkContext,
+  slotId: string,
+  {acceptsDeleted = false}: GuardOptions = {},
+): PlanSlot {
   const slot = database.getRecord('planSlots', slotId);
-  if (!slot || slot.deleted) {
+  if (!slot || (slot.deleted && !acceptsDeleted)) {
     throw new PlanError('notFound', `slotId=${slotId} is unknown or deleted`);
   }
   return slot;
@@ -106,15 +111,24 @@ function assertDepositFits(amount: Amount, otherSavedAmount: Amount): void {
   }
 }
 
+/** Restores `plan` if it is deleted, because that would hide `deposit`. */
+function saveDeposit(plan: Plan, deposit: PlanSlot): AppThunk<UndoBatch> {
+  return saveRecords({
+    plans: plan.deleted ? [{...plan, deleted: false}] : [],
+    planSlots: [deposit],
+  });
+}
+
 export function addDeposit(
   planId: string,
   {amount, date, note = null}: DepositDraft,
 ): AppThunk<UndoBatch> {
   return (dispatch, getState, {services}) => {
-    const {deposits, savedAmount} = requirePlanOfKind(
+    const {plan, deposits, savedAmount} = requirePlanOfKind(
       getState(),
       planId,
       'adHoc',
+      {acceptsDeleted: true},
     );
     assertDepositFits(amount, savedAmount);
     const now = toLocalDateTime(services.clock.now());
@@ -129,27 +143,35 @@ export function addDeposit(
       doneAt,
       note,
     };
-    return dispatch(saveRecords({planSlots: [deposit]}));
+    return dispatch(saveDeposit(plan, deposit));
   };
 }
 
 export function updateDeposit(
   slotId: string,
-  {amount, date, note}: DepositDraft,
+  {date, ...changes}: Partial<DepositDraft>,
 ): AppThunk<UndoBatch> {
   return (dispatch, getState, context) => {
-    const slot = requireSlot(context, slotId);
-    const {savedAmount} = requirePlanOfKind(getState(), slot.planId, 'adHoc');
-    assertDepositFits(amount, subtractAmounts(savedAmount, slot.amount));
+    const slot = requireSlot(context, slotId, {acceptsDeleted: true});
+    const {plan, savedAmount} = requirePlanOfKind(
+      getState(),
+      slot.planId,
+      'adHoc',
+      {acceptsDeleted: true},
+    );
     const deposit: PlanSlot = {
       ...slot,
-      amount,
+      ...changes,
       dueDate: date ?? slot.dueDate,
       doneAt:
         slot.doneAt && date ? replaceDate(slot.doneAt, date) : slot.doneAt,
-      note: note === undefined ? slot.note : note,
+      deleted: false,
     };
-    return dispatch(saveRecords({planSlots: [deposit]}));
+    assertDepositFits(
+      deposit.amount,
+      slot.deleted ? savedAmount : subtractAmounts(savedAmount, slot.amount),
+    );
+    return dispatch(saveDeposit(plan, deposit));
   };
 }
 

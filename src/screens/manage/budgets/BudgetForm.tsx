@@ -35,7 +35,9 @@ export function BudgetForm({
     schema: z.object({budget: createAmountSchema(t, label)}),
     initialValues: {budget: category.budgetMonthly ?? ''},
     onSubmit: ({budget}) => {
-      dispatch(setCategoryBudget(category.id, budget));
+      if (budget !== category.budgetMonthly) {
+        dispatch(setCategoryBudget(category.id, budget));
+      }
       onDone();
     },
   });

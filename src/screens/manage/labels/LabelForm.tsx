@@ -29,10 +29,10 @@ export function LabelForm({kind, label, onDone}: LabelFormProps): ReactElement {
     schema: z.object({name: createNameSchema(t, t('common.fields.name'))}),
     initialValues: {name: label?.name ?? ''},
     onSubmit: ({name}) => {
-      if (label) {
-        dispatch(updateLabel(label.id, {name}));
-      } else {
+      if (!label) {
         dispatch(findOrCreateLabel(kind, name));
+      } else if (name !== label.name) {
+        dispatch(updateLabel(label.id, {name}));
       }
       onDone();
     },

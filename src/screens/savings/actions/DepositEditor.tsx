@@ -40,12 +40,11 @@ export function DepositEditor({
   const {formatRelativeDate} = useFormat();
   const {pickDate} = usePickers();
   const today = useAppSelector(selectToday);
-  const [chosenDate, setChosenDate] = useState(
-    deposit && getDate(deposit.doneAt),
-  );
+  const initialDate = deposit && getDate(deposit.doneAt);
+  const [chosenDate, setChosenDate] = useState(initialDate);
   const initialNote = deposit?.note ?? '';
   const [note, setNote] = useState(initialNote);
-  useSheetDiscardGuard(note !== initialNote);
+  useSheetDiscardGuard(note !== initialNote || chosenDate !== initialDate);
   const date = chosenDate ?? today;
   const dateLabel = t('common.fields.date');
   return (

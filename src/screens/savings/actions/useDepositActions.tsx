@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {closeBefore} from '../../../components/overlays/closeBefore';
 import {useFormat} from '../../../context/FormatContext';
 import {useOverlays} from '../../../context/OverlayContext';
+import {getChangedFields} from '../../../domain/changedFields';
+import {getDate} from '../../../domain/dates';
 import type {Amount} from '../../../domain/money';
 import type {PlanProgress} from '../../../domain/plans/progress';
 import type {Deposit} from '../../../domain/plans/slots';
@@ -81,10 +83,11 @@ export function useDepositActions(): DepositActions {
             hasNote={plan.mode === 'anywhere'}
             onDelete={closeBefore(close, () => removeDeposit(deposit))}
             onSubmit={draft => {
+              const original = {...deposit, date: getDate(deposit.doneAt)};
               if (
                 writePlan(
                   plan.id,
-                  updateDeposit(deposit.id, draft),
+                  updateDeposit(deposit.id, getChangedFields(original, draft)),
                   t('savings.toasts.depositUpdated'),
                 )
               ) {

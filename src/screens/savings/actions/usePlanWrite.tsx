@@ -60,7 +60,7 @@ export function usePlanWrite(): PlanWrite {
         });
       };
 
-      const wasActive = getProgress()?.status === 'active';
+      const previousProgress = getProgress();
       let undoBatch: UndoBatch;
       try {
         undoBatch = store.dispatch(thunk);
@@ -77,14 +77,21 @@ export function usePlanWrite(): PlanWrite {
         });
         return false;
       }
-      if (wasActive && getProgress()?.status === 'complete') {
+      const progress = getProgress();
+      if (
+        previousProgress?.status === 'active' &&
+        progress?.status === 'complete'
+      ) {
         haptics.trigger('success');
         // Any sooner, the second tap of a double tap would land on the sheet.
         setTimeout(() => showCelebration(undoBatch), DOUBLE_TAP_INTERVAL_MS);
         return true;
       }
       haptics.trigger('selection');
-      if (message !== undefined) {
+      if (progress && !previousProgress) {
+        const {name} = progress.plan;
+        showUndoToast(t('common.savedAndRestored', {name}), undoBatch);
+      } else if (message !== undefined) {
         showUndoToast(message, undoBatch);
       }
       return true;
