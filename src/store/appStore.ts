@@ -3,7 +3,7 @@ import type {Services} from '../services/types';
 import {createPreferencesPersistor} from './persistence/preferencesPersistence';
 import {RecordDatabase} from './persistence/RecordDatabase';
 import {createRootReducer} from './rootReducer';
-import {writeFailureChanged} from './storageSlice';
+import {storageStatusChanged, writeFailureChanged} from './storageSlice';
 import {createSyncMiddleware} from './sync/syncMiddleware';
 import type {AppDispatch, RootState, ThunkContext} from './types';
 
@@ -16,6 +16,10 @@ export function createAppStore(services: Services): AppStore {
       store.dispatch(writeFailureChanged(true));
     },
     onWriteRecovered: () => store.dispatch(writeFailureChanged(false)),
+    onDecodeFailed: error => {
+      services.crashReporter.captureError(error);
+      store.dispatch(storageStatusChanged('corrupt'));
+    },
   });
   const context: ThunkContext = {
     services,

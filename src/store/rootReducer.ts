@@ -4,7 +4,8 @@ import {lockSlice} from './lock/lockSlice';
 import {createPreferencesReducer} from './persistence/preferencesPersistence';
 import type {RecordDatabase} from './persistence/RecordDatabase';
 import type {Preferences} from './preferencesSlice';
-import {recordsReducer, type RecordsState} from './records/recordsReducer';
+import type {RecordsState} from './records/partitions';
+import {recordsReducer} from './records/recordsReducer';
 import {storageSlice} from './storageSlice';
 import {syncSlice} from './sync/syncSlice';
 

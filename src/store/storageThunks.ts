@@ -1,12 +1,12 @@
 import {SECURE_KEYS} from '../services/types';
 import {refreshClock} from './clockSlice';
+import {NewerFormatError} from './persistence/migrations';
 import {
-  CorruptDataError,
   createEmptyStoredData,
-  NewerFormatError,
   readStoredData,
   type StoredData,
 } from './persistence/readStoredData';
+import {CorruptDataError} from './persistence/storageFormat';
 import {recordsLoaded} from './records/recordsReducer';
 import {
   dataErased,
@@ -33,21 +33,24 @@ function clearSecureStorage(): AppThunk<Promise<void>> {
 
 function openDatabase(data: StoredData): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {database, preferencesPersistor}) => {
-    database.open(data);
-    dispatch(recordsLoaded(database.listRecords()));
+    dispatch(recordsLoaded(database.open(data)));
     await preferencesPersistor.start();
     dispatch(storageStatusChanged('ready'));
   };
 }
 
 function readAndOpen(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {services}) => {
+  return async (dispatch, getState, {services}) => {
     dispatch(refreshClock());
     try {
       const data = await readStoredData(services.storage);
       if (data.isFirstLaunch) {
         // Keychain items survive a reinstall on iOS.
         await dispatch(clearSecureStorage());
+      }
+      if (getState().storage.status === 'corrupt') {
+        // A retry must not open the app only to fail on an older chunk again.
+        data.chunks.entries.forEach(chunk => chunk.decode());
       }
       await dispatch(openDatabase(data));
     } catch (error) {
@@ -66,6 +69,11 @@ export function loadStoredData(): AppThunk<Promise<void>> {
       context.loadPromise = null;
     }
   };
+}
+
+/** Older entries are decoded in steps after a launch. Resolves whether all of them were. */
+export function waitUntilIndexed(): AppThunk<Promise<boolean>> {
+  return (_dispatch, _getState, {database}) => database.waitUntilIndexed();
 }
 
 /** Resolves when every change so far is stored; stays pending while writes fail. */

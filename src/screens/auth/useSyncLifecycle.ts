@@ -5,6 +5,7 @@ import {runBackgroundWork} from '../../store/backgroundWork';
 import {selectToday} from '../../store/clockSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsPremium} from '../../store/premiumSelectors';
+import {waitUntilIndexed} from '../../store/storageThunks';
 import {startAutomaticSync} from '../../store/sync/AutomaticSync';
 import {selectSignedInUser} from '../../store/sync/syncSelectors';
 import {useSyncPrompts} from './useSyncPrompts';
@@ -15,7 +16,12 @@ function useBackgroundWork(isSignedIn: boolean): void {
   const today = useAppSelector(selectToday);
   const isPremium = useAppSelector(selectIsPremium);
   useEffect(() => {
-    dispatch(runBackgroundWork());
+    // Rules read every entry, which at launch would decode them all in one frame.
+    dispatch(waitUntilIndexed()).then(isIndexed => {
+      if (isIndexed) {
+        dispatch(runBackgroundWork());
+      }
+    });
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         dispatch(runBackgroundWork());

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {useServices} from '../../context/ServicesContext';
+import {useAppSelector} from '../../store/hooks';
 
 function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {
   const {t} = useTranslation();
@@ -22,9 +23,12 @@ function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {
 /** Reports a rendering error, and offers to start again from the first screen. */
 export function CrashBoundary({children}: PropsWithChildren): ReactElement {
   const {crashReporter} = useServices();
+  // Reading a corrupt chunk throws, and the recovery screen must then replace this one.
+  const storageStatus = useAppSelector(state => state.storage.status);
   return (
     <ErrorBoundary
       FallbackComponent={CrashScreen}
+      resetKeys={[storageStatus]}
       onError={error => crashReporter.captureError(error)}>
       {children}
     </ErrorBoundary>

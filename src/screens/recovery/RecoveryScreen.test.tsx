@@ -1,20 +1,56 @@
 import {act, screen} from '@testing-library/react-native';
-import {createEntry} from '../../../test/factories';
+import {times} from 'lodash-es';
+import {
+  createAccount,
+  createAutoRule,
+  createEntry,
+} from '../../../test/factories';
 import {openStore} from '../../../test/openStore';
 import {
   flushUpdates,
   launchApp,
+  openTab,
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import {saveRecords} from '../../store/records/recordThunks';
 
-async function launchWithCorruptChunk() {
-  const entries = Array.from({length: 503}, () => createEntry());
-  const {services} = await openStore({records: {entries}});
+/** The corrupt chunk holds 500 entries of an old month. No timer has run, so it is not decoded yet. */
+async function launchBeforeDecoding(records = {}) {
+  const entries = [
+    ...times(500, () => createEntry({occurredAt: '2020-01-05T12:00:00'})),
+    ...times(3, () => createEntry({note: 'Lunch'})),
+  ];
+  const {services} = await openStore({
+    records: {...records, entries},
+    preferences: {isOnboarded: true},
+    isPremium: true,
+  });
   services.storage.values.set('entries/0', '{"records":[{"id"');
+  jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']});
   return launchApp({...services});
 }
+
+async function launchWithCorruptChunk() {
+  const device = await launchBeforeDecoding();
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return device;
+}
+
+afterEach(() => jest.useRealTimers());
+
+it('shows the current month before older entries are decoded, even with a rule to run', async () => {
+  await launchBeforeDecoding({autoRules: [createAutoRule()]});
+  await openTab('Bookkeeping');
+  expect(screen.getAllByText('Lunch')).toHaveLength(3);
+});
+
+it('replaces a screen that reads a corrupt chunk', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  await launchBeforeDecoding({accounts: [createAccount()]});
+  await openTab('Assets');
+  expect(screen.getByText('Save readable data as a backup')).toBeOnTheScreen();
+});
 
 it('opens the data when a retry succeeds', async () => {
   const {services} = await openStore({preferences: {isOnboarded: true}});

@@ -1,8 +1,11 @@
 import {sumBy} from 'lodash-es';
-import type {StoredRecord} from '../../types/records';
+import type {CollectionName, StoredRecord} from '../../types/records';
+import {createLazyPartitions, type Partitions} from '../records/partitions';
+import {LazyChunk} from './LazyChunk';
 import {
   type Chunk,
   CHUNK_RECORD_COUNT,
+  type ChunkSummary,
   createEmptyChunk,
 } from './storageFormat';
 
@@ -22,38 +25,60 @@ interface RecordLocation {
   offset: number;
 }
 
+/** Copies in bulk, where `flat` visits each record. */
+function concatRecords(lists: (readonly StoredRecord[])[]): StoredRecord[] {
+  return ([] as StoredRecord[]).concat(...lists);
+}
+
 /** One collection's records in insertion order. A record never changes chunk. */
 export class ChunkedCollection {
   private readonly positionsById = new Map<string, number>();
-  /** Chunks are indexed after loading, because the first screen needs no id. */
+  /** Indexing decodes a chunk, so it waits until after the first screen, which needs no id. */
   private unindexedChunkCount: number;
 
   constructor(
-    private readonly chunks: Chunk[],
+    private readonly name: CollectionName,
+    private readonly chunks: LazyChunk[],
     private readonly onChunkChanged: (chunkIndex: number, chunk: Chunk) => void,
   ) {
     this.unindexedChunkCount = chunks.length;
-  }
-
-  get chunkCount(): number {
-    return this.chunks.length;
   }
 
   get isIndexed(): boolean {
     return this.unindexedChunkCount === 0;
   }
 
-  /** Adds up to `maxCount` chunks to the id index. A lookup adds all that remain. */
+  /** Adds up to `maxCount` chunks to the id index, newest first. A lookup adds all that remain. */
   indexChunks(maxCount: number): void {
     for (let count = 0; count < maxCount && !this.isIndexed; count++) {
-      const chunkIndex = --this.unindexedChunkCount;
-      this.chunks[chunkIndex]?.records.forEach((record, offset) =>
+      const chunkIndex = this.unindexedChunkCount - 1;
+      this.chunks[chunkIndex]!.read().records.forEach((record, offset) =>
         this.positionsById.set(
           record.id,
           chunkIndex * CHUNK_RECORD_COUNT + offset,
         ),
       );
+      this.unindexedChunkCount = chunkIndex;
     }
+  }
+
+  listSummaries(): ChunkSummary[] {
+    return this.chunks.map(chunk => chunk.getSummary());
+  }
+
+  /** The records as they were in storage. Reading a partition decodes only the chunks that hold it. */
+  getInitialPartitions(): Partitions<StoredRecord> {
+    const chunksByKey: Record<string, LazyChunk[]> = {};
+    for (const chunk of this.chunks) {
+      for (const key of chunk.getSummary().partitionKeys) {
+        (chunksByKey[key] ??= []).push(chunk);
+      }
+    }
+    return createLazyPartitions(Object.keys(chunksByKey), key =>
+      concatRecords(
+        chunksByKey[key]!.map(chunk => chunk.readInitialPartition(key)),
+      ),
+    );
   }
 
   getRecord(id: string): StoredRecord | undefined {
@@ -62,16 +87,14 @@ export class ChunkedCollection {
   }
 
   listRecords(): StoredRecord[] {
-    return ([] as StoredRecord[]).concat(
-      ...this.chunks.map(chunk => chunk.records),
-    );
+    return concatRecords(this.chunks.map(chunk => chunk.read().records));
   }
 
   putRecords(
     records: readonly StoredRecord[],
     isPending: boolean,
   ): RecordChange[] {
-    const changedChunks = new Map<number, Chunk>();
+    const changedChunkIndexes = new Set<number>();
     const changes = records.map(next => {
       const {chunk, chunkIndex, offset} =
         this.findLocation(next.id) ?? this.appendLocation(next.id);
@@ -84,44 +107,44 @@ export class ChunkedCollection {
       if (isPending) {
         chunk.pendingOffsets.add(offset);
       }
-      changedChunks.set(chunkIndex, chunk);
+      changedChunkIndexes.add(chunkIndex);
       return {previous, next};
     });
-    changedChunks.forEach((chunk, chunkIndex) =>
-      this.onChunkChanged(chunkIndex, chunk),
-    );
+    changedChunkIndexes.forEach(chunkIndex => this.markChanged(chunkIndex));
     return changes;
   }
 
   countPending(): number {
-    return sumBy(this.chunks, chunk => chunk.pendingOffsets.size);
+    return sumBy(this.chunks, chunk => chunk.getSummary().pendingCount);
   }
 
   listPending(maxCount: number): StoredRecord[] {
-    const records: StoredRecord[] = [];
+    const pending: StoredRecord[] = [];
     for (const chunk of this.chunks) {
-      if (chunk.pendingOffsets.size > 0 && records.length < maxCount) {
-        records.push(
-          ...chunk.records.filter((_, offset) =>
-            chunk.pendingOffsets.has(offset),
-          ),
+      if (chunk.getSummary().pendingCount > 0 && pending.length < maxCount) {
+        const {records, pendingOffsets} = chunk.read();
+        pending.push(
+          ...records.filter((_, offset) => pendingOffsets.has(offset)),
         );
       }
     }
-    return records.slice(0, maxCount);
+    return pending.slice(0, maxCount);
   }
 
   countRejected(): number {
-    return sumBy(this.chunks, chunk => chunk.rejections.size);
+    return sumBy(this.chunks, chunk => chunk.getSummary().rejectedCount);
   }
 
   listRejected(): Rejection[] {
-    return this.chunks.flatMap(chunk =>
-      [...chunk.rejections].flatMap(([offset, reason]) => {
-        const record = chunk.records[offset];
-        return record ? [{record, reason}] : [];
-      }),
-    );
+    return this.chunks
+      .filter(chunk => chunk.getSummary().rejectedCount > 0)
+      .map(chunk => chunk.read())
+      .flatMap(({records, rejections}) =>
+        [...rejections].flatMap(([offset, reason]) => {
+          const record = records[offset];
+          return record ? [{record, reason}] : [];
+        }),
+      );
   }
 
   /** Takes `sentRecord` out of the queue, unless it was changed after being sent. */
@@ -135,7 +158,7 @@ export class ChunkedCollection {
     if (rejectionReason !== undefined) {
       chunk.rejections.set(offset, rejectionReason);
     }
-    this.onChunkChanged(chunkIndex, chunk);
+    this.markChanged(chunkIndex);
   }
 
   requeueRejected(): void {
@@ -146,11 +169,18 @@ export class ChunkedCollection {
   }
 
   markAllPending(): void {
-    this.chunks.forEach((chunk, chunkIndex) => {
+    this.chunks.forEach((lazyChunk, chunkIndex) => {
+      const chunk = lazyChunk.read();
       chunk.pendingOffsets = new Set(chunk.records.keys());
       chunk.rejections.clear();
-      this.onChunkChanged(chunkIndex, chunk);
+      this.markChanged(chunkIndex);
     });
+  }
+
+  private markChanged(chunkIndex: number): void {
+    const chunk = this.chunks[chunkIndex]!;
+    chunk.invalidateSummary();
+    this.onChunkChanged(chunkIndex, chunk.read());
   }
 
   private findLocation(id: string): RecordLocation | undefined {
@@ -167,7 +197,8 @@ export class ChunkedCollection {
 
   private getLocation(position: number): RecordLocation {
     const chunkIndex = Math.floor(position / CHUNK_RECORD_COUNT);
-    const chunk = (this.chunks[chunkIndex] ??= createEmptyChunk());
+    this.chunks[chunkIndex] ??= new LazyChunk(this.name, createEmptyChunk());
+    const chunk = this.chunks[chunkIndex].read();
     return {chunk, chunkIndex, offset: position % CHUNK_RECORD_COUNT};
   }
 }

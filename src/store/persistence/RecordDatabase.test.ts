@@ -25,12 +25,14 @@ it.each([0, 1, 3])(
     firstDatabase.putRecords({entries}, {isPending: false});
     await firstDatabase.writeQueue.flush();
     const database = await openDatabase(storage);
-    range(stepCount).forEach(() => jest.runOnlyPendingTimers());
+    for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
+      await jest.advanceTimersToNextTimerAsync();
+    }
     const editedEntry = {...entries[0], note: 'Edited'};
     const newEntry = createEntry();
 
     database.putRecords({entries: [newEntry, editedEntry]}, {isPending: true});
-    jest.runAllTimers();
+    await jest.runAllTimersAsync();
 
     const storedEntries = database.listRecords().entries;
     expect(storedEntries).toHaveLength(ENTRY_COUNT + 1);

@@ -9,17 +9,20 @@ import {
   type RecordSet,
   type StoredRecord,
 } from '../../types/records';
+import type {RecordsState} from '../records/partitions';
 import {
   ChunkedCollection,
   type RecordChange,
   type Rejection,
 } from './ChunkedCollection';
-import {createEmptyStoredData, type StoredData} from './readStoredData';
+import {LazyChunk} from './LazyChunk';
+import {getFormatVersion} from './migrations';
+import type {StoredChunk, StoredData} from './readStoredData';
 import {
   type Chunk,
+  EMPTY_CHECKPOINT,
   encodeChunk,
   getChunkKey,
-  getFormatVersion,
   MANIFEST_KEY,
   type Manifest,
   PREFERENCES_KEY,
@@ -27,8 +30,8 @@ import {
 } from './storageFormat';
 import {type WriteListeners, WriteQueue} from './WriteQueue';
 
-// 2,500 ids, which keeps a step within a frame.
-const CHUNKS_PER_INDEX_STEP = 5;
+// Decoding and indexing 2,000 entries takes about a frame.
+const CHUNKS_PER_INDEX_STEP = 4;
 
 export interface RejectedRecord extends Rejection {
   collection: CollectionName;
@@ -36,27 +39,57 @@ export interface RejectedRecord extends Rejection {
 
 export type RecordChanges = Record<CollectionName, RecordChange[]>;
 
+export interface DatabaseListeners extends WriteListeners {
+  /** A chunk failed to decode, and the database has closed. */
+  onDecodeFailed(error: unknown): void;
+}
+
 /**
  * Every record by id, with its sync state. Changes apply in memory at once and
  * reach storage through the write queue. Nothing is written before `open`.
  */
 export class RecordDatabase {
   readonly writeQueue: WriteQueue;
-  private data = createEmptyStoredData();
-  private collections = this.createCollections();
+  private checkpoint = EMPTY_CHECKPOINT;
+  private preferences: string | null = null;
+  private collections = mapCollections(name => this.createCollection(name, []));
+  private indexPromise = Promise.resolve(false);
   private isOpen = false;
 
-  constructor(storage: KeyValueStorage, listeners: WriteListeners) {
+  constructor(
+    storage: KeyValueStorage,
+    private readonly listeners: DatabaseListeners,
+  ) {
     this.writeQueue = new WriteQueue(storage, listeners);
   }
 
-  open(data: StoredData): void {
-    this.data = data;
-    this.collections = this.createCollections();
-    this.isOpen = true;
-    if (this.collections.entries.chunkCount > CHUNKS_PER_INDEX_STEP) {
-      this.scheduleIndexStep();
+  /**
+   * Decodes everything but the older chunks of entries, and throws if that
+   * fails. Returns the stored records, whose partitions decode when read.
+   */
+  open(data: StoredData): RecordsState {
+    this.checkpoint = data.checkpoint;
+    this.preferences = data.preferences;
+    this.collections = mapCollections(name =>
+      this.createCollection(name, data.chunks[name]),
+    );
+    for (const name of COLLECTION_NAMES) {
+      this.collections[name].indexChunks(name === 'entries' ? 1 : Infinity);
     }
+    this.isOpen = true;
+    // In one batch, so an interrupted migration leaves the old format whole.
+    for (const [key, value] of Object.entries(data.migratedValues)) {
+      this.writeQueue.enqueue(key, () => value);
+    }
+    this.indexPromise = this.indexInSteps(this.collections.entries);
+    return mapCollections(name =>
+      this.collections[name].getInitialPartitions(),
+    ) as RecordsState;
+  }
+
+  /** Resolves true when every chunk is decoded, and false if the database closes first. */
+  waitUntilIndexed(): Promise<boolean> {
+    return this.indexPromise;
   }
 
   /** Refuses further writes, and drops the ones that are not stored yet. */
@@ -132,36 +165,54 @@ export class RecordDatabase {
   }
 
   getCheckpoint(): SyncCheckpoint {
-    return this.data.checkpoint;
+    return this.checkpoint;
   }
 
   updateCheckpoint(fields: Partial<SyncCheckpoint>): void {
     this.enqueueManifest();
-    this.data.checkpoint = {...this.data.checkpoint, ...fields};
+    this.checkpoint = {...this.checkpoint, ...fields};
   }
 
   getPreferences(): string | null {
-    return this.data.preferences;
+    return this.preferences;
   }
 
   /** Ignored while closed, because redux-persist writes from a timer. */
   putPreferences(preferences: string): void {
-    if (this.isOpen && preferences !== this.data.preferences) {
-      this.data.preferences = preferences;
+    if (this.isOpen && preferences !== this.preferences) {
+      this.preferences = preferences;
       this.writeQueue.enqueue(PREFERENCES_KEY, () => preferences);
       this.enqueueManifest();
     }
   }
 
-  /** Spreads the id index over timers, so that neither the launch nor the first save waits for it. */
-  private scheduleIndexStep(): void {
-    setTimeout(() => {
-      const {entries} = this.collections;
-      entries.indexChunks(CHUNKS_PER_INDEX_STEP);
-      if (!entries.isIndexed) {
-        this.scheduleIndexStep();
+  /** Yields between steps, so that neither the launch nor the first save waits for all chunks. */
+  private async indexInSteps(entries: ChunkedCollection): Promise<boolean> {
+    while (!entries.isIndexed) {
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      if (!this.isOpen || entries !== this.collections.entries) {
+        return false;
       }
-    }, 0);
+      try {
+        entries.indexChunks(CHUNKS_PER_INDEX_STEP);
+      } catch {
+        // `decodeChunk` has reported the error.
+        return false;
+      }
+    }
+    return true;
+  }
+
+  /** Closing drops the interrupted action's other changes, such as an advanced sync cursor. */
+  private decodeChunk(chunk: StoredChunk): Chunk {
+    try {
+      return chunk.decode();
+    } catch (error) {
+      if (this.isOpen) {
+        this.close().then(() => this.listeners.onDecodeFailed(error));
+      }
+      throw error;
+    }
   }
 
   private assertOpen(): void {
@@ -170,13 +221,19 @@ export class RecordDatabase {
     }
   }
 
-  private createCollections(): Record<CollectionName, ChunkedCollection> {
-    return mapCollections(
-      name =>
-        new ChunkedCollection(this.data.chunks[name], (chunkIndex, chunk) =>
-          this.enqueueChunk(name, chunkIndex, chunk),
-        ),
+  private createCollection(
+    name: CollectionName,
+    storedChunks: StoredChunk[],
+  ): ChunkedCollection {
+    return new ChunkedCollection(
+      name,
+      storedChunks.map(chunk => this.createLazyChunk(name, chunk)),
+      (chunkIndex, chunk) => this.enqueueChunk(name, chunkIndex, chunk),
     );
+  }
+
+  private createLazyChunk(name: CollectionName, chunk: StoredChunk): LazyChunk {
+    return new LazyChunk(name, () => this.decodeChunk(chunk), chunk.summary);
   }
 
   private enqueueChunk(
@@ -198,8 +255,8 @@ export class RecordDatabase {
   private readonly encodeManifest = (): string => {
     const manifest: Manifest = {
       formatVersion: getFormatVersion(),
-      chunkCounts: mapCollections(name => this.collections[name].chunkCount),
-      checkpoint: this.data.checkpoint,
+      chunks: mapCollections(name => this.collections[name].listSummaries()),
+      checkpoint: this.checkpoint,
     };
     return JSON.stringify(manifest);
   };

@@ -2,16 +2,15 @@ import {chunk as splitIntoBatches} from 'lodash-es';
 import {buildRecordSet, mapCollections} from '../../domain/records';
 import type {KeyValueStorage} from '../../services/types';
 import type {CollectionName, RecordSet} from '../../types/records';
+import {type Migration, migrateValues, MIGRATIONS} from './migrations';
 import {
   type Chunk,
+  type ChunkSummary,
   decodeChunk,
+  decodeManifest,
+  decodeValue,
   EMPTY_CHECKPOINT,
   getChunkKey,
-  getFormatVersion,
-  MANIFEST_KEY,
-  type Manifest,
-  type Migration,
-  MIGRATIONS,
   PREFERENCES_KEY,
   type StoredValues,
   type SyncCheckpoint,
@@ -20,26 +19,20 @@ import {
 // SQLite before Android 12 binds at most 999 parameters.
 const MAX_KEYS_PER_READ = 900;
 
+export interface StoredChunk {
+  summary: ChunkSummary;
+  /** Throws a `CorruptDataError` when the stored value is malformed. */
+  decode(): Chunk;
+}
+
 export interface StoredData {
-  chunks: Record<CollectionName, Chunk[]>;
+  chunks: Record<CollectionName, StoredChunk[]>;
   checkpoint: SyncCheckpoint;
   /** redux-persist's serialised state. */
   preferences: string | null;
+  /** What a migration changed, which storage does not have yet. */
+  migratedValues: StoredValues;
   isFirstLaunch: boolean;
-}
-
-export class NewerFormatError extends Error {
-  constructor(formatVersion: number) {
-    super(`Stored formatVersion=${formatVersion} is newer than this app's`);
-    this.name = 'NewerFormatError';
-  }
-}
-
-export class CorruptDataError extends Error {
-  constructor(key: string) {
-    super(`The stored value for key=${key} is missing or malformed`);
-    this.name = 'CorruptDataError';
-  }
 }
 
 async function readValues(
@@ -57,26 +50,6 @@ async function readValues(
   return values;
 }
 
-function decodeValue<T>(
-  values: StoredValues,
-  key: string,
-  decode: (value: string) => T,
-): T {
-  try {
-    return decode(values[key] ?? '');
-  } catch {
-    throw new CorruptDataError(key);
-  }
-}
-
-function decodeManifest(value: string): Manifest {
-  const manifest = JSON.parse(value) as Manifest;
-  if (!Number.isInteger(manifest.formatVersion) || manifest.formatVersion < 1) {
-    throw new TypeError('manifest.formatVersion is not a positive integer');
-  }
-  return manifest;
-}
-
 /** redux-persist would replace a value that it cannot parse with defaults. */
 function validatePreferences(value: string): string {
   const encodedFields = JSON.parse(value) as Record<string, string>;
@@ -84,33 +57,12 @@ function validatePreferences(value: string): string {
   return value;
 }
 
-/** Writes all steps in one batch, so an interrupted migration leaves the old format whole. */
-async function migrateValues(
-  storage: KeyValueStorage,
-  values: StoredValues,
-  migrations: readonly Migration[],
-): Promise<StoredValues> {
-  const {formatVersion} = decodeValue(values, MANIFEST_KEY, decodeManifest);
-  const currentVersion = getFormatVersion(migrations);
-  if (formatVersion > currentVersion) {
-    throw new NewerFormatError(formatVersion);
-  }
-  if (formatVersion === currentVersion) {
-    return values;
-  }
-  const migratedValues = migrations
-    .slice(formatVersion - 1)
-    .reduce((result, migrate) => ({...result, ...migrate(result)}), values);
-  const manifest = decodeValue(migratedValues, MANIFEST_KEY, decodeManifest);
-  const currentValues = {
-    ...migratedValues,
-    [MANIFEST_KEY]: JSON.stringify({
-      ...manifest,
-      formatVersion: currentVersion,
-    }),
-  };
-  await storage.setMany(currentValues);
-  return currentValues;
+function createStoredChunk(
+  key: string,
+  value: string | undefined,
+  summary: ChunkSummary,
+): StoredChunk {
+  return {summary, decode: () => decodeValue(key, value, decodeChunk)};
 }
 
 export function createEmptyStoredData(): StoredData {
@@ -118,11 +70,12 @@ export function createEmptyStoredData(): StoredData {
     chunks: mapCollections(() => []),
     checkpoint: EMPTY_CHECKPOINT,
     preferences: null,
+    migratedValues: {},
     isFirstLaunch: true,
   };
 }
 
-/** Rejects unless everything was read, so that partial data is never written back. */
+/** Rejects unless every value was read. Decodes no chunk, unless a migration does. */
 export async function readStoredData(
   storage: KeyValueStorage,
   migrations: readonly Migration[] = MIGRATIONS,
@@ -131,23 +84,27 @@ export async function readStoredData(
   if (keys.length === 0) {
     return createEmptyStoredData();
   }
-  const values = await migrateValues(
-    storage,
-    await readValues(storage, keys),
-    migrations,
-  );
-  const manifest = decodeValue(values, MANIFEST_KEY, decodeManifest);
+  const storedValues = await readValues(storage, keys);
+  const migratedValues = migrateValues(storedValues, migrations);
+  const values = {...storedValues, ...migratedValues};
+  const manifest = decodeManifest(values);
   return {
     chunks: mapCollections(name =>
-      Array.from({length: manifest.chunkCounts[name]}, (_, chunkIndex) =>
-        decodeValue(values, getChunkKey(name, chunkIndex), decodeChunk),
-      ),
+      manifest.chunks[name].map((summary, chunkIndex) => {
+        const key = getChunkKey(name, chunkIndex);
+        return createStoredChunk(key, values[key], summary);
+      }),
     ),
     checkpoint: manifest.checkpoint,
     preferences:
       PREFERENCES_KEY in values
-        ? decodeValue(values, PREFERENCES_KEY, validatePreferences)
+        ? decodeValue(
+            PREFERENCES_KEY,
+            values[PREFERENCES_KEY],
+            validatePreferences,
+          )
         : null,
+    migratedValues,
     isFirstLaunch: false,
   };
 }

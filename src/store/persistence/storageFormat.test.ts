@@ -8,15 +8,15 @@ import {openStore} from '../../../test/openStore';
 import {COLLECTION_NAMES} from '../../types/records';
 import {createEmptyChunk, decodeChunk, encodeChunk} from './storageFormat';
 
-function readFixture(directory: string) {
-  const fixturePath = `../../../test/fixtures/${directory}/version1.json`;
+function readFixture(directory: string, version: number) {
+  const fixturePath = `../../../test/fixtures/${directory}/version${version}.json`;
   return JSON.parse(readFileSync(path.join(__dirname, fixturePath), 'utf8'));
 }
 
-// Every release must open this fixture. A new format adds a migration and a new fixture.
-describe('stored data of format version 1', () => {
+// Every release must open these fixtures. A new format adds a migration and a new fixture.
+describe.each([1, 2])('stored data of format version %d', version => {
   async function openFixture() {
-    const storage = createFakeStorage(readFixture('storage'));
+    const storage = createFakeStorage(readFixture('storage', version));
     const {store} = await openStore({services: createFakeServices({storage})});
     const database = store.dispatch((_, __, context) => context.database);
     return {state: store.getState(), database};
@@ -25,8 +25,17 @@ describe('stored data of format version 1', () => {
   it.each(COLLECTION_NAMES)('keeps its %s', async name => {
     const {database} = await openFixture();
     expect(database.listRecords()[name]).toMatchObject(
-      readFixture('backup').records[name],
+      readFixture('backup', 1).records[name],
     );
+  });
+
+  it('lists its entries under their month', async () => {
+    const {state} = await openFixture();
+    expect(state.records.entries['2027-03'].map(({id}) => id)).toEqual([
+      'espresso',
+      'withdrawal',
+      'removed',
+    ]);
   });
 
   it('keeps the changes that the server has not received', async () => {

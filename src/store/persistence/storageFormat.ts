@@ -1,4 +1,5 @@
 import type {CollectionName, Entry, StoredRecord} from '../../types/records';
+import {getPartitionKeyGetter} from '../records/partitions';
 import {decodeEntries, encodeEntries, type EntryColumns} from './entryColumns';
 
 /** Keeps a chunk of the longest records under 1 MB; Android cannot read about 2 MB. */
@@ -9,16 +10,11 @@ export const PREFERENCES_KEY = 'persist:preferences';
 
 export type StoredValues = Record<string, string>;
 
-/** Returns the values that change from one format version to the next. */
-export type Migration = (values: StoredValues) => StoredValues;
-
-/** The migration at index n converts format version n + 1 to n + 2. */
-export const MIGRATIONS: readonly Migration[] = [];
-
-export function getFormatVersion(
-  migrations: readonly Migration[] = MIGRATIONS,
-): number {
-  return migrations.length + 1;
+export class CorruptDataError extends Error {
+  constructor(key: string) {
+    super(`The stored value for key=${key} is missing or malformed`);
+    this.name = 'CorruptDataError';
+  }
 }
 
 /** `expired` prompts the user to sign in again. */
@@ -41,9 +37,17 @@ export const EMPTY_CHECKPOINT: SyncCheckpoint = {
   syncGeneration: null,
 };
 
+/** What a launch needs to know of a chunk without decoding it. */
+export interface ChunkSummary {
+  /** The partitions that have a record in the chunk: for entries, the months. */
+  partitionKeys: string[];
+  pendingCount: number;
+  rejectedCount: number;
+}
+
 export interface Manifest {
   formatVersion: number;
-  chunkCounts: Record<CollectionName, number>;
+  chunks: Record<CollectionName, ChunkSummary[]>;
   checkpoint: SyncCheckpoint;
 }
 
@@ -68,6 +72,17 @@ export function getChunkKey(name: CollectionName, chunkIndex: number): string {
 
 export function createEmptyChunk(): Chunk {
   return {records: [], pendingOffsets: new Set(), rejections: new Map()};
+}
+
+export function summarizeChunk(
+  name: CollectionName,
+  chunk: Chunk,
+): ChunkSummary {
+  return {
+    partitionKeys: [...new Set(chunk.records.map(getPartitionKeyGetter(name)))],
+    pendingCount: chunk.pendingOffsets.size,
+    rejectedCount: chunk.rejections.size,
+  };
 }
 
 export function encodeChunk(name: CollectionName, chunk: Chunk): string {
@@ -96,4 +111,30 @@ export function decodeChunk(value: string): Chunk {
     pendingOffsets: new Set(encodedChunk.pendingOffsets),
     rejections: new Map(encodedChunk.rejections),
   };
+}
+
+/** Throws a `CorruptDataError` when `value` is missing or `decode` throws. */
+export function decodeValue<T>(
+  key: string,
+  value: string | undefined,
+  decode: (value: string) => T,
+): T {
+  try {
+    return decode(value ?? '');
+  } catch {
+    throw new CorruptDataError(key);
+  }
+}
+
+export function decodeManifest(values: StoredValues): Manifest {
+  return decodeValue(MANIFEST_KEY, values[MANIFEST_KEY], value => {
+    const manifest = JSON.parse(value) as Manifest;
+    if (
+      !Number.isInteger(manifest.formatVersion) ||
+      manifest.formatVersion < 1
+    ) {
+      throw new TypeError('manifest.formatVersion is not a positive integer');
+    }
+    return manifest;
+  });
 }

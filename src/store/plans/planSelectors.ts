@@ -16,7 +16,7 @@ import {
   getPartition,
   memoizeByPartition,
 } from '../records/partitionSelectors';
-import type {Partitions} from '../records/recordsReducer';
+import type {Partitions} from '../records/partitions';
 import type {RootState} from '../types';
 
 const selectAllPlans = createCollectionSelector('plans');

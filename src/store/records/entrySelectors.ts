@@ -11,7 +11,7 @@ import {omitDeleted} from '../../domain/records';
 import type {Entry} from '../../types/records';
 import type {RootState} from '../types';
 import {getPartition, memoizeByPartition} from './partitionSelectors';
-import type {Partitions} from './recordsReducer';
+import type {Partitions} from './partitions';
 
 /** Entries by month, unsorted, deleted ones included. */
 export function selectEntryPartitions(state: RootState): Partitions<Entry> {

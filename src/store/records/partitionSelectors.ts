@@ -1,6 +1,6 @@
 import type {CollectionName, RecordOf} from '../../types/records';
 import type {RootState} from '../types';
-import {type Partitions, SINGLE_PARTITION} from './recordsReducer';
+import {type Partitions, SINGLE_PARTITION} from './partitions';
 
 // One shared array, so that an absent partition keeps memoised results.
 const NO_RECORDS: readonly never[] = [];

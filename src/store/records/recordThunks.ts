@@ -2,6 +2,7 @@ import {findBuiltInRecord} from '../../domain/builtInRecords';
 import {countRecords, getNextUpdatedAt, mapBatch} from '../../domain/records';
 import type {RecordBatch, RecordSet} from '../../types/records';
 import type {AppThunk} from '../types';
+import {sortByPartition} from './partitions';
 import {recordsChanged} from './recordsReducer';
 
 /** The records of a write, before and after it, for `undoWrite`. */
@@ -10,10 +11,18 @@ export interface UndoBatch {
   saved: RecordSet;
 }
 
-function putRecords(batch: RecordBatch, isLocal: boolean): AppThunk {
+function putRecords(batch: RecordSet, isLocal: boolean): AppThunk {
   return (dispatch, _getState, {database}) => {
     if (countRecords(batch) > 0) {
-      const changes = database.putRecords(batch, {isPending: isLocal});
+      // New entries fill the chunks in this order, and a launch decodes every
+      // chunk that holds the current month.
+      const entries = isLocal
+        ? sortByPartition('entries', batch.entries)
+        : batch.entries;
+      const changes = database.putRecords(
+        {...batch, entries},
+        {isPending: isLocal},
+      );
       dispatch(recordsChanged({changes, isLocal}));
     }
   };

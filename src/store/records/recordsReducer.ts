@@ -1,16 +1,16 @@
 import {createAction, type UnknownAction} from '@reduxjs/toolkit';
 import {groupBy, mapValues} from 'lodash-es';
-import {getMonth} from '../../domain/dates';
 import {indexById} from '../../domain/catalog';
 import {mapCollections} from '../../domain/records';
-import type {
-  CollectionName,
-  RecordOf,
-  RecordSet,
-  StoredRecord,
-} from '../../types/records';
+import type {StoredRecord} from '../../types/records';
 import type {RecordChange} from '../persistence/ChunkedCollection';
 import type {RecordChanges} from '../persistence/RecordDatabase';
+import {
+  getPartitionKeyGetter,
+  type PartitionKeyGetter,
+  type Partitions,
+  type RecordsState,
+} from './partitions';
 
 /*
  * Each collection is split into partitions, and a write copies only the ones
@@ -19,32 +19,7 @@ import type {RecordChanges} from '../persistence/RecordDatabase';
  * proxies and freezing would visit every record.
  */
 
-export type Partitions<T> = Readonly<Record<string, readonly T[]>>;
-export type RecordsState = {
-  readonly [Name in CollectionName]: Partitions<RecordOf<Name>>;
-};
-
-/** The key of the only partition of a small collection. */
-export const SINGLE_PARTITION = 'all';
-
-type PartitionKeyGetter<T> = (record: T) => string;
-
-const PARTITION_KEY_GETTERS: {
-  [Name in CollectionName]?: PartitionKeyGetter<RecordOf<Name>>;
-} = {
-  entries: entry => getMonth(entry.occurredAt),
-  planSlots: slot => slot.planId,
-  debtPayments: payment => payment.debtId,
-};
-
-function getPartitionKeyGetter(
-  name: CollectionName,
-): PartitionKeyGetter<StoredRecord> {
-  return (PARTITION_KEY_GETTERS[name] ??
-    (() => SINGLE_PARTITION)) as PartitionKeyGetter<StoredRecord>;
-}
-
-export const recordsLoaded = createAction<RecordSet>('records/loaded');
+export const recordsLoaded = createAction<RecordsState>('records/loaded');
 export const recordsChanged = createAction<{
   changes: RecordChanges;
   /** False for records that came from the server. */
@@ -106,9 +81,7 @@ export function recordsReducer(
   action: UnknownAction,
 ): RecordsState {
   if (recordsLoaded.match(action)) {
-    return mapCollections(name =>
-      groupBy<StoredRecord>(action.payload[name], getPartitionKeyGetter(name)),
-    ) as RecordsState;
+    return action.payload;
   }
   if (recordsChanged.match(action)) {
     return mapCollections(name =>

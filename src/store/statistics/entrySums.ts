@@ -15,7 +15,7 @@ import {
 } from '../../domain/statistics/subtotals';
 import type {CategoryType, Entry} from '../../types/records';
 import {getPartition, memoizeByPartition} from '../records/partitionSelectors';
-import type {Partitions} from '../records/recordsReducer';
+import type {Partitions} from '../records/partitions';
 
 /*
  * A whole month's entries of one ledger and type are one array until that

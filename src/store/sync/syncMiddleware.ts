@@ -20,7 +20,7 @@ export function createSummaryAction(
 
 const isRecordsAction = isAnyOf(recordsLoaded, recordsChanged);
 
-/** Keeps the summary current, and closes the session when an erase begins. */
+/** Keeps the summary current, and closes the session when the database closes. */
 export function createSyncMiddleware(context: ThunkContext): Middleware {
   return () => next => action => {
     const result = next(action);
@@ -28,7 +28,7 @@ export function createSyncMiddleware(context: ThunkContext): Middleware {
       next(createSummaryAction(context.database));
     } else if (
       storageStatusChanged.match(action) &&
-      action.payload === 'loading'
+      action.payload !== 'ready'
     ) {
       context.session?.close();
       next(runStateReset());

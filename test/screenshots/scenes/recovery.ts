@@ -7,12 +7,13 @@ function createDamagedStorageScene(
   return {
     name,
     options: {sample: true},
-    async prepare(page, {restart}) {
+    async prepare(page, {restart, t}) {
       await page.evaluate(
         entries => window.tallyjar.services.storage.setMany(entries),
         values,
       );
       await restart();
+      await page.getByText(t('recovery.title')).waitFor();
     },
   };
 }
