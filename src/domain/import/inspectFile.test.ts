@@ -138,8 +138,51 @@ describe('signs', () => {
       'two unnamed columns have no balance',
       '2026-03-14,Shop,5.00,\n2026-03-15,Pay,,8.00',
     ],
+    ['a lone negative amount may be a repayment', '2026-03-14,ACH,-300.00'],
+    ['a few negative amounts lead', createBill('A,25', 'ACH,-300', 'A,-9')],
+    [
+      'both signs are equally frequent',
+      createBill(...Array(5).fill(['A,25', 'B,-9']).flat()),
+    ],
+    [
+      'the balance may be the amount owed',
+      '2026-03-14,A,25.00,125.00\n2026-03-15,B,5.00,130.00\n2026-03-16,ACH,-100.00,30.00',
+    ],
+    [
+      'the first of two unnamed columns raises the balance',
+      '2026-03-14,A,25.00,,125.00\n2026-03-15,B,5.00,,130.00\n2026-03-16,ACH,,100.00,30.00',
+    ],
+    [
+      'the only amount is a negative credit',
+      'Date,Note,Type,Amount\n2026-03-14,A,Credit,-5',
+    ],
+    [
+      'the only amount is a negative payment',
+      'Date,Note,Type,Amount\n2026-03-14,ACH,Payment,-300',
+    ],
+    [
+      "a card's few positive amounts may be repayments",
+      'Date,Note,Karteninhaber,Amount\n2026-03-14,Einzug,Jo,300',
+    ],
+    [
+      "a card's purchase reads like an income",
+      'Date,Note,Card Member,Amount\n2026-03-14,Dividend Cafe,Jo,5\n2026-03-15,A,Jo,3\n2026-03-16,ACH,Jo,-8',
+    ],
   ])('asks when %s', async (_, text) => {
     expect((await inspectText(text)).ambiguousFields).toEqual(['sign']);
+  });
+
+  it.each([
+    ['five negative amounts', createBill(...Array(5).fill('A,-5'))],
+    [
+      'a negative amount marked as an expense',
+      'Date,Note,Type,Amount\n2026-03-14,A,Expense,-5',
+    ],
+  ])('takes %s as money spent without asking', async (_, text) => {
+    expect(await inspectText(text)).toMatchObject({
+      mapping: {sign: 'positiveIsIncome'},
+      ambiguousFields: [],
+    });
   });
 });
 

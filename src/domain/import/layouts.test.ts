@@ -3,7 +3,13 @@ import {inspectFile} from './inspectFile';
 
 it.each(LAYOUTS)(
   'reads $name',
-  async ({text, note, hasCents = true, skipReasons = []}) => {
+  async ({
+    text,
+    note,
+    hasCents = true,
+    skipReasons = [],
+    ambiguousFields = [],
+  }) => {
     const result = await inspectFile(Buffer.from(text));
 
     expect(result.entries).toMatchObject([
@@ -16,6 +22,6 @@ it.each(LAYOUTS)(
       {date: '2026-03-25', type: 'income', amount: '2000.00'},
     ]);
     expect(result.skippedRows.map(({reason}) => reason)).toEqual(skipReasons);
-    expect(result.ambiguousFields).toEqual([]);
+    expect(result.ambiguousFields).toEqual(ambiguousFields);
   },
 );

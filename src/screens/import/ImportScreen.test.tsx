@@ -24,8 +24,10 @@ async function chooseFile({services}, content) {
   await pressControl('Choose a file');
 }
 
+/** These bills are too short to show their sign, so it is asked. */
 async function showPreview() {
   await screen.findByText('Check the columns');
+  await pressControl(/^Expense /, 'radio');
   await pressControl('Preview');
   await screen.findByText('To import');
 }

@@ -24,7 +24,7 @@ const BILL = `Date,Payee,Memo,Category,Amount,Status
 const EXTREME_BILL = `Date,Description,Amount,Currency
 2026-03-14,${'A very long description from the bank '.repeat(5)},-999999999.99,EUR
 2026-03-15,Caf\ufffd,-999999999.99,USD
-2026-03-16,Estate,999999999.99,EUR`;
+2026-03-16,Salary,999999999.99,EUR`;
 
 const LARGE_BILL = `Date,Note,Amount\n${'2027-03-01,Fare,-2.90\n'.repeat(150_000)}`;
 

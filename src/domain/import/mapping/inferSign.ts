@@ -11,7 +11,7 @@ import type {
 import {parseAmountText, type AmountValue} from '../values/amounts';
 import {createDirectionParser, type Direction} from '../values/directions';
 import {CARD_STATEMENT_HEADER} from '../vocabulary/headers';
-import {INCOME_TEXT} from '../vocabulary/phrases';
+import {INCOME_TEXT, PAYMENT_WORD} from '../vocabulary/phrases';
 import {normalizeTerm} from '../vocabulary/terms';
 
 interface SignEvidence extends AmountValue {
@@ -27,15 +27,16 @@ export interface SignContext {
   hasBalance: boolean;
 }
 
+export interface SignInference {
+  /** Provisional when `isAmbiguous`. */
+  sign: SignConvention;
+  isAmbiguous: boolean;
+}
+
 const MAX_REVERSAL_SHARE = 1 / 3;
 const MIN_AGREEMENT_SHARE = 0.8;
-// Fewer negative amounts on a card could all be refunds.
-const MIN_CARD_PURCHASE_COUNT = 5;
-
-/** The number of positive amounts minus the number of negative ones. */
-function sumSigns(evidence: SignEvidence[]): number {
-  return sumBy(evidence, ({cents}) => Math.sign(cents));
-}
+// Fewer amounts of one sign could all be a card's repayments and refunds.
+const MIN_PURCHASE_COUNT = 5;
 
 function inferFromDirections(evidence: SignEvidence[]): SignConvention | null {
   const directed = evidence.filter(
@@ -91,55 +92,79 @@ function inferFromMarkers(evidence: SignEvidence[]): SignConvention | null {
   return isUnsigned && markers.has('credit') ? 'positiveIsExpense' : null;
 }
 
+/** A lone "Payment" is also what a card calls its repayment. */
+function isLabelledExpense(
+  {row, direction}: SignEvidence,
+  columns: ColumnIndexes,
+): boolean {
+  return (
+    direction === 'expense' &&
+    !PAYMENT_WORD.test(normalizeTerm(getCell(row, columns.direction)))
+  );
+}
+
+function isLabelledIncome(
+  {row, direction}: SignEvidence,
+  columns: ColumnIndexes,
+): boolean {
+  return (
+    direction === 'income' ||
+    [columns.note, columns.merchant, columns.category].some(columnIndex =>
+      INCOME_TEXT.test(normalizeTerm(getValue(row, columnIndex))),
+    )
+  );
+}
+
+/** Banks write expenses as negative amounts, and many cards as positive ones, with or without a balance. */
 function inferFromAmounts(
   evidence: SignEvidence[],
   {header, columns, hasBalance}: SignContext,
-): SignConvention | null {
-  const negativeCount = countMatches(evidence, ({cents}) => cents < 0);
-  const signSum = sumSigns(evidence);
-  const incomeSignSum = sumSigns(
-    evidence.filter(({row}) =>
-      [columns.note, columns.merchant, columns.category].some(columnIndex =>
-        INCOME_TEXT.test(normalizeTerm(getValue(row, columnIndex))),
-      ),
-    ),
+): SignInference {
+  const negatives = evidence.filter(({cents}) => cents < 0);
+  const positiveCount = evidence.length - negatives.length;
+  const signSum = positiveCount - negatives.length;
+  const incomeSignSum = sumBy(
+    evidence.filter(item => isLabelledIncome(item, columns)),
+    ({cents}) => Math.sign(cents),
   );
-  const isCardStatement = header?.some(name =>
+  const isCardStatement = (header ?? []).some(name =>
     CARD_STATEMENT_HEADER.test(normalizeTerm(name)),
   );
 
-  if (negativeCount === 0) {
-    if (hasBalance && incomeSignSum === evidence.length) {
-      return 'positiveIsIncome';
-    }
-    return isCardStatement ? 'positiveIsExpense' : null;
+  // Without a negative amount, some incomes prove nothing: the column may be unsigned.
+  const hasPositiveIncomes =
+    negatives.length > 0
+      ? incomeSignSum > 0
+      : hasBalance && incomeSignSum === evidence.length;
+  if (hasPositiveIncomes) {
+    return {
+      sign: 'positiveIsIncome',
+      isAmbiguous: isCardStatement && signSum > 0,
+    };
   }
-  if (incomeSignSum > 0) {
-    return 'positiveIsIncome';
-  }
-  if (signSum < 0) {
-    // In a quiet month, a card's repayments and refunds outnumber its purchases.
-    if (-incomeSignSum >= negativeCount / 2) {
-      return isCardStatement ? 'positiveIsExpense' : null;
-    }
-    return isCardStatement && negativeCount < MIN_CARD_PURCHASE_COUNT
-      ? null
-      : 'positiveIsIncome';
-  }
-  if (isCardStatement) {
-    return 'positiveIsExpense';
-  }
-  // Most rows of any account are expenses, so mostly positive ones may be a card's.
-  const resemblesCard = !hasBalance && signSum > 0;
-  if (incomeSignSum < 0) {
+  // In a quiet month, a card's repayments and refunds outnumber its purchases.
+  if (
+    incomeSignSum < 0 &&
+    (signSum >= 0 || -incomeSignSum >= negatives.length / 2)
+  ) {
     // An employer's account pays salaries and refunds, and looks the same as a card.
-    return resemblesCard ? 'positiveIsExpense' : null;
+    const resemblesCard = isCardStatement || (!hasBalance && signSum > 0);
+    return {sign: 'positiveIsExpense', isAmbiguous: !resemblesCard};
   }
-  return resemblesCard ? null : 'positiveIsIncome';
+  // Mostly positive amounts are a card's purchases or a savings account's deposits.
+  if (signSum > 0) {
+    return {
+      sign: 'positiveIsExpense',
+      isAmbiguous: !isCardStatement || positiveCount < MIN_PURCHASE_COUNT,
+    };
+  }
+  const hasExpenses =
+    negatives.length >= MIN_PURCHASE_COUNT ||
+    negatives.some(item => isLabelledExpense(item, columns));
+  return {sign: 'positiveIsIncome', isAmbiguous: signSum === 0 || !hasExpenses};
 }
 
-/** The convention of the amount column, or null when the file does not show it. */
-export function inferSign(context: SignContext): SignConvention | null {
+export function inferSign(context: SignContext): SignInference {
   const {header, rows, columns, decimalSeparator} = context;
   const parseDirection = createDirectionParser(
     header?.[columns.direction ?? -1] ?? '',
@@ -153,12 +178,11 @@ export function inferSign(context: SignContext): SignConvention | null {
     const direction = parseDirection(getCell(row, columns.direction));
     return value?.cents ? [{...value, row, direction}] : [];
   });
-  if (evidence.length === 0) {
-    return 'positiveIsIncome';
-  }
-  return (
-    inferFromDirections(evidence) ??
-    inferFromMarkers(evidence) ??
-    inferFromAmounts(evidence, context)
-  );
+  const sign =
+    evidence.length === 0
+      ? 'positiveIsIncome'
+      : (inferFromDirections(evidence) ?? inferFromMarkers(evidence));
+  return sign
+    ? {sign, isAmbiguous: false}
+    : inferFromAmounts(evidence, context);
 }

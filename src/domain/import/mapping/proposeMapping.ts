@@ -12,7 +12,7 @@ import type {
 import {inferDecimalSeparator} from '../values/amounts';
 import {parseStatusText} from '../values/statuses';
 import {inferDateOrder} from './inferDateOrder';
-import {inferSign} from './inferSign';
+import {inferSign, type SignInference} from './inferSign';
 import {profileColumns, type ColumnProfile} from './profileColumns';
 import {rankColumns, selectColumns} from './selectColumns';
 import {selectMoneyColumns} from './selectMoneyColumns';
@@ -34,7 +34,7 @@ export function proposeFormats(
   },
 ): MappingProposal {
   const rows = filterDataRows(sampleRows(table.rows));
-  const {dateOrder, isAmbiguous} = inferDateOrder(
+  const {dateOrder, isAmbiguous: isDateOrderAmbiguous} = inferDateOrder(
     listValues(rows, columns.date),
   );
   const decimalSeparator =
@@ -43,10 +43,9 @@ export function proposeFormats(
         columnIndex => listValues(rows, columnIndex),
       ),
     ) ?? '.';
-  const pairSign = isPairAmbiguous ? null : 'positiveIsExpense';
-  const sign =
+  const {sign, isAmbiguous: isSignAmbiguous}: SignInference =
     columns.amount === undefined
-      ? pairSign
+      ? {sign: 'positiveIsExpense', isAmbiguous: isPairAmbiguous}
       : inferSign({
           header: table.header,
           rows,
@@ -56,19 +55,14 @@ export function proposeFormats(
         });
 
   const ambiguousFields: AmbiguousField[] = [];
-  if (isAmbiguous) {
+  if (isDateOrderAmbiguous) {
     ambiguousFields.push('dateOrder');
   }
-  if (sign === null) {
+  if (isSignAmbiguous) {
     ambiguousFields.push('sign');
   }
   return {
-    mapping: {
-      columns,
-      dateOrder,
-      decimalSeparator,
-      sign: sign ?? 'positiveIsExpense',
-    },
+    mapping: {columns, dateOrder, decimalSeparator, sign},
     ambiguousFields,
   };
 }

@@ -46,6 +46,15 @@ export function applyRememberedMapping(
       : mapping[field];
   }
 
+  const isAnswered = {
+    // A year-first file says nothing about the order of day and month.
+    dateOrder: chosen.dateOrder !== 'YMD' || mapping.dateOrder === 'YMD',
+    // A bank's sign says nothing about a card's file that suggests the opposite one.
+    sign:
+      chosen.sign === mapping.sign ||
+      proposed.mapping.sign === proposal.mapping.sign,
+  };
+
   return {
     mapping: {
       // The note is part of a row's hash, so overlapping files must compose it alike.
@@ -57,12 +66,6 @@ export function applyRememberedMapping(
       decimalSeparator: selectFormat('decimalSeparator'),
       sign: selectFormat('sign'),
     },
-    // A year-first file says nothing about the order of day and month.
-    ambiguousFields: ambiguousFields.filter(
-      field =>
-        field === 'dateOrder' &&
-        chosen.dateOrder === 'YMD' &&
-        mapping.dateOrder !== 'YMD',
-    ),
+    ambiguousFields: ambiguousFields.filter(field => !isAnswered[field]),
   };
 }

@@ -67,7 +67,8 @@ export function selectUnnamedColumns(
       return {
         columns: {debit: debit.index, credit: credit.index},
         hasBalance: firstDebitScore !== 0,
-        isPairAmbiguous: firstDebitScore === 0,
+        // A card's balance is the amount owed, which rises with its debits.
+        isPairAmbiguous: firstDebitScore <= 0,
       };
     }
   }
