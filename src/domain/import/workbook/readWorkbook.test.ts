@@ -1,4 +1,7 @@
-import {strToU8, Zip, ZipDeflate, zipSync} from 'fflate';
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {strToU8, Zip, ZipDeflate, ZipPassThrough, zipSync} from 'fflate';
 import {mapValues} from 'lodash-es';
 
 import {MAX_ROW_COUNT, MAX_UNPACKED_BYTE_COUNT} from '../errors';
@@ -47,6 +50,19 @@ function createParts(rowsXml, propertiesXml = '') {
 
 function createWorkbook(rowsXml, propertiesXml = '') {
   return zipSync(createParts(rowsXml, propertiesXml), {level: 1});
+}
+
+/** Writes the sizes after each file, in a data descriptor. */
+function streamArchive(parts, createFile = name => new ZipDeflate(name)) {
+  const chunks = [];
+  const archive = new Zip((_, chunk) => chunks.push(chunk));
+  for (const [name, content] of Object.entries(parts)) {
+    const file = createFile(name);
+    archive.add(file);
+    file.push(content, true);
+  }
+  archive.end();
+  return Buffer.concat(chunks);
 }
 
 async function readRows(bytes) {
@@ -115,18 +131,34 @@ it('reads a streamed archive whose characters span chunks', async () => {
   const parts = createParts(
     notes.map(note => `<row><c t="str"><v>${note}</v></c></row>`).join(''),
   );
-  const chunks = [];
-  const archive = new Zip((_, chunk) => chunks.push(chunk));
-  for (const [name, content] of Object.entries(parts)) {
-    const file = new ZipDeflate(name);
-    archive.add(file);
-    file.push(content, true);
-  }
-  archive.end();
 
-  const rows = await readRows(Buffer.concat(chunks));
+  const rows = await readRows(streamArchive(parts));
 
   expect(rows.map(({cells}) => cells[0])).toEqual(notes);
+});
+
+describe.each([
+  // Level 0 copies the signature into the deflate stream.
+  ['deflated', name => new ZipDeflate(name, {level: 0})],
+  ['stored', name => new ZipPassThrough(name)],
+])('a streamed, %s file', (_, createFile) => {
+  it.each([
+    ['a local header', 'PK\x03\x04'],
+    ['a data descriptor', 'PK\x07\x08'],
+    ['a directory header', 'PK\x01\x02'],
+  ])('is read past the signature of %s', async (_name, signature) => {
+    const parts = createParts(`${ROW}<!--${signature}-->${ROW}`);
+
+    expect(await readRows(streamArchive(parts, createFile))).toHaveLength(2);
+  });
+});
+
+it('reads a ZIP64 archive', async () => {
+  const bytes = readFileSync(
+    path.join(__dirname, '../../../../test/fixtures/zip64.xlsx'),
+  );
+
+  expect(await readRows(bytes)).toEqual([{lineNumber: 1, cells: ['64']}]);
 });
 
 it('stops in the middle of a sheet when the listener rejects', async () => {
@@ -151,6 +183,20 @@ describe('refusals', () => {
     const archive = Buffer.from(createOversizedWorkbook());
     // The sheet's unpacked size in the archive's directory.
     archive.writeUInt32LE(1000, archive.indexOf('PK\x01\x02') + 24);
+    return archive;
+  }
+
+  function createOverlappingWorkbook() {
+    const archive = Buffer.from(createWorkbook(ROW));
+    const directoryOffset = archive.indexOf('PK\x01\x02');
+    // The sheet's compressed size in the archive's directory.
+    archive.writeUInt32LE(directoryOffset, directoryOffset + 20);
+    return archive;
+  }
+
+  function createDamagedDirectory() {
+    const archive = Buffer.from(createWorkbook(ROW));
+    archive.writeUInt32LE(0, archive.lastIndexOf('PK\x01\x02'));
     return archive;
   }
 
@@ -180,6 +226,8 @@ describe('refusals', () => {
       'damagedWorkbook',
       () => createWorkbook(ROW).subarray(0, 500),
     ],
+    ['a damaged directory', 'damagedWorkbook', createDamagedDirectory],
+    ['overlapping files', 'damagedWorkbook', createOverlappingWorkbook],
     ['malformed XML', 'damagedWorkbook', () => createWorkbook('<row><c>')],
     [
       'an endless cell',

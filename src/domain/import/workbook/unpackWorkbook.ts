@@ -1,5 +1,6 @@
 import {TextDecoder} from '@exodus/bytes/encoding.js';
-import {Unzip, UnzipInflate, unzipSync} from 'fflate';
+import {Inflate, type FlateStreamHandler} from 'fflate';
+import {sumBy} from 'lodash-es';
 
 import {
   BYTES_PER_MEGABYTE,
@@ -8,6 +9,7 @@ import {
 } from '../errors';
 import {assertRowCount} from '../file/findTable';
 import type {ProgressListener} from '../progress';
+import {listArchiveFiles, type ArchiveFile} from './listArchiveFiles';
 
 /** The text of each XML file in the archive, in chunks, by path. */
 export type WorkbookParts = Map<string, string[]>;
@@ -18,6 +20,8 @@ const XML_PATH = /\.(xml|rels)$/;
 const ROW_END_TAG = /<\/(\w+:)?row>/g;
 // Inflates to about 40 kB, and at most to 4 MB.
 const ARCHIVE_CHUNK_BYTE_COUNT = 4096;
+// Deflate is the only other compression method that a workbook may use.
+const STORED_METHOD = 0;
 
 function assertUnpackedSize(byteCount: number): void {
   if (byteCount > MAX_UNPACKED_BYTE_COUNT) {
@@ -28,10 +32,10 @@ function assertUnpackedSize(byteCount: number): void {
   }
 }
 
-/** Reports fflate's errors as damage. */
-function runArchiveStep(step: () => void): void {
+/** Reports a malformed archive as damage. */
+function runArchiveStep<Result>(step: () => Result): Result {
   try {
-    step();
+    return step();
   } catch (error) {
     throw error instanceof ImportError
       ? error
@@ -40,20 +44,33 @@ function runArchiveStep(step: () => void): void {
 }
 
 /** Reads the archive's directory only, so that an oversized workbook is refused at once. */
-function assertWorkbook(bytes: Uint8Array): void {
-  let declaredByteCount = 0;
-  let hasWorkbookPart = false;
-  unzipSync(bytes, {
-    filter: ({name, originalSize}) => {
-      declaredByteCount += originalSize;
-      hasWorkbookPart ||= name === WORKBOOK_PATH;
-      return false;
-    },
-  });
-  if (!hasWorkbookPart) {
+function listXmlFiles(bytes: Uint8Array): ArchiveFile[] {
+  const files = runArchiveStep(() => listArchiveFiles(bytes));
+  if (!files.some(({path}) => path === WORKBOOK_PATH)) {
     throw new ImportError('zip');
   }
-  assertUnpackedSize(declaredByteCount);
+  assertUnpackedSize(sumBy(files, file => file.declaredByteCount));
+  return files.filter(({path}) => XML_PATH.test(path));
+}
+
+/** Waits for `onChunk` before each chunk of compressed bytes. */
+async function unpackFile(
+  {compressionMethod, compressedBytes}: ArchiveFile,
+  onData: FlateStreamHandler,
+  onChunk: (byteCount: number) => Promise<void>,
+): Promise<void> {
+  const stream =
+    compressionMethod === STORED_METHOD ? {push: onData} : new Inflate(onData);
+  for (
+    let start = 0;
+    start < compressedBytes.length;
+    start += ARCHIVE_CHUNK_BYTE_COUNT
+  ) {
+    const end = start + ARCHIVE_CHUNK_BYTE_COUNT;
+    const chunk = compressedBytes.subarray(start, end);
+    await onChunk(chunk.length);
+    runArchiveStep(() => stream.push(chunk, end >= compressedBytes.length));
+  }
 }
 
 /** Checks the limits while inflating, which is much faster than parsing. The directory may understate sizes. */
@@ -61,38 +78,29 @@ export async function unpackWorkbook(
   bytes: Uint8Array,
   onProgress: ProgressListener,
 ): Promise<WorkbookParts> {
-  runArchiveStep(() => assertWorkbook(bytes));
   const parts: WorkbookParts = new Map();
+  let readByteCount = 0;
   let unpackedByteCount = 0;
   let rowCount = 0;
 
-  const archive = new Unzip(file => {
-    if (!XML_PATH.test(file.name)) {
-      return;
-    }
+  for (const file of listXmlFiles(bytes)) {
     const chunks: string[] = [];
     const decoder = new TextDecoder();
-    parts.set(file.name, chunks);
-    file.ondata = (error, data, isFinal) => {
-      if (error) {
-        throw error;
-      }
-      unpackedByteCount += data.length;
-      assertUnpackedSize(unpackedByteCount);
-      const chunk = decoder.decode(data, {stream: !isFinal});
-      rowCount += chunk.match(ROW_END_TAG)?.length ?? 0;
-      assertRowCount(rowCount);
-      chunks.push(chunk);
-    };
-    file.start();
-  });
-  archive.register(UnzipInflate);
-
-  for (let start = 0; start < bytes.length; start += ARCHIVE_CHUNK_BYTE_COUNT) {
-    await onProgress(start / bytes.length);
-    const end = start + ARCHIVE_CHUNK_BYTE_COUNT;
-    runArchiveStep(() =>
-      archive.push(bytes.subarray(start, end), end >= bytes.length),
+    parts.set(file.path, chunks);
+    await unpackFile(
+      file,
+      (data, isFinal) => {
+        unpackedByteCount += data.length;
+        assertUnpackedSize(unpackedByteCount);
+        const chunk = decoder.decode(data, {stream: !isFinal});
+        rowCount += chunk.match(ROW_END_TAG)?.length ?? 0;
+        assertRowCount(rowCount);
+        chunks.push(chunk);
+      },
+      byteCount => {
+        readByteCount += byteCount;
+        return onProgress(readByteCount / bytes.length);
+      },
     );
   }
   return parts;
