@@ -8,7 +8,6 @@ import {
   ImportError,
   MAX_FILE_BYTE_COUNT,
 } from '../../domain/import/errors';
-import {preloadEncodingDetector} from '../../domain/import/file/decodeText';
 import {getInitialSelection} from '../../domain/import/preview/editPreview';
 import type {
   ImportDestination,
@@ -100,9 +99,7 @@ export function useImportFlow({run}: CancellableTask): ImportFlow {
     setStep({name: 'mapping', draft});
 
   async function chooseFile(): Promise<void> {
-    const filePromise = files.pickFile().catch(refuseFile);
-    preloadEncodingDetector();
-    const file = await filePromise;
+    const file = await files.pickFile().catch(refuseFile);
     if (!file) {
       return;
     }
