@@ -1,5 +1,5 @@
 import {TextDecoder} from '@exodus/bytes/encoding.js';
-import {Inflate, type FlateStreamHandler} from 'fflate';
+import {Inflate} from 'fflate';
 import {sumBy} from 'lodash-es';
 
 import {
@@ -56,7 +56,7 @@ function listXmlFiles(bytes: Uint8Array): ArchiveFile[] {
 /** Waits for `onChunk` before each chunk of compressed bytes. */
 async function unpackFile(
   {compressionMethod, compressedBytes}: ArchiveFile,
-  onData: FlateStreamHandler,
+  onData: (data: Uint8Array, isFinal: boolean) => void,
   onChunk: (byteCount: number) => Promise<void>,
 ): Promise<void> {
   const stream =
