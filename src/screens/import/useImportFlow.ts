@@ -19,14 +19,14 @@ import type {
   Statement,
 } from '../../domain/import/types';
 import {PremiumRequiredError} from '../../domain/premium';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectDefaultDestination} from '../../store/import/importSelectors';
+import {useAppDispatch} from '../../store/hooks';
 import {
   importRows,
   type ImportResult,
   type OpenedStatement,
   openStatement,
   previewImport,
+  proposeDestination,
   rememberMapping,
 } from '../../store/import/importThunks';
 import type {CancellableTask} from './useCancellableTask';
@@ -75,7 +75,6 @@ export function useImportFlow({run}: CancellableTask): ImportFlow {
   const dispatch = useAppDispatch();
   const {files, crashReporter, haptics} = useServices();
   const {showToast} = useOverlays();
-  const destination = useAppSelector(selectDefaultDestination);
   const [step, setStep] = useState<ImportStep>({name: 'start'});
 
   function describeError(
@@ -118,7 +117,7 @@ export function useImportFlow({run}: CancellableTask): ImportFlow {
           bytes,
           detectedStatement,
           answeredFields: [],
-          destination,
+          destination: dispatch(proposeDestination(opened.statement)),
         };
       },
       {onSuccess: showMapping, onError: refuseFile},
@@ -166,7 +165,13 @@ export function useImportFlow({run}: CancellableTask): ImportFlow {
           dispatch(importRows({preview, rows, affectsBalance}, onProgress)),
         {
           onSuccess(result) {
-            dispatch(rememberMapping(draft, draft.detectedStatement));
+            dispatch(
+              rememberMapping(
+                draft,
+                draft.destination,
+                draft.detectedStatement,
+              ),
+            );
             haptics.trigger('success');
             const unselectedCount = preview.rows.length - result.entryCount;
             const skippedCount = preview.skippedRows.length;

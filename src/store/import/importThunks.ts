@@ -30,6 +30,7 @@ import type {
 import {calculateEntryTotals, type EntryTotals} from '../../domain/entries';
 import {preferencesChanged} from '../preferencesSlice';
 import {assertRequestAllowed} from '../premiumSelectors';
+import {selectAccounts} from '../records/catalogSelectors';
 import {
   mergeLocalRecords,
   saveRecords,
@@ -38,6 +39,7 @@ import {
 import {waitUntilSaved} from '../storageThunks';
 import type {AppThunk, RootState} from '../types';
 import {getExistingRecords} from './existingRecords';
+import {selectDefaultDestination} from './importSelectors';
 
 export interface OpenedStatement extends MappingProposal {
   statement: Statement;
@@ -95,9 +97,24 @@ export function openStatement(
   };
 }
 
+/** Takes the account of the last import with this header, unless it has been hidden. */
+export function proposeDestination(
+  statement: Statement,
+): AppThunk<ImportDestination> {
+  return (_dispatch, getState) => {
+    const state = getState();
+    const account = findRememberedMapping(state, statement)?.account;
+    const isAvailable =
+      account?.accountId === null ||
+      selectAccounts(state).some(({id}) => id === account?.accountId);
+    return {...selectDefaultDestination(state), ...(isAvailable && account)};
+  };
+}
+
 /** `detectedStatement` is the file as first read: a wrong encoding garbles its header. */
 export function rememberMapping(
   {statement, options, proposal, mapping}: OpenedStatement,
+  {accountId, usesFileAccounts}: ImportDestination,
   detectedStatement: Statement = statement,
 ): AppThunk {
   return (dispatch, getState) => {
@@ -105,6 +122,7 @@ export function rememberMapping(
       proposed: proposal,
       chosen: mapping,
       encoding: options.encoding,
+      account: {accountId, usesFileAccounts},
     };
     const mappings = new Map(getState().preferences.importMappings);
     for (const signature of [detectedStatement, statement].map(

@@ -1,8 +1,16 @@
+import {createAccount} from '../../../test/factories';
 import {openStore} from '../../../test/openStore';
-import {openStatement, rememberMapping} from './importThunks';
+import {saveRecords} from '../records/recordThunks';
+import {
+  openStatement,
+  proposeDestination,
+  rememberMapping,
+} from './importThunks';
 
 const createBill = row => `Date,Note,Amount\n${row}`;
 const FARE_BILL = createBill('2027-03-04,Fare,-2.90');
+const ACCOUNT = createAccount();
+const DESTINATION = {accountId: ACCOUNT.id, usesFileAccounts: false};
 
 const openText = (store, text, options) =>
   store.dispatch(openStatement(Buffer.from(text), options));
@@ -11,7 +19,10 @@ async function rememberChoices(text, fields) {
   const {store} = await openStore();
   const opened = await openText(store, text);
   store.dispatch(
-    rememberMapping({...opened, mapping: {...opened.mapping, ...fields}}),
+    rememberMapping(
+      {...opened, mapping: {...opened.mapping, ...fields}},
+      DESTINATION,
+    ),
   );
   return store;
 }
@@ -69,10 +80,36 @@ it('keeps a changed encoding', async () => {
   store.dispatch(
     rememberMapping(
       await openText(store, FARE_BILL, {encoding: 'windows-1250'}),
+      DESTINATION,
     ),
   );
 
   expect((await openText(store, FARE_BILL)).statement.encoding).toBe(
     'windows-1250',
   );
+});
+
+describe('the account', () => {
+  async function proposeAccountId(text, account) {
+    const store = await rememberChoices(FARE_BILL, {});
+    store.dispatch(saveRecords({accounts: [account]}));
+    const {statement} = await openText(store, text);
+    return store.dispatch(proposeDestination(statement)).accountId;
+  }
+
+  it('is that of the last import with the same header', async () => {
+    expect(await proposeAccountId(FARE_BILL, ACCOUNT)).toBe(ACCOUNT.id);
+  });
+
+  it('is not proposed for another header', async () => {
+    expect(
+      await proposeAccountId(FARE_BILL.replace('Note', 'Payee'), ACCOUNT),
+    ).toBeNull();
+  });
+
+  it('is not proposed once it is hidden', async () => {
+    expect(
+      await proposeAccountId(FARE_BILL, {...ACCOUNT, deleted: true}),
+    ).toBeNull();
+  });
 });

@@ -1,6 +1,7 @@
 import {isEqual, omit, pick} from 'lodash-es';
 
 import type {Encoding} from '../encodings';
+import type {ImportDestination} from '../preview/types';
 import type {Mapping, MappingProposal, Table} from '../types';
 import {normalizeTerm} from '../vocabulary/terms';
 import {proposeFormats} from './proposeMapping';
@@ -11,6 +12,8 @@ export interface RememberedMapping {
   chosen: Mapping;
   /** Set only when the user overrode the detected encoding. */
   encoding?: Encoding;
+  /** Absent in mappings that the first release stored. */
+  account?: Pick<ImportDestination, 'accountId' | 'usesFileAccounts'>;
 }
 
 const NOTE_ROLES = ['merchant', 'note', 'memo'] as const;
