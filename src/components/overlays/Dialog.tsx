@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {DialogOptions} from '../../context/OverlayContext';
 import {layout} from '../../theme/layout';
 import {RADIUS, SPACING} from '../../theme/tokens';
@@ -24,12 +25,18 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const cancelDialog = (): void => onAnswer(false);
   return (
     <>
       <Scrim onDismiss={cancelDialog} />
       <View
-        style={[StyleSheet.absoluteFill, layout.centered, styles.container]}>
+        style={[
+          StyleSheet.absoluteFill,
+          layout.centered,
+          styles.container,
+          {top: insets.top, bottom: insets.bottom},
+        ]}>
         <Animated.View
           role="alertdialog"
           aria-label={title}
@@ -66,8 +73,7 @@ export function Dialog({
 
 const useStyles = createStyles(({colors}) => ({
   container: {
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: 2 * SPACING.xxl,
+    padding: SPACING.xl,
     pointerEvents: 'box-none',
   },
   dialog: {

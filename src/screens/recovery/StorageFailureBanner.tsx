@@ -1,6 +1,6 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import {type PropsWithChildren, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -12,7 +12,11 @@ import {retryWrite} from '../../store/storageThunks';
 import {layout} from '../../theme/layout';
 import {useTheme} from '../../theme/useTheme';
 
-/** Stays above every screen while changes are not stored. */
+/**
+ * Stays above every screen while changes are not stored. It enlarges the top
+ * inset instead of moving the screens down, because `KeyboardAvoidingView`
+ * assumes that its parent starts at the top of the window.
+ */
 export function StorageFailureBanner({
   children,
 }: PropsWithChildren): ReactElement {
@@ -23,15 +27,20 @@ export function StorageFailureBanner({
   const {hasWriteFailed, hasEraseFailed} = useAppSelector(
     state => state.storage,
   );
+  const [height, setHeight] = useState(insets.top);
   const isShown = hasWriteFailed || hasEraseFailed;
   return (
     <View style={layout.fill}>
       {isShown && (
         <View
-          style={{
-            paddingTop: insets.top,
-            backgroundColor: colors.errorContainer,
-          }}>
+          onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+          style={[
+            styles.banner,
+            {
+              paddingTop: insets.top,
+              backgroundColor: colors.errorContainer,
+            },
+          ]}>
           {hasWriteFailed ? (
             <Notice
               tone="error"
@@ -54,9 +63,13 @@ export function StorageFailureBanner({
         </View>
       )}
       <SafeAreaInsetsContext.Provider
-        value={isShown ? {...insets, top: 0} : insets}>
+        value={isShown ? {...insets, top: height} : insets}>
         <View style={layout.fill}>{children}</View>
       </SafeAreaInsetsContext.Provider>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1},
+});
