@@ -23,14 +23,24 @@ export interface ToastOptions {
   action?: {label: string; onPress(): void};
   /** A toast waits until the changes are stored, unless it reports an error. */
   isError?: boolean;
+  /** For news that no tap caused. It waits until no form, sheet, dialog or other toast is open. */
+  isBackground?: boolean;
 }
 
-export interface Overlays {
-  showSheet(options: SheetOptions): void;
-  /** Resolves true when the user confirms. */
-  showDialog(options: DialogOptions): Promise<boolean>;
+export interface ToastActions {
   showToast(options: ToastOptions): void;
+  /** Also cancels a toast that waits for storage. Background toasts stay queued. */
   dismissToast(): void;
+  /** Returns the function that releases the hold. */
+  holdBackgroundToasts(): () => void;
+}
+
+export interface Overlays extends ToastActions {
+  showSheet(options: SheetOptions): void;
+  /** Resolves true when the user confirms. Cancels an open dialog with the same title. */
+  showDialog(options: DialogOptions): Promise<boolean>;
+  hasDirtySheet(): boolean;
+  /** Discards unsaved input; `useSheetsDismissal` asks first. */
   closeSheets(): void;
 }
 

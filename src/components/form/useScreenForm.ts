@@ -1,6 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import type {FormikValues} from 'formik';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
+import {useOverlays} from '../../context/OverlayContext';
 import {useDiscardConfirmation} from '../../hooks/useDiscardConfirmation';
 import {type Form, type FormOptions, useForm} from './useForm';
 
@@ -15,8 +16,12 @@ export function useScreenForm<Values extends FormikValues, Output>(
 ): ScreenForm<Values> {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
+  const {holdBackgroundToasts} = useOverlays();
   const form = useForm(options);
   const isLeavingRef = useRef(false);
+
+  // A toast would cover the keypad, or close the keyboard.
+  useEffect(holdBackgroundToasts, [holdBackgroundToasts]);
 
   usePreventRemove(form.formik.dirty, async ({data}) => {
     const canLeave =

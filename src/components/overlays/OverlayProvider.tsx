@@ -4,6 +4,7 @@ import {
   type ReactElement,
   useCallback,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
@@ -12,18 +13,17 @@ import {
   OverlayContext,
   type Overlays,
   type SheetOptions,
-  type ToastOptions,
 } from '../../context/OverlayContext';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppSelector} from '../../store/hooks';
 import {selectIsLocked} from '../../store/lock/lockSlice';
-import {waitUntilSaved} from '../../store/storageThunks';
 import {layout} from '../../theme/layout';
 import {Dialog} from './Dialog';
 import {Sheet} from './Sheet';
 import {Toast} from './Toast';
+import {useToasts} from './useToasts';
 
 type Layer = {id: string} & (
-  | {kind: 'sheet'; options: SheetOptions}
+  | {kind: 'sheet'; options: SheetOptions; dirtyIds: Set<string>}
   | {
       kind: 'dialog';
       options: DialogOptions;
@@ -41,7 +41,11 @@ function LayerContent({
   if (layer.kind === 'sheet') {
     const {title, isScrollable, renderContent} = layer.options;
     return (
-      <Sheet title={title} isScrollable={isScrollable} onClose={onClose}>
+      <Sheet
+        title={title}
+        isScrollable={isScrollable}
+        dirtyIds={layer.dirtyIds}
+        onClose={onClose}>
         {renderContent(onClose)}
       </Sheet>
     );
@@ -55,51 +59,61 @@ function LayerContent({
 
 /** Draws sheets, dialogs and toasts as views, because a native modal would show above the lock screen. */
 export function OverlayProvider({children}: PropsWithChildren): ReactElement {
-  const dispatch = useAppDispatch();
   const isLocked = useAppSelector(selectIsLocked);
   const [layers, setLayers] = useState<Layer[]>([]);
-  const [toast, setToast] = useState<{
-    id: string;
-    options: ToastOptions;
-  } | null>(null);
-  const dismissToast = useCallback(() => setToast(null), []);
+  const isLayerOpen = layers.length > 0;
+  const {visibleToast, removeToast, actions} = useToasts(isLayerOpen);
+  // A ref, because a new context value would render every consumer again.
+  const layersRef = useRef(layers);
+
+  const updateLayers = useCallback((update: (current: Layer[]) => Layer[]) => {
+    layersRef.current = update(layersRef.current);
+    setLayers(layersRef.current);
+  }, []);
+  const removeLayer = useCallback(
+    (id: string) =>
+      updateLayers(current => current.filter(layer => layer.id !== id)),
+    [updateLayers],
+  );
 
   const overlays = useMemo((): Overlays => {
     const addLayer = (layer: Layer): void => {
       Keyboard.dismiss();
-      setToast(null);
-      setLayers(current => [...current, layer]);
+      actions.dismissToast();
+      updateLayers(current => [...current, layer]);
+    };
+    const cancelDialog = (title: string): void => {
+      for (const layer of layersRef.current) {
+        if (layer.kind === 'dialog' && layer.options.title === title) {
+          removeLayer(layer.id);
+          layer.resolve(false);
+        }
+      }
     };
     return {
-      showSheet: options => addLayer({id: uniqueId(), kind: 'sheet', options}),
-      showDialog: options =>
-        new Promise(resolve =>
+      ...actions,
+      showSheet: options =>
+        addLayer({id: uniqueId(), kind: 'sheet', options, dirtyIds: new Set()}),
+      showDialog: options => {
+        cancelDialog(options.title);
+        return new Promise(resolve =>
           addLayer({id: uniqueId(), kind: 'dialog', options, resolve}),
-        ),
-      showToast: async options => {
-        setToast(null);
-        if (!options.isError) {
-          await dispatch(waitUntilSaved());
-        }
-        // The keyboard would cover the toast and its Undo.
-        Keyboard.dismiss();
-        setToast({id: uniqueId(), options});
+        );
       },
-      dismissToast,
+      hasDirtySheet: () =>
+        layersRef.current.some(
+          layer => layer.kind === 'sheet' && layer.dirtyIds.size > 0,
+        ),
       closeSheets: () =>
-        setLayers(current => current.filter(layer => layer.kind !== 'sheet')),
+        updateLayers(current =>
+          current.filter(layer => layer.kind !== 'sheet'),
+        ),
     };
-  }, [dismissToast, dispatch]);
-
-  const removeLayer = (id: string): void =>
-    setLayers(current => current.filter(layer => layer.id !== id));
+  }, [actions, removeLayer, updateLayers]);
 
   return (
     <OverlayContext.Provider value={overlays}>
-      <View
-        aria-hidden={layers.length > 0}
-        collapsable={false}
-        style={layout.fill}>
+      <View aria-hidden={isLayerOpen} collapsable={false} style={layout.fill}>
         {children}
       </View>
       {layers.map((layer, index) => (
@@ -112,8 +126,13 @@ export function OverlayProvider({children}: PropsWithChildren): ReactElement {
         </View>
       ))}
       {/* Behind the lock, a toast would be read out, and would expire unseen. */}
-      {toast && !isLocked && (
-        <Toast key={toast.id} {...toast.options} onDismiss={dismissToast} />
+      {visibleToast && !isLocked && (
+        <Toast
+          key={visibleToast.id}
+          {...visibleToast.options}
+          isAtTop={isLayerOpen}
+          onDismiss={() => removeToast(visibleToast.id)}
+        />
       )}
     </OverlayContext.Provider>
   );

@@ -1,4 +1,4 @@
-import {type PropsWithChildren, type ReactElement, useState} from 'react';
+import {type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -26,12 +26,15 @@ const DISMISS_DISTANCE = 80;
 interface SheetProps {
   title: string;
   isScrollable?: boolean;
+  /** Filled by `useSheetDiscardGuard` in the content. */
+  dirtyIds: Set<string>;
   onClose(): void;
 }
 
 export function Sheet({
   title,
   isScrollable = true,
+  dirtyIds,
   onClose,
   children,
 }: PropsWithChildren<SheetProps>): ReactElement {
@@ -39,7 +42,6 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const confirmDiscard = useDiscardConfirmation();
-  const [dirtyIds] = useState(() => new Set<string>());
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{translateY: dragDistance.get()}],

@@ -1,5 +1,5 @@
-import {type ReactElement, useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {type ReactElement, useEffect, useEffectEvent} from 'react';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {ToastOptions} from '../../context/OverlayContext';
@@ -21,21 +21,31 @@ const ACTION_DURATION_MS = 6000;
 const BOTTOM_OFFSET = 140;
 
 interface ToastProps extends ToastOptions {
+  /** While a sheet is open, whose controls are at the bottom. */
+  isAtTop: boolean;
   onDismiss(): void;
 }
 
-export function Toast({message, action, onDismiss}: ToastProps): ReactElement {
+export function Toast({
+  message,
+  action,
+  isAtTop,
+  onDismiss,
+}: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const expireToast = useEffectEvent(onDismiss);
 
   useEffect(() => {
+    // The keyboard would cover the toast and its Undo.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(
-      onDismiss,
+      () => expireToast(),
       action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [message, action, onDismiss]);
+  }, [message, action]);
 
   return (
     <Animated.View
@@ -44,7 +54,9 @@ export function Toast({message, action, onDismiss}: ToastProps): ReactElement {
       style={[
         styles.toast,
         !action && styles.passThrough,
-        {bottom: insets.bottom + BOTTOM_OFFSET},
+        isAtTop
+          ? {top: insets.top + SPACING.sm}
+          : {bottom: insets.bottom + BOTTOM_OFFSET},
       ]}>
       <Text color="onInverseSurface" style={styles.message}>
         {message}

@@ -23,6 +23,7 @@ export function useAutoRuleNotice(): void {
       }
       dispatch(preferencesChanged({unseenAutoEntryCount: 0}));
       showToast({
+        isBackground: true,
         message: t('manage.rules.added', {count}),
         action: {
           label: t('manage.rules.view'),

@@ -1,5 +1,6 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSheetsDismissal} from '../../components/overlays/useSheetsDismissal';
 import {useOverlays} from '../../context/OverlayContext';
 import {useServices} from '../../context/ServicesContext';
 import {useForegroundEffect} from '../../hooks/useForegroundEffect';
@@ -28,7 +29,11 @@ function useReminderSchedule(id: ReminderId): void {
         }),
       );
       if (!isApplied && time !== null) {
-        showToast({message: t('settings.reminders.failed'), isError: true});
+        showToast({
+          message: t('settings.reminders.failed'),
+          isError: true,
+          isBackground: true,
+        });
       }
     }, [dispatch, id, showToast, t, time]),
   );
@@ -50,19 +55,23 @@ function openReminderScreen(id: ReminderId): void {
 /** Holds a press until the app is unlocked. */
 function useReminderPresses(): void {
   const {notifier} = useServices();
-  const {closeSheets} = useOverlays();
+  const dismissSheets = useSheetsDismissal();
   const canNavigate = useAppSelector(
     state => state.preferences.isOnboarded && !selectIsLocked(state),
   );
   const [pressedId, setPressedId] = useState<ReminderId | null>(null);
+  const handlePress = useEffectEvent(async (id: ReminderId) => {
+    if (await dismissSheets()) {
+      openReminderScreen(id);
+    }
+  });
   useEffect(() => notifier.subscribeToPresses(setPressedId), [notifier]);
   useEffect(() => {
     if (pressedId !== null && canNavigate) {
       setPressedId(null);
-      closeSheets();
-      openReminderScreen(pressedId);
+      handlePress(pressedId);
     }
-  }, [canNavigate, closeSheets, pressedId]);
+  }, [canNavigate, pressedId]);
 }
 
 export function useReminders(): void {

@@ -6,6 +6,7 @@ import {Button} from '../../../components/Button';
 import {createAmountSchema} from '../../../components/form/fieldSchemas';
 import {AmountField} from '../../../components/form/TextField';
 import {useForm} from '../../../components/form/useForm';
+import {useSheetsDismissal} from '../../../components/overlays/useSheetsDismissal';
 import {useFormat} from '../../../context/FormatContext';
 import {getMonthRange, type Month} from '../../../domain/dates';
 import {useUndoToast} from '../../../hooks/useUndoToast';
@@ -29,6 +30,7 @@ export function BudgetForm({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showUndoToast = useUndoToast();
+  const dismissSheets = useSheetsDismissal();
   const label = t('manage.budgets.monthly');
   const isNew = category.budgetMonthly === null;
   const form = useForm({
@@ -41,12 +43,13 @@ export function BudgetForm({
       onDone();
     },
   });
-  const openEntries = (): void => {
-    onDone();
-    navigation.navigate('Search', {
-      title: getName(category),
-      filter: {categoryId: category.id, ...getMonthRange(month)},
-    });
+  const openEntries = async (): Promise<void> => {
+    if (await dismissSheets()) {
+      navigation.navigate('Search', {
+        title: getName(category),
+        filter: {categoryId: category.id, ...getMonthRange(month)},
+      });
+    }
   };
   const removeBudget = (): void => {
     onDone();
