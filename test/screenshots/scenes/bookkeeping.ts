@@ -134,6 +134,10 @@ export const scenes: Scene[] = [
       .click();
     await pressExactButton(page, t('common.actions.save'));
   }),
+  createEditorScene('editor-zero-error', async (page, {t}) => {
+    await pressExactButton(page, '0');
+    await pressExactButton(page, t('common.actions.save'));
+  }),
   createEditorScene('editor-transfer-error', async (page, {t}) => {
     await page
       .getByRole('radio', {name: t('common.entryTypes.transfer')})

@@ -1,4 +1,14 @@
+import type {Page} from '@playwright/test';
 import type {Scene} from '../scene';
+
+async function showWriteFailure(page: Page): Promise<void> {
+  await page.evaluate(() =>
+    window.tallyjar.store.dispatch({
+      type: 'storage/writeFailureChanged',
+      payload: true,
+    }),
+  );
+}
 
 function createDamagedStorageScene(
   name: string,
@@ -23,16 +33,14 @@ export const scenes: Scene[] = [
   createDamagedStorageScene('newer-format', {
     manifest: '{"formatVersion":999}',
   }),
+  {name: 'write-failed', options: {sample: true}, prepare: showWriteFailure},
   {
-    name: 'write-failed',
-    options: {sample: true},
-    async prepare(page) {
-      await page.evaluate(() =>
-        window.tallyjar.store.dispatch({
-          type: 'storage/writeFailureChanged',
-          payload: true,
-        }),
-      );
+    name: 'write-failed-dialog',
+    async prepare(page, {navigate, t}) {
+      await navigate('DebtEditor');
+      await showWriteFailure(page);
+      await page.getByRole('textbox').first().fill('Sam');
+      await page.getByRole('button', {name: t('common.actions.close')}).click();
     },
   },
   {

@@ -81,21 +81,35 @@ export function AmountCard({
   const previousSave = expression === '' ? form.previousSave : null;
   const message = error ?? previousSave?.budgetAlert;
   const amount = evaluateExpression(expression) ?? ZERO_AMOUNT;
+  // A message replaces the line that says least, so that it pushes no category out of view.
+  const showsAmount = !message || expression !== '';
+  const showsCaption = !message || expression === '' || hasOperator(expression);
 
   return (
     <Card style={styles.card}>
       <View style={[styles.amountRow, !isCompact && styles.regularAmountRow]}>
         <Touchable onPress={onEndNote} style={styles.amount}>
-          <AmountCaption form={form} />
-          <AmountText
-            aria-live="polite"
-            amount={amount}
-            // As it was typed: "12" is not yet "12.00".
-            trimsZeroCents={!expression.includes('.') && expression !== ''}
-            variant={isCompact ? 'title' : 'display'}
-            color={expression === '' ? 'textSecondary' : 'text'}
-            maxFontSizeMultiplier={1.2}
-          />
+          {showsCaption && <AmountCaption form={form} />}
+          {showsAmount && (
+            <AmountText
+              aria-live="polite"
+              amount={amount}
+              // As it was typed: "12" is not yet "12.00".
+              trimsZeroCents={!expression.includes('.') && expression !== ''}
+              variant={isCompact ? 'title' : 'display'}
+              color={expression === '' ? 'textSecondary' : 'text'}
+              maxFontSizeMultiplier={1.2}
+            />
+          )}
+          {message ? (
+            <Text
+              role="alert"
+              variant="caption"
+              color={error ? 'error' : 'warningText'}
+              maxFontSizeMultiplier={isCompact ? 1.1 : 1.3}>
+              {message}
+            </Text>
+          ) : null}
         </Touchable>
         <Touchable
           aria-label={`${t('common.fields.ledger')}, ${ledgerName}`}
@@ -118,16 +132,6 @@ export function AmountCard({
           <Icon name="menu-down" size={18} color="accentText" />
         </Touchable>
       </View>
-      {message ? (
-        <Text
-          role="alert"
-          variant="caption"
-          color={error ? 'error' : 'warningText'}
-          maxFontSizeMultiplier={isCompact ? 1.1 : 1.3}
-          style={styles.message}>
-          {message}
-        </Text>
-      ) : null}
       <View style={[layout.row, styles.noteRow]}>
         <Icon name="pencil-outline" size={20} color="textSecondary" />
         <TextInput
@@ -168,6 +172,5 @@ const useStyles = createStyles(({colors}) => ({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
   },
-  message: {paddingBottom: SPACING.xs},
   noteRow: {borderTopWidth: 1, borderTopColor: colors.divider},
 }));
