@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useScreenForm} from '../../../components/form/useScreenForm';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {useFormat} from '../../../context/FormatContext';
-import {sumAmounts} from '../../../domain/money';
+import {type Amount, sumAmounts} from '../../../domain/money';
 import {isScheduledMode} from '../../../domain/plans/modes';
 import type {PlanDraft} from '../../../store/plans/planThunks';
 import type {PlanMode} from '../../../types/records';
@@ -14,6 +14,8 @@ import {createPlanSchema, createTermsSchema} from './planFormSchemas';
 import type {PlanFormValues} from './planFormValues';
 import {SchedulePreview} from './SchedulePreview';
 import {TermsFields} from './TermsFields';
+
+const NO_AMOUNTS: Amount[] = [];
 
 interface PlanFormProps {
   mode: PlanMode;
@@ -47,7 +49,9 @@ export function PlanForm({
     [termsSchema, values],
   );
   // An invalid flexible list stays in the preview, which is where it is edited.
-  const amounts = mode === 'flexible' ? values.amounts : (terms?.amounts ?? []);
+  const amounts =
+    mode === 'flexible' ? values.amounts : (terms?.amounts ?? NO_AMOUNTS);
+  const total = useMemo(() => sumAmounts(amounts), [amounts]);
   return (
     <PlanFormLayout
       form={form}
@@ -56,7 +60,7 @@ export function PlanForm({
       summary={
         amounts.length > 0
           ? t('savings.editor.totalLine', {
-              amount: formatMoney(sumAmounts(amounts)),
+              amount: formatMoney(total),
             })
           : undefined
       }
@@ -66,7 +70,13 @@ export function PlanForm({
       {isScheduledMode(mode) ? (
         <>
           <SectionHeader title={t('savings.editor.preview')} />
-          <SchedulePreview mode={mode} amounts={amounts} form={form} />
+          <SchedulePreview
+            mode={mode}
+            startDate={values.startDate}
+            amounts={amounts}
+            total={total}
+            setFieldValue={form.formik.setFieldValue}
+          />
         </>
       ) : (
         <AdHocPreview mode={mode} startDate={values.startDate} terms={terms} />

@@ -1,5 +1,5 @@
 import {maxBy} from 'lodash-es';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -8,7 +8,8 @@ import type {Form} from '../../../components/form/useForm';
 import {Stat, StatRow} from '../../../components/Stat';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../context/FormatContext';
-import {type Amount, sumAmounts} from '../../../domain/money';
+import type {LocalDate} from '../../../domain/dates';
+import type {Amount} from '../../../domain/money';
 import {getPeriodUnit} from '../../../domain/plans/modes';
 import {getDueDate} from '../../../domain/plans/periods';
 import {createSeed} from '../../../domain/plans/randomSplit';
@@ -22,21 +23,25 @@ import {useAmountListEditor} from './useAmountListEditor';
 
 interface SchedulePreviewProps {
   mode: PlanMode;
+  startDate: LocalDate;
   /** Empty while the form is invalid. */
   amounts: Amount[];
-  form: Form<PlanFormValues>;
+  total: Amount;
+  setFieldValue: Form<PlanFormValues>['formik']['setFieldValue'];
 }
 
-export function SchedulePreview({
+/** Memoised, so that typing the name does not render the grid again. */
+export const SchedulePreview = memo(function ({
   mode,
+  startDate,
   amounts,
-  form,
+  total,
+  setFieldValue,
 }: SchedulePreviewProps): ReactElement {
   const {t} = useTranslation();
   const {formatFullDate, formatMoney} = useFormat();
-  const editAmount = useAmountListEditor(
-    amounts,
-    form.getFieldProps('amounts').onChange,
+  const editAmount = useAmountListEditor(amounts, nextAmounts =>
+    setFieldValue('amounts', nextAmounts),
   );
   const [firstAmount] = amounts;
   if (firstAmount === undefined) {
@@ -48,7 +53,7 @@ export function SchedulePreview({
       </Card>
     );
   }
-  const timing = {mode, startDate: form.values.startDate};
+  const timing = {mode, startDate};
   const unit = getPeriodUnit(mode);
   return (
     <Card style={styles.card}>
@@ -56,7 +61,7 @@ export function SchedulePreview({
         <Stat
           isMain
           label={t('savings.editor.total')}
-          value={formatMoney(sumAmounts(amounts))}
+          value={formatMoney(total)}
         />
         <StatRow
           stats={[
@@ -77,7 +82,7 @@ export function SchedulePreview({
             variant="secondary"
             icon="shuffle-variant"
             label={t('savings.editor.reshuffle')}
-            onPress={() => form.formik.setFieldValue('seed', createSeed())}
+            onPress={() => setFieldValue('seed', createSeed())}
           />
         )}
       </View>
@@ -101,7 +106,7 @@ export function SchedulePreview({
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {padding: SPACING.sm},

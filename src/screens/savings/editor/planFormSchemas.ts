@@ -1,4 +1,6 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import type {TFunction} from 'i18next';
+import {isEqual} from 'lodash-es';
 import {z} from 'zod';
 import {
   createAmountSchema,
@@ -142,8 +144,11 @@ function createScheduleSchema(
   mode: ScheduledMode,
   storedAmounts: Amount[],
 ): z.ZodType<PlanTerms> {
+  // Validation and the preview each parse the form after a keystroke in any field.
+  const findError = lruMemoize(findScheduleError, isEqual);
+  const getAmounts = lruMemoize(getSlotAmounts, isEqual);
   return createParametersSchema(t, mode).transform((parameters, context) => {
-    const error = findScheduleError(parameters);
+    const error = findError(parameters);
     if (error) {
       const {field, message} = describeScheduleError(t, mode, error);
       context.addIssue({code: 'custom', path: [field], message});
@@ -153,7 +158,7 @@ function createScheduleSchema(
       baseAmount: 'baseAmount' in parameters ? parameters.baseAmount : null,
       target: 'target' in parameters ? parameters.target : null,
       deadline: null,
-      amounts: getSlotAmounts(parameters, storedAmounts),
+      amounts: getAmounts(parameters, storedAmounts),
     };
   });
 }
