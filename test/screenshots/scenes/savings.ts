@@ -259,6 +259,12 @@ export const scenes: Scene[] = [
   createDetailScene('edit-deposit', free, page =>
     page.getByText('+$25.00').click(),
   ),
+  createDetailScene(
+    'deposit-refused',
+    createAdHocPlan({}, [[TODAY, '999999999.00']]),
+    pressControl(t => t('savings.deposit.add')),
+    pressControl(t => t('common.actions.save')),
+  ),
   createDetailScene('menu', anywhere, openMenu),
   createDetailScene(
     'edit-locked',
