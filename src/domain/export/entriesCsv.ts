@@ -1,3 +1,4 @@
+import {memoize} from 'lodash-es';
 import Papa from 'papaparse';
 
 import type {
@@ -44,47 +45,53 @@ export interface CsvContext {
 // Without it, Excel decodes the file in the system's legacy code page.
 const BYTE_ORDER_MARK = '\ufeff';
 
-function toCells(entry: Entry, context: CsvContext): string[] {
-  const {
-    ledgersById,
-    categoriesById,
-    accountsById,
-    labelsById,
-    typeNames,
-    getName,
-  } = context;
-  const ledger = ledgersById.get(entry.ledgerId);
-  const category = categoriesById.get(entry.categoryId ?? '');
-  const parent = categoriesById.get(category?.parentId ?? '');
-  const labels = entry.labelIds.map(labelId => labelsById.get(labelId));
-  const getLabelName = (kind: LabelKind): string | undefined =>
-    labels.find(label => label?.kind === kind)?.name;
-  const values: Record<CsvColumn, string | undefined> = {
-    date: getDate(entry.occurredAt),
-    time: entry.occurredAt.slice(11),
-    type: typeNames[entry.type],
-    amount: getSignedAmount(entry),
-    category: category && getName(parent ?? category),
-    subcategory: category && parent && getName(category),
-    note: entry.note,
-    account: accountsById.get(entry.accountId ?? '')?.name,
-    toAccount: accountsById.get(entry.toAccountId ?? '')?.name,
-    ledger: ledger && getName(ledger),
-    merchant: getLabelName('merchant'),
-    member: getLabelName('member'),
-    project: getLabelName('project'),
-  };
-  // Papa Parse's own escaping would also turn negative amounts into text.
-  return CSV_COLUMNS.map(column =>
-    column === 'amount'
-      ? (values[column] ?? '')
-      : escapeFormula(values[column] ?? ''),
-  );
+function formatTextCell(text: string): string {
+  // Where Excel's list separator is a semicolon, an unquoted one would start a new cell.
+  return Papa.unparse([[escapeFormula(text)]], {quotes: text.includes(';')});
 }
 
-function formatLine(cells: string[]): string {
-  // Where Excel's list separator is a semicolon, an unquoted one would start a new cell.
-  return Papa.unparse([cells], {quotes: (cell: string) => cell.includes(';')});
+function createLineFormatter({
+  ledgersById,
+  categoriesById,
+  accountsById,
+  labelsById,
+  typeNames,
+  getName,
+}: CsvContext): (entry: Entry) => string {
+  // Names repeat in most rows, and quoting is the slowest step.
+  const formatName = memoize(formatTextCell);
+  const formatOptionalName = (name: string | undefined): string =>
+    name ? formatName(name) : '';
+
+  return entry => {
+    const ledger = ledgersById.get(entry.ledgerId);
+    const category = categoriesById.get(entry.categoryId ?? '');
+    const parent = categoriesById.get(category?.parentId ?? '');
+    const labels = entry.labelIds.map(labelId => labelsById.get(labelId));
+    const formatLabel = (kind: LabelKind): string =>
+      formatOptionalName(labels.find(label => label?.kind === kind)?.name);
+    // Dates, times and amounts never need quotes, and a negative amount must stay a number.
+    const cells: Record<CsvColumn, string> = {
+      date: getDate(entry.occurredAt),
+      time: entry.occurredAt.slice(11),
+      type: formatName(typeNames[entry.type]),
+      amount: getSignedAmount(entry),
+      category: formatOptionalName(category && getName(parent ?? category)),
+      subcategory: formatOptionalName(category && parent && getName(category)),
+      note: entry.note && formatTextCell(entry.note),
+      account: formatOptionalName(
+        accountsById.get(entry.accountId ?? '')?.name,
+      ),
+      toAccount: formatOptionalName(
+        accountsById.get(entry.toAccountId ?? '')?.name,
+      ),
+      ledger: formatOptionalName(ledger && getName(ledger)),
+      merchant: formatLabel('merchant'),
+      member: formatLabel('member'),
+      project: formatLabel('project'),
+    };
+    return CSV_COLUMNS.map(column => cells[column]).join(',');
+  };
 }
 
 export async function formatEntriesCsv(
@@ -92,11 +99,14 @@ export async function formatEntriesCsv(
   context: CsvContext,
   onProgress: ProgressListener,
 ): Promise<string> {
+  const formatLine = createLineFormatter(context);
   const lines = [
-    formatLine(CSV_COLUMNS.map(column => context.columnNames[column])),
+    CSV_COLUMNS.map(column => formatTextCell(context.columnNames[column])).join(
+      ',',
+    ),
   ];
   await forEachInBatches(entries, onProgress, entry =>
-    lines.push(formatLine(toCells(entry, context))),
+    lines.push(formatLine(entry)),
   );
   return `${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`;
 }
