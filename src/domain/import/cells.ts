@@ -25,7 +25,9 @@ export function getValue(
   columnIndex: number | undefined,
 ): string {
   const text = getCell(row, columnIndex);
-  return text.length <= 3 && PLACEHOLDER_PATTERN.test(text) ? '' : text;
+  return text !== '' && text.length <= 3 && PLACEHOLDER_PATTERN.test(text)
+    ? ''
+    : text;
 }
 
 /** The non-empty values of one column. */

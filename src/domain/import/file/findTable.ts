@@ -39,7 +39,8 @@ function hasOnlyLabels(cells: string[]): boolean {
   const texts = listTexts(cells).filter(Boolean);
   return (
     texts.length > 1 &&
-    !texts.some(text => isAmountText(text) || isEvidentDateText(text))
+    !texts.some(isAmountText) &&
+    !texts.some(isEvidentDateText)
   );
 }
 

@@ -19,15 +19,14 @@ export function getPayeeKey(type: string, text: string): string {
 }
 
 /** The latest categorised entry for each merchant and note. */
-function indexHistory({
-  catalog,
-  recentEntries,
-}: ExistingRecords): Map<string, Entry> {
+function indexHistory(
+  {catalog, recentEntries}: ExistingRecords,
+  getMerchantKey: typeof getPayeeKey,
+): Map<string, Entry> {
   const categoriesById = indexById(catalog.categories);
   const labelsById = indexById(catalog.labels);
   const entriesByPayee = new Map<string, Entry>();
-  const addEntry = (text: string, entry: Entry): void => {
-    const key = getPayeeKey(entry.type, text);
+  const addEntry = (key: string, entry: Entry): void => {
     if (
       key &&
       entry.occurredAt >= (entriesByPayee.get(key)?.occurredAt ?? '')
@@ -38,10 +37,12 @@ function indexHistory({
   for (const entry of recentEntries) {
     const category = categoriesById.get(entry.categoryId ?? '');
     if (category && category.id !== OTHER_CATEGORY_IDS[category.type]) {
-      addEntry(entry.note, entry);
+      addEntry(getPayeeKey(entry.type, entry.note), entry);
       for (const labelId of entry.labelIds) {
         const label = labelsById.get(labelId);
-        addEntry(label?.kind === 'merchant' ? label.name : '', entry);
+        if (label?.kind === 'merchant') {
+          addEntry(getMerchantKey(entry.type, label.name), entry);
+        }
       }
     }
   }
@@ -56,7 +57,11 @@ export function createCategoryResolver(
 ): (row: ParsedRow, type: CategoryType) => string {
   const {categories} = existing.catalog;
   const categoriesById = indexById(categories);
-  const getHistory = once(() => indexHistory(existing));
+  const getMerchantKey = memoize(
+    getPayeeKey,
+    (type, name) => `${type} ${name}`,
+  );
+  const getHistory = once(() => indexHistory(existing, getMerchantKey));
   const findSynonymId = memoize(
     (type: CategoryType, name: string) =>
       categoriesById.get(findBuiltInCategoryId(type, name) ?? '')?.id,
@@ -99,7 +104,7 @@ export function createCategoryResolver(
   function findInHistory(row: ParsedRow): string | undefined {
     const history = getHistory();
     const entry =
-      history.get(getPayeeKey(row.type, row.merchantName)) ??
+      history.get(getMerchantKey(row.type, row.merchantName)) ??
       history.get(getPayeeKey(row.type, row.note));
     return entry?.categoryId ?? undefined;
   }
