@@ -20,6 +20,7 @@ describe('a file saved another way', () => {
     ['mixed line ends', BILL.replace('\n', '\r').replace('\n', '\r\n')],
     ['capitals', BILL.replace(/^.*/, header => header.toUpperCase())],
     ['empty rows', BILL.replaceAll('\n', '\n,,\n\n')],
+    ['300 empty columns', BILL.replaceAll('\n', `${','.repeat(300)}\n`)],
     ['a title', `March, April, and May\n\n${BILL}`],
     ['a total', `${BILL}Total,,765.50\n`],
     [

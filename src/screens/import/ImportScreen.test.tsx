@@ -140,6 +140,28 @@ it('names the cause of a refusal', async () => {
   expect(await screen.findByText(/This is a PDF/)).toBeOnTheScreen();
 });
 
+it.each([
+  ['Import', 'Choose a file', 25, /larger than 25 MB/],
+  ['Export', /Restore from a backup/, 200, /too large to be a Tallyjar backup/],
+])(
+  '%s refuses an oversized file without reading it',
+  async (routeName, controlName, maxMegabyteCount, expectedMessage) => {
+    const {services} = await renderApp({isPremium: true});
+    const readBytes = jest.fn(async () => null);
+    services.files.nextPickedFile = {
+      name: 'film.mp4',
+      byteCount: 4e9,
+      readBytes,
+    };
+
+    await openScreen(routeName);
+    await pressControl(controlName);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(readBytes.mock.calls).toEqual([[maxMegabyteCount * 1024 * 1024]]);
+  },
+);
+
 it('does not open the file picker without premium', async () => {
   const device = await renderApp();
 

@@ -138,9 +138,5 @@ export function findTable(fileRows: TableRow[]): Table {
   if (rows.length === 0) {
     throw new ImportError('noRows');
   }
-  const columnCount = countColumns(header, rows);
-  if (columnCount > MAX_COLUMN_COUNT) {
-    throw new ImportError('tooManyColumns', MAX_COLUMN_COUNT);
-  }
-  return {header, columnCount, rows};
+  return {header, columnCount: countColumns(header, rows), rows};
 }

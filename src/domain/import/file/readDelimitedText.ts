@@ -1,7 +1,7 @@
 import {maxBy} from 'lodash-es';
 import Papa, {type ParseResult, type Parser} from 'papaparse';
 
-import {ImportError} from '../errors';
+import {ImportError, MAX_COLUMN_COUNT} from '../errors';
 import type {ProgressListener} from '../progress';
 import type {TableRow} from '../types';
 import {assertRowCount, scoreRows} from './findTable';
@@ -28,6 +28,17 @@ function selectDelimiter(text: string): string | undefined {
   });
 }
 
+/** Drops the blank cells past the column limit, which a spreadsheet may write, and refuses any other. */
+function limitColumns(cells: string[]): string[] {
+  if (cells.length <= MAX_COLUMN_COUNT) {
+    return cells;
+  }
+  if (cells.slice(MAX_COLUMN_COUNT).join('').trim() !== '') {
+    throw new ImportError('tooManyColumns', MAX_COLUMN_COUNT);
+  }
+  return cells.slice(0, MAX_COLUMN_COUNT);
+}
+
 /** Appends the chunk's non-blank rows, and returns the number of the next line. */
 function appendRows(
   rows: TableRow[],
@@ -45,7 +56,7 @@ function appendRows(
       throw new ImportError('unclosedQuote', lineNumber);
     }
     if (content.trim() !== '') {
-      rows.push({lineNumber, cells});
+      rows.push({lineNumber, cells: limitColumns(cells)});
     }
     lineNumber += lineCount;
   });
