@@ -208,6 +208,15 @@ describe('while signed in', () => {
     expect(navigationRef.getCurrentRoute().name).toBe('Paywall');
   });
 
+  it('keeps the paywall offer off the entry keypad', async () => {
+    await openScreen('EntryEditor');
+    interceptRequests(phone.services.network, '/sync', respondWith(403));
+    await saveEntryAndWait();
+    expect(screen.queryByText('See Premium')).toBeNull();
+    await pressControl('Close');
+    expect(screen.getByText('See Premium')).toBeOnTheScreen();
+  });
+
   it('deletes the account after a confirmation', async () => {
     await openScreen('Sync');
     await pressControl(/Delete account/);

@@ -32,9 +32,13 @@ export function useSyncPrompts(): void {
     } else if (status === 'premiumRequired' && hasSynced) {
       const onPress = (): void =>
         navigationRef.navigate('Paywall', {feature: 'sync'});
-      showToast({message, action: {label: t('sync.seePremium'), onPress}});
+      showToast({
+        message,
+        action: {label: t('sync.seePremium'), onPress},
+        isBackground: true,
+      });
     } else if (status === 'updateRequired') {
-      showToast({message});
+      showToast({message, isBackground: true});
     }
   });
 
