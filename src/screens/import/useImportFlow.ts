@@ -8,6 +8,7 @@ import {
   ImportError,
   MAX_FILE_BYTE_COUNT,
 } from '../../domain/import/errors';
+import {preloadEncodingDetector} from '../../domain/import/file/decodeText';
 import {getInitialSelection} from '../../domain/import/preview/editPreview';
 import type {
   ImportDestination,
@@ -98,7 +99,9 @@ export function useImportFlow({run}: CancellableTask): ImportFlow {
     setStep({name: 'mapping', draft});
 
   async function chooseFile(): Promise<void> {
-    const file = await files.pickFile().catch(refuseFile);
+    const filePromise = files.pickFile().catch(refuseFile);
+    preloadEncodingDetector();
+    const file = await filePromise;
     if (!file) {
       return;
     }

@@ -1,10 +1,6 @@
 import './installTextDecoder';
 
-import {
-  getBOMEncoding,
-  legacyHookDecode,
-  TextDecoder,
-} from '@exodus/bytes/encoding.js';
+import {legacyHookDecode} from '@exodus/bytes/encoding.js';
 import {chardet} from 'jschardet';
 
 import {
@@ -20,31 +16,8 @@ const ENCODINGS_BY_DETECTOR_NAME = new Map<string | null, Encoding>(
   ),
 );
 
-// jschardet's default.
-const EXAMINED_BYTE_COUNT = 200_000;
-
-/** UTF-32, and UTF-16 without a byte order mark, can decode without an error, but then hold NULs. */
-function isValidText(bytes: Uint8Array, encoding: Encoding): boolean {
-  const decoder = new TextDecoder(encoding, {fatal: true});
-  try {
-    return !decoder
-      .decode(bytes.subarray(0, EXAMINED_BYTE_COUNT), {
-        stream: bytes.length > EXAMINED_BYTE_COUNT,
-      })
-      .includes('\0');
-  } catch {
-    return false;
-  }
-}
-
 export function detectEncoding(bytes: Uint8Array): Encoding {
-  // jschardet would agree, but its first call unpacks a model, which blocks Hermes for over a second.
-  const unicodeEncoding = getBOMEncoding(bytes) ?? 'utf-8';
-  if (isValidText(bytes, unicodeEncoding)) {
-    return unicodeEncoding;
-  }
   const result = chardet.detect(bytes, {
-    maxBytes: EXAMINED_BYTE_COUNT,
     compatNames: false,
     includeEncodings: Object.values(DETECTOR_NAMES_BY_ENCODING).flat(),
   });
@@ -53,6 +26,11 @@ export function detectEncoding(bytes: Uint8Array): Encoding {
     throw new ImportError('notText');
   }
   return encoding;
+}
+
+/** The first detection unpacks the detector's model, which takes over a second on Hermes. */
+export function preloadEncodingDetector(): void {
+  detectEncoding(Uint8Array.of(0x63, 0x61, 0x66, 0xe9));
 }
 
 /** A byte order mark overrides `encoding`, and is removed. */
