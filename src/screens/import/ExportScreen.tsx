@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -20,6 +19,7 @@ import {RestoreStep} from './export/RestoreStep';
 import {useRestoreFlow} from './export/useRestoreFlow';
 import {ProgressStep} from './ProgressStep';
 import {RefusalStep} from './RefusalStep';
+import {useBackToPreviousStep} from './useBackToPreviousStep';
 import {useCancellableTask} from './useCancellableTask';
 
 export function ExportScreen(): ReactElement {
@@ -36,7 +36,7 @@ export function ExportScreen(): ReactElement {
   });
   const title = t('importing.export.title');
 
-  usePreventRemove(
+  useBackToPreviousStep(
     task.progress ? task.isCancellable : step !== null,
     task.progress ? task.cancel : flow.close,
   );

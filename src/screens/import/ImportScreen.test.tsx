@@ -4,6 +4,8 @@ import {createEntry} from '../../../test/factories';
 import {importFile} from '../../../test/importFile';
 import {openStore} from '../../../test/openStore';
 import {
+  flushUpdates,
+  getRouteName,
   launchApp,
   openScreen,
   pressControl,
@@ -168,6 +170,30 @@ it('does not open the file picker without premium', async () => {
   await chooseFile(device, BILL);
 
   expect(device.services.files.nextPickedFile).not.toBeNull();
+});
+
+describe('a deposit reminder over the preview', () => {
+  beforeEach(async () => {
+    const {services} = await previewBill();
+    act(() => services.notifier.simulatePress('deposit'));
+    await flushUpdates();
+  });
+
+  it('keeps the preview when the user keeps editing', async () => {
+    await pressControl('Keep editing');
+    expect(screen.getByText('To import')).toBeOnTheScreen();
+  });
+
+  it('opens Savings when the user discards it', async () => {
+    await pressControl('Discard');
+    expect(getRouteName()).toBe('Savings');
+  });
+});
+
+it('steps back from the preview without a question', async () => {
+  await previewBill();
+  await pressControl('Back');
+  expect(screen.getByText('Check the columns')).toBeOnTheScreen();
 });
 
 it('saves a backup and restores it on another phone, without premium', async () => {

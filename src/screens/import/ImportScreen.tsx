@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -12,6 +11,7 @@ import {ProgressStep} from './ProgressStep';
 import {RefusalStep} from './RefusalStep';
 import {StartStep} from './StartStep';
 import {SummaryStep} from './SummaryStep';
+import {useBackToPreviousStep} from './useBackToPreviousStep';
 import {useCancellableTask} from './useCancellableTask';
 import {useImportFlow} from './useImportFlow';
 
@@ -24,17 +24,20 @@ export function ImportScreen(): ReactElement {
   const {step, setStep, ...flow} = useImportFlow(task);
 
   const hasPreviousStep = step.name !== 'start' && step.name !== 'summary';
-  usePreventRemove(task.progress ? task.isCancellable : hasPreviousStep, () => {
-    if (task.progress) {
-      task.cancel();
-    } else {
-      setStep(
-        step.name === 'preview'
-          ? {name: 'mapping', draft: step.draft}
-          : {name: 'start'},
-      );
-    }
-  });
+  useBackToPreviousStep(
+    task.progress ? task.isCancellable : hasPreviousStep,
+    () => {
+      if (task.progress) {
+        task.cancel();
+      } else {
+        setStep(
+          step.name === 'preview'
+            ? {name: 'mapping', draft: step.draft}
+            : {name: 'start'},
+        );
+      }
+    },
+  );
 
   const chooseFile = (): void =>
     requirePremium({feature: 'import'}, flow.chooseFile);
