@@ -59,3 +59,9 @@ div[style*='safe-area-inset-top'] {
   border-radius: 3px;
   background: #fff;
 }
+
+/* A phone keeps the layout of a covered stack screen, which `display: none` discards. */
+#root div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

@@ -22,7 +22,6 @@ function getTextScale(element: Element, systemScale: number): number {
 }
 
 function scaleTexts(elements: HTMLElement[], systemScale: number): void {
-  elements.forEach(element => element.removeAttribute(SCALED_ATTRIBUTE));
   // All sizes are read before any is written, because nested text inherits them.
   const baseSizes = elements.map(element => {
     const {fontSize, lineHeight} = getComputedStyle(element);
@@ -35,6 +34,13 @@ function scaleTexts(elements: HTMLElement[], systemScale: number): void {
     element.style.setProperty('--scale', String(scale));
     element.setAttribute(SCALED_ATTRIBUTE, '');
   }
+}
+
+function needsShrinking(element: HTMLElement): boolean {
+  return (
+    element.scrollWidth > element.clientWidth &&
+    getNativeProps(element).adjustsFontSizeToFit === true
+  );
 }
 
 function shrinkToFit(element: HTMLElement): void {
@@ -65,11 +71,12 @@ export function emulateTextScaling(systemScale: number): void {
 
   new MutationObserver(() => {
     const texts = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
-    const fittedTexts = texts.filter(
-      element => getNativeProps(element).adjustsFontSizeToFit,
-    );
-    scaleTexts(systemScale === 1 ? fittedTexts : texts, systemScale);
-    fittedTexts.forEach(shrinkToFit);
+    texts.forEach(element => element.removeAttribute(SCALED_ATTRIBUTE));
+    // Each write invalidates the layout, so at a scale of 1 only overflowing text is written.
+    const scaledTexts =
+      systemScale === 1 ? texts.filter(needsShrinking) : texts;
+    scaleTexts(scaledTexts, systemScale);
+    scaledTexts.filter(needsShrinking).forEach(shrinkToFit);
   }).observe(document.body, {
     attributeFilter: ['aria-hidden', 'class'],
     characterData: true,
