@@ -6,7 +6,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import {type AccessibilityProps, type ViewProps} from 'react-native';
+import {
+  type AccessibilityProps,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -20,6 +25,9 @@ import {createStyles, useTheme} from '../theme/useTheme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+/** Holds every label at a font scale of 1. */
+const MIN_ACTION_WIDTH = 76;
 
 export interface SwipeAction {
   label: string;
@@ -70,6 +78,11 @@ export function SwipeRow({
   const {colors} = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
+  // The buttons mount on the first drag, because most rows are never swiped. Swipeable
+  // measures their width before that, so large text, which widens them, mounts them at once.
+  const [wasDragged, setWasDragged] = useState(false);
+  const {fontScale} = useWindowDimensions();
+  const rendersButtons = wasDragged || fontScale > 1;
 
   const resetRow = useEffectEvent(() => {
     swipeableRef.current?.reset();
@@ -115,12 +128,21 @@ export function SwipeRow({
     </ActionPanel>
   );
 
+  const renderPlaceholder = (): ReactElement => (
+    <View
+      style={
+        runsOnSwipe ? layout.fill : {width: actions.length * MIN_ACTION_WIDTH}
+      }
+    />
+  );
+
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
       rightThreshold={runsOnSwipe ? 96 : 40}
-      renderRightActions={renderActions}
+      renderRightActions={rendersButtons ? renderActions : renderPlaceholder}
+      onSwipeableOpenStartDrag={() => setWasDragged(true)}
       onSwipeableWillOpen={() =>
         runsOnSwipe ? runAction(actions[0]) : setIsOpen(true)
       }
@@ -133,7 +155,7 @@ export function SwipeRow({
 
 const useStyles = createStyles(({colors}) => ({
   actions: {flexDirection: 'row'},
-  action: {minWidth: 76, gap: 2, paddingHorizontal: SPACING.sm},
+  action: {minWidth: MIN_ACTION_WIDTH, gap: 2, paddingHorizontal: SPACING.sm},
   fullWidthAction: {
     flex: 1,
     alignItems: 'flex-end',

@@ -1,18 +1,8 @@
-import type {Locator} from '@playwright/test';
-
 import {createDebt, createDebtPayment} from '../factories';
 import {expect, test} from '../support/fixtures';
+import {swipeLeft} from '../support/userActions';
 
 const OPEN_ROW_NAME = /Sam.*\$250\.00/;
-
-async function swipeLeft(row: Locator): Promise<void> {
-  const {mouse} = row.page();
-  await row.hover();
-  const {x, y, height} = (await row.boundingBox())!;
-  await mouse.down();
-  await mouse.move(x + 20, y + height / 2, {steps: 12});
-  await mouse.up();
-}
 
 test.beforeEach(async ({app, page}) => {
   await app.open({onboarded: true});

@@ -38,3 +38,12 @@ export async function tapDigits(page: Page, digits: string): Promise<void> {
     await tapControl(page, digit === '.' ? 'Decimal point' : digit);
   }
 }
+
+export async function swipeLeft(row: Locator): Promise<void> {
+  const {mouse} = row.page();
+  await row.hover();
+  const {x, y, height} = (await row.boundingBox())!;
+  await mouse.down();
+  await mouse.move(x + 20, y + height / 2, {steps: 12});
+  await mouse.up();
+}
