@@ -59,7 +59,7 @@ export function BookkeepingStatistics({
   const [balanceSide, setBalanceSide] = useState<CategoryType>('expense');
   const type = measure === 'balance' ? undefined : measure;
   // The chart responds first; the cards below it follow in a later render.
-  const breakdownScope = useDeferredValue(scope);
+  const breakdownScope = useDeferredValue<PeriodScope | null>(scope, null);
   const breakdownType = useDeferredValue(type ?? balanceSide);
 
   return (
@@ -92,7 +92,9 @@ export function BookkeepingStatistics({
               onChange={setBalanceSide}
             />
           )}
-          <EntryBreakdown scope={breakdownScope} type={breakdownType} />
+          {breakdownScope && (
+            <EntryBreakdown scope={breakdownScope} type={breakdownType} />
+          )}
         </>
       )}
     </>
