@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect} from 'react';
+import {memo, type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useOverlays} from '../context/OverlayContext';
@@ -19,12 +19,12 @@ const KEY_ROWS: KeypadKey[][] = [
 ];
 
 interface AmountKeypadProps {
-  /** Pass the key to `applyKey`. */
+  /** Pass the key to `applyKey`. With a stable function, typing renders no key again. */
   onKey(key: KeypadKey): void;
   keyHeight?: number;
 }
 
-export function AmountKeypad({
+export const AmountKeypad = memo(function AmountKeypadContent({
   onKey,
   keyHeight = MIN_TOUCH_SIZE,
 }: AmountKeypadProps): ReactElement {
@@ -80,7 +80,7 @@ export function AmountKeypad({
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({colors}) => ({
   keypad: {gap: 6},

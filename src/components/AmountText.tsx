@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormat} from '../context/FormatContext';
 import type {Amount} from '../domain/money';
@@ -11,7 +11,7 @@ interface AmountTextProps extends Omit<TextProps, 'children'>, MoneyFormat {
   isBalance?: boolean;
 }
 
-export function AmountText({
+export const AmountText = memo(function AmountTextContent({
   amount,
   isBalance = false,
   hasPlusSign,
@@ -31,6 +31,6 @@ export function AmountText({
       {format(amount, {hasPlusSign, trimsZeroCents})}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({amount: {fontVariant: ['tabular-nums']}});

@@ -1,5 +1,11 @@
 import {Divider} from '@rneui/themed';
-import {Children, Fragment, isValidElement, type ReactElement} from 'react';
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  memo,
+  type ReactElement,
+} from 'react';
 import {View, type ViewProps} from 'react-native';
 import {RADIUS, SPACING} from '../theme/tokens';
 import {createStyles} from '../theme/useTheme';
@@ -29,10 +35,14 @@ export function Card({
 }
 
 /** Starts where the text of a row with an icon tile starts. */
-function RowDivider({isInset = true}: {isInset?: boolean}): ReactElement {
+const RowDivider = memo(function RowDividerContent({
+  isInset = true,
+}: {
+  isInset?: boolean;
+}): ReactElement {
   const styles = useStyles();
   return <Divider style={[styles.divider, isInset && styles.insetDivider]} />;
-}
+});
 
 /** A card of rows with dividers between them. */
 export function RowCard({

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {layout} from '../theme/layout';
 import {applyOpacity, type ColorName} from '../theme/tokens';
@@ -18,7 +18,7 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({
+export const Icon = memo(function IconContent({
   name,
   size = 24,
   color = 'text',
@@ -32,7 +32,7 @@ export function Icon({
       color={colors[color]}
     />
   );
-}
+});
 
 export interface IconTileProps {
   /** A string, because records store icon names as text. */
@@ -42,7 +42,7 @@ export interface IconTileProps {
   isFilled?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTileContent({
   icon,
   color,
   size = 40,
@@ -66,4 +66,4 @@ export function IconTile({
       />
     </View>
   );
-}
+});

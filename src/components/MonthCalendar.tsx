@@ -1,5 +1,6 @@
 import {
   createContext,
+  memo,
   type ReactElement,
   type ReactNode,
   useContext,
@@ -51,6 +52,25 @@ const CALENDAR_THEME: CalendarProps['theme'] = {
   weekVerticalMargin: 0,
 };
 
+const MonthGrid = memo(function MonthGridContent({
+  month,
+}: {
+  month: Month;
+}): ReactElement {
+  return (
+    <Calendar
+      key={month}
+      current={`${month}-01`}
+      firstDay={MONDAY}
+      hideExtraDays
+      customHeader={WeekdayHeader}
+      dayComponent={Day}
+      theme={CALENDAR_THEME}
+      style={styles.calendar}
+    />
+  );
+});
+
 interface MonthCalendarProps {
   month: Month;
   /** Draws one day at the full width of its column. */
@@ -63,16 +83,7 @@ export function MonthCalendar({
 }: MonthCalendarProps): ReactElement {
   return (
     <DayRendererContext.Provider value={renderDay}>
-      <Calendar
-        key={month}
-        current={`${month}-01`}
-        firstDay={MONDAY}
-        hideExtraDays
-        customHeader={WeekdayHeader}
-        dayComponent={Day}
-        theme={CALENDAR_THEME}
-        style={styles.calendar}
-      />
+      <MonthGrid month={month} />
     </DayRendererContext.Provider>
   );
 }

@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect} from 'react';
+import {memo, type ReactElement, useEffect} from 'react';
 import {
   AccessibilityInfo,
   Text as NativeText,
@@ -38,7 +38,7 @@ function AlertText(textProps: NativeTextProps): ReactElement {
   return <NativeText {...textProps} />;
 }
 
-export function Text({
+export const Text = memo(function TextContent({
   variant = 'body',
   color = 'text',
   align,
@@ -60,4 +60,4 @@ export function Text({
       ]}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../components/Icon';
@@ -20,49 +20,69 @@ const TAB_ICONS: Record<
   Settings: {selected: 'cog', unselected: 'cog-outline'},
 };
 
+interface TabButtonProps {
+  name: keyof TabParamList;
+  routeKey: string;
+  isSelected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const TabButton = memo(function TabButtonContent({
+  name,
+  routeKey,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const color = isSelected ? 'accentText' : 'textSecondary';
+  const selectTab = (): void => {
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  };
+  return (
+    <Touchable
+      role="tab"
+      aria-label={t(`common.tabs.${name}`)}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={[layout.centered, styles.tab]}>
+      <Icon
+        name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']}
+        color={color}
+      />
+      <Text
+        shrinksToFit
+        maxFontSizeMultiplier={1.1}
+        variant={isSelected ? 'smallStrong' : 'small'}
+        color={color}>
+        {t(`common.tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
 export function TabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accentText' : 'textSecondary';
-        const selectTab = (): void => {
-          navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          navigation.navigate(name);
-        };
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={t(`common.tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={selectTab}
-            style={[layout.centered, styles.tab]}>
-            <Icon
-              name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']}
-              color={color}
-            />
-            <Text
-              shrinksToFit
-              maxFontSizeMultiplier={1.1}
-              variant={isSelected ? 'smallStrong' : 'small'}
-              color={color}>
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          name={route.name as keyof TabParamList}
+          routeKey={route.key}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

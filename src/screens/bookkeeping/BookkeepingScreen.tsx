@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FloatingAddButton} from '../../components/FloatingAddButton';
 import {Screen} from '../../components/Screen';
@@ -29,8 +29,10 @@ export function BookkeepingScreen(): ReactElement {
   const selectedDate = otherDate ?? today;
   const month = getMonth(selectedDate);
 
-  const changeDate = (date: LocalDate): void =>
-    setOtherDate(date === today ? null : date);
+  const changeDate = useCallback(
+    (date: LocalDate) => setOtherDate(date === today ? null : date),
+    [today],
+  );
   const changeMonth = (nextMonth: Month): void =>
     changeDate(
       nextMonth === getMonth(today)

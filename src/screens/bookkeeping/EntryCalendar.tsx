@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {MonthCalendar} from '../../components/MonthCalendar';
@@ -25,14 +25,14 @@ interface CalendarDayProps {
   date: LocalDate;
   group: EntryGroup | undefined;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(date: LocalDate): void;
 }
 
-function CalendarDay({
+const CalendarDay = memo(function CalendarDayContent({
   date,
   group,
   isSelected,
-  onPress,
+  onSelect,
 }: CalendarDayProps): ReactElement {
   const styles = useStyles();
   const {formatCompact, formatDayHeading, formatMoney} = useFormat();
@@ -47,7 +47,7 @@ function CalendarDay({
         formatDayHeading(date),
         ...amounts.map(amount => formatMoney(amount, {hasPlusSign: true})),
       ].join(', ')}
-      onPress={onPress}
+      onPress={() => onSelect(date)}
       style={[
         styles.day,
         date === today && styles.today,
@@ -74,7 +74,7 @@ function CalendarDay({
       {group && amounts.length === 0 && <View style={styles.transferMark} />}
     </Touchable>
   );
-}
+});
 
 interface EntryCalendarProps {
   selectedDate: LocalDate;
@@ -103,7 +103,7 @@ export function EntryCalendar({
             date={date}
             group={dayGroups.find(({key}) => key === date)}
             isSelected={date === selectedDate}
-            onPress={() => onSelectDate(date)}
+            onSelect={onSelectDate}
           />
         )}
       />

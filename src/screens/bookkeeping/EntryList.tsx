@@ -1,6 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {type ReactElement, useEffect, useMemo, useRef, useState} from 'react';
+import {
+  memo,
+  type ReactElement,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AmountText} from '../../components/AmountText';
 import {ListCardItem} from '../../components/Card';
@@ -25,13 +32,11 @@ export function listSignedTotals({income, expense}: EntryTotals): Amount[] {
   return [income, negateAmount(expense)].filter(amount => !isZero(amount));
 }
 
-function GroupHeader({
+/** The totals are separate props, because every write creates a new totals object for each group. */
+const GroupHeader = memo(function GroupHeaderContent({
   title,
-  totals,
-}: {
-  title: string;
-  totals: EntryTotals;
-}): ReactElement {
+  ...totals
+}: {title: string} & EntryTotals): ReactElement {
   return (
     <View style={styles.groupHeader}>
       <SectionHeader title={title}>
@@ -49,7 +54,7 @@ function GroupHeader({
       </SectionHeader>
     </View>
   );
-}
+});
 
 interface EntryListProps {
   groups: readonly EntryGroup[];
@@ -99,7 +104,7 @@ export function EntryList({
       getItemType={item => item.kind}
       renderItem={({item}) =>
         item.kind === 'header' ? (
-          <GroupHeader title={formatGroupKey(item.key)} totals={item.totals} />
+          <GroupHeader title={formatGroupKey(item.key)} {...item.totals} />
         ) : (
           <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
             {renderEntry(item.entry)}

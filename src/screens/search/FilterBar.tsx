@@ -1,5 +1,5 @@
 import {sortBy} from 'lodash-es';
-import {type ReactElement, useEffect, useRef} from 'react';
+import {memo, type ReactElement, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
@@ -18,7 +18,10 @@ interface FilterBarProps {
 }
 
 /** The filters that are set come first, so that none narrows the results unseen. */
-export function FilterBar({filter, onChange}: FilterBarProps): ReactElement {
+export const FilterBar = memo(function FilterBarContent({
+  filter,
+  onChange,
+}: FilterBarProps): ReactElement {
   const {t} = useTranslation();
   const texts = useFilterTexts(filter);
   const showFilterSheet = useFilterSheets(filter, onChange);
@@ -61,7 +64,7 @@ export function FilterBar({filter, onChange}: FilterBarProps): ReactElement {
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {paddingBottom: SPACING.sm},

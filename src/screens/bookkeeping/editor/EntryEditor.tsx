@@ -8,7 +8,6 @@ import {
 } from 'react-native';
 import {AmountKeypad} from '../../../components/AmountKeypad';
 import {Screen} from '../../../components/Screen';
-import {applyKey} from '../../../domain/keypad';
 import {layout} from '../../../theme/layout';
 import {SPACING} from '../../../theme/tokens';
 import type {Entry} from '../../../types/records';
@@ -38,7 +37,7 @@ export function EntryEditor({
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const form = useEntryForm(initialValues, storedEntry);
   const {changeValues} = form;
-  const {type, expression, categoryIds, note} = form.values;
+  const {type, categoryIds, note} = form.values;
   // While the note is edited, the phone's keyboard takes the keypad's place.
   const [isEditingNote, setIsEditingNote] = useState(false);
 
@@ -113,11 +112,7 @@ export function EntryEditor({
           <>
             <DetailChips form={form} />
             <View style={layout.inset}>
-              <AmountKeypad
-                onKey={key =>
-                  changeValues({expression: applyKey(expression, key)})
-                }
-              />
+              <AmountKeypad onKey={form.pressKey} />
             </View>
           </>
         )}

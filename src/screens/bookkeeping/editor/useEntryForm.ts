@@ -11,6 +11,7 @@ import {useServices} from '../../../context/ServicesContext';
 import {getChangedFields} from '../../../domain/changedFields';
 import type {EntryDraft} from '../../../domain/bookkeeping/entryDraft';
 import {getDate, toLocalDateTime} from '../../../domain/dates';
+import {applyKey, type KeypadKey} from '../../../domain/keypad';
 import {useRecordNames} from '../../../hooks/useRecordNames';
 import {addEntry, updateEntry} from '../../../store/entries/entryThunks';
 import {useAppDispatch, useAppStore} from '../../../store/hooks';
@@ -35,6 +36,7 @@ export interface EntryForm extends ScreenForm<EntryFormValues> {
   /** Of the latest "Save and add another", which shows no toast because that would cover the keypad. */
   previousSave: SaveOutcome | null;
   changeValues(fields: Partial<EntryFormValues>): void;
+  pressKey(key: KeypadKey): void;
   save(): void;
   saveAndAddAnother(): void;
 }
@@ -137,6 +139,14 @@ export function useEntryForm(
       }),
     [setValues, store],
   );
+  const pressKey = useCallback(
+    (key: KeypadKey) =>
+      setValues(current => ({
+        ...current,
+        expression: applyKey(current.expression, key),
+      })),
+    [setValues],
+  );
   const submitForm = (addsAnother: boolean): void => {
     addsAnotherRef.current = addsAnother;
     form.submit();
@@ -146,6 +156,7 @@ export function useEntryForm(
     ...form,
     previousSave,
     changeValues,
+    pressKey,
     save: () => submitForm(false),
     saveAndAddAnother: () => submitForm(true),
   };

@@ -1,5 +1,5 @@
 import {clamp, keyBy, sortBy} from 'lodash-es';
-import {type ReactElement, useCallback, useState} from 'react';
+import {memo, type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -24,7 +24,11 @@ import {SlotLegend} from '../slots/SlotLegend';
 
 type ScheduleView = 'calendar' | 'grid';
 
-function EmptyDay({date}: {date: LocalDate}): ReactElement {
+const EmptyDay = memo(function EmptyDayContent({
+  date,
+}: {
+  date: LocalDate;
+}): ReactElement {
   return (
     <View style={[layout.centered, styles.emptyDay]}>
       <Text variant="small" color="textSecondary">
@@ -32,7 +36,7 @@ function EmptyDay({date}: {date: LocalDate}): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 export function ScheduleCard({
   progress,

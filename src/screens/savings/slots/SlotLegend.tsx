@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
@@ -11,7 +11,7 @@ import {SLOT_APPEARANCES} from './SlotCell';
 
 const SLOT_STATES: SlotState[] = ['done', 'current', 'overdue', 'future'];
 
-export function SlotLegend(): ReactElement {
+export const SlotLegend = memo(function SlotLegendContent(): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   return (
@@ -37,7 +37,7 @@ export function SlotLegend(): ReactElement {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: {
