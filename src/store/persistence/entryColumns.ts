@@ -20,24 +20,23 @@ export type EntryColumns = {
     : DictionaryColumn<Entry[Field]>;
 };
 
-function encodeDictionary<Field extends keyof Entry>(
-  entries: readonly Entry[],
-  field: Field,
-): DictionaryColumn<Entry[Field]> {
-  const values: Entry[Field][] = [];
+function encodeDictionary<Value>(column: Value[]): DictionaryColumn<Value> {
+  const values: Value[] = [];
   const indexesByKey = new Map<unknown, number>();
-  const addValue = (value: Entry[Field]): number => {
+  const indexes = column.map(value => {
+    // Most columns hold one value, which then needs no lookup.
+    if (value === values[0]) {
+      return 0;
+    }
     // An id contains no comma, so `join` identifies a list of ids.
     const key = Array.isArray(value) ? value.join() : value;
-    if (!indexesByKey.has(key)) {
-      indexesByKey.set(key, values.push(value) - 1);
+    let index = indexesByKey.get(key);
+    if (index === undefined) {
+      index = values.push(value) - 1;
+      indexesByKey.set(key, index);
     }
-    return indexesByKey.get(key)!;
-  };
-  // Most columns hold one value, which then needs no lookup.
-  const indexes = entries.map(entry =>
-    entry[field] === values[0] ? 0 : addValue(entry[field]),
-  );
+    return index;
+  });
   return {values, indexes};
 }
 
@@ -45,20 +44,22 @@ export function encodeEntries(entries: readonly Entry[]): EntryColumns {
   return {
     id: entries.map(entry => entry.id),
     updatedAt: entries.map(entry => entry.updatedAt),
-    deleted: encodeDictionary(entries, 'deleted'),
-    ledgerId: encodeDictionary(entries, 'ledgerId'),
-    type: encodeDictionary(entries, 'type'),
+    deleted: encodeDictionary(entries.map(entry => entry.deleted)),
+    ledgerId: encodeDictionary(entries.map(entry => entry.ledgerId)),
+    type: encodeDictionary(entries.map(entry => entry.type)),
     amount: entries.map(entry => entry.amount),
-    categoryId: encodeDictionary(entries, 'categoryId'),
-    accountId: encodeDictionary(entries, 'accountId'),
-    toAccountId: encodeDictionary(entries, 'toAccountId'),
+    categoryId: encodeDictionary(entries.map(entry => entry.categoryId)),
+    accountId: encodeDictionary(entries.map(entry => entry.accountId)),
+    toAccountId: encodeDictionary(entries.map(entry => entry.toAccountId)),
     occurredAt: entries.map(entry => entry.occurredAt),
-    labelIds: encodeDictionary(entries, 'labelIds'),
+    labelIds: encodeDictionary(entries.map(entry => entry.labelIds)),
     note: entries.map(entry => entry.note),
-    source: encodeDictionary(entries, 'source'),
-    importHash: encodeDictionary(entries, 'importHash'),
-    importBatchId: encodeDictionary(entries, 'importBatchId'),
-    affectsBalance: encodeDictionary(entries, 'affectsBalance'),
+    source: encodeDictionary(entries.map(entry => entry.source)),
+    importHash: encodeDictionary(entries.map(entry => entry.importHash)),
+    importBatchId: encodeDictionary(entries.map(entry => entry.importBatchId)),
+    affectsBalance: encodeDictionary(
+      entries.map(entry => entry.affectsBalance),
+    ),
   };
 }
 
