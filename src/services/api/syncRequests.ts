@@ -1,8 +1,7 @@
-import {once} from 'lodash-es';
 import {z} from 'zod';
 import {pullRecords, pushRecords} from '../../types/api/sdk.gen';
 import type {PullResponse, PushResponse} from '../../types/api/types.gen';
-import {zPullResponse} from '../../types/api/zod.gen';
+import {zEntry, zPullResponse, zRecordSet} from '../../types/api/zod.gen';
 import type {RecordSet} from '../../types/records';
 import type {ApiSession} from './ApiSession';
 
@@ -15,7 +14,12 @@ export const PULL_PAGE_REVISION_COUNT = 2000;
 
 const HEADERS = {'X-Record-Format-Version': RECORD_FORMAT_VERSION};
 
-const getPageSchema = once(() => z.compile(zPullResponse));
+// Compiling costs more than it saves, except for the many entries. Most pages have none.
+const PAGE_SCHEMA = zPullResponse.extend({
+  records: zRecordSet.extend({
+    entries: z.array(z.lazy(() => z.compile(zEntry))),
+  }),
+});
 
 export function sendRecords(
   session: ApiSession,
@@ -33,7 +37,7 @@ function fetchPage(session: ApiSession, since: number): Promise<PullResponse> {
       headers: HEADERS,
       query: {since, limit: PULL_PAGE_REVISION_COUNT},
       // The generated validator uses `parseAsync`, which cannot run a compiled schema.
-      responseValidator: async data => getPageSchema().parse(data),
+      responseValidator: async data => PAGE_SCHEMA.parse(data),
     }),
   );
 }
@@ -43,29 +47,35 @@ const MAX_CONCURRENT_PAGE_COUNT = 3;
 /**
  * Passes the pages after `since` to `onPage` in order, until the last one or
  * until `onPage` returns false. A page is a fixed range of revisions, so later
- * pages download while an earlier one is applied.
+ * pages download while an earlier one is applied. With `expectsManyPages`, they
+ * are requested before the first one tells how many there are.
  */
 export async function fetchPages(
   session: ApiSession,
-  since: number,
+  {since, expectsManyPages}: {since: number; expectsManyPages: boolean},
   onPage: (page: PullResponse) => boolean,
 ): Promise<void> {
-  const requests = [fetchPage(session, since)];
-  let nextSince = since + PULL_PAGE_REVISION_COUNT;
+  const requests: Promise<PullResponse>[] = [];
+  let nextSince = since;
+  const requestPagesUntil = (lastRevision: number): void => {
+    while (
+      requests.length < MAX_CONCURRENT_PAGE_COUNT &&
+      nextSince < lastRevision
+    ) {
+      const request = fetchPage(session, nextSince);
+      // The loop may end before awaiting it, which would leave a rejection unhandled.
+      request.catch(() => {});
+      requests.push(request);
+      nextSince += PULL_PAGE_REVISION_COUNT;
+    }
+  };
+
+  requestPagesUntil(expectsManyPages ? Infinity : since + 1);
   for (let request = requests.shift(); request; request = requests.shift()) {
     const page = await request;
     if (!onPage(page) || !page.hasMore) {
       return;
     }
-    while (
-      requests.length < MAX_CONCURRENT_PAGE_COUNT &&
-      nextSince < page.cursor + page.remainingCount
-    ) {
-      const nextRequest = fetchPage(session, nextSince);
-      // The loop may end before awaiting it, which would leave a rejection unhandled.
-      nextRequest.catch(() => {});
-      requests.push(nextRequest);
-      nextSince += PULL_PAGE_REVISION_COUNT;
-    }
+    requestPagesUntil(page.cursor + page.remainingCount);
   }
 }

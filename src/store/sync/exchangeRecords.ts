@@ -70,9 +70,11 @@ function applyPage(page: PullResponse): AppThunk {
 
 /** Resolves whether the phone has every change that the server has. */
 function pullPages(session: ApiSession): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, {database}) => {
+  return async (dispatch, getState, {database}) => {
+    const since = database.getCheckpoint().cursor;
+    const expectsManyPages = getState().sync.restoreProgress !== null;
     let isCurrent = false;
-    await fetchPages(session, database.getCheckpoint().cursor, page => {
+    await fetchPages(session, {since, expectsManyPages}, page => {
       session.assertOpen();
       const isAccepted = dispatch(
         acceptGeneration(page.syncGeneration, page.cursor),
