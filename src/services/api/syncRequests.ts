@@ -1,3 +1,4 @@
+import {once} from 'lodash-es';
 import {z} from 'zod';
 import {pullRecords, pushRecords} from '../../types/api/sdk.gen';
 import type {PullResponse, PushResponse} from '../../types/api/types.gen';
@@ -14,10 +15,16 @@ export const PULL_PAGE_REVISION_COUNT = 2000;
 
 const HEADERS = {'X-Record-Format-Version': RECORD_FORMAT_VERSION};
 
-// Compiling costs more than it saves, except for the many entries. Most pages have none.
+// Compiling a schema costs more than it saves, except for the many entries of a restore.
+const getEntrySchema = once(() => z.compile(zEntry));
 const PAGE_SCHEMA = zPullResponse.extend({
   records: zRecordSet.extend({
-    entries: z.array(z.lazy(() => z.compile(zEntry))),
+    // `validate` builds no copy of an entry.
+    entries: z.custom(
+      entries =>
+        Array.isArray(entries) &&
+        entries.every(entry => z.validate(getEntrySchema(), entry)),
+    ),
   }),
 });
 
@@ -36,7 +43,6 @@ function fetchPage(session: ApiSession, since: number): Promise<PullResponse> {
       ...options,
       headers: HEADERS,
       query: {since, limit: PULL_PAGE_REVISION_COUNT},
-      // The generated validator uses `parseAsync`, which cannot run a compiled schema.
       responseValidator: async data => PAGE_SCHEMA.parse(data),
     }),
   );
@@ -57,25 +63,38 @@ export async function fetchPages(
 ): Promise<void> {
   const requests: Promise<PullResponse>[] = [];
   let nextSince = since;
+  let downloadCount = 0;
+  let isDone = false;
   const requestPagesUntil = (lastRevision: number): void => {
     while (
-      requests.length < MAX_CONCURRENT_PAGE_COUNT &&
+      !isDone &&
+      downloadCount < MAX_CONCURRENT_PAGE_COUNT &&
       nextSince < lastRevision
     ) {
       const request = fetchPage(session, nextSince);
-      // The loop may end before awaiting it, which would leave a rejection unhandled.
-      request.catch(() => {});
       requests.push(request);
       nextSince += PULL_PAGE_REVISION_COUNT;
+      downloadCount++;
+      request.then(
+        page => {
+          downloadCount--;
+          requestPagesUntil(page.cursor + page.remainingCount);
+        },
+        // The loop below rethrows the error, unless it has ended before this page.
+        () => {},
+      );
     }
   };
 
   requestPagesUntil(expectsManyPages ? Infinity : since + 1);
-  for (let request = requests.shift(); request; request = requests.shift()) {
-    const page = await request;
-    if (!onPage(page) || !page.hasMore) {
-      return;
+  try {
+    for (let request = requests.shift(); request; request = requests.shift()) {
+      const page = await request;
+      if (!onPage(page) || !page.hasMore) {
+        return;
+      }
     }
-    requestPagesUntil(page.cursor + page.remainingCount);
+  } finally {
+    isDone = true;
   }
 }
