@@ -47,6 +47,8 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        # A connection plans the pull query anew for its first ten runs, so reuse the warm ones.
+        pool_use_lifo=True,
         # Replaces the connections that a PostgreSQL restart has closed.
         pool_pre_ping=True,
         hide_parameters=True,
