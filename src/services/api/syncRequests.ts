@@ -63,38 +63,25 @@ export async function fetchPages(
 ): Promise<void> {
   const requests: Promise<PullResponse>[] = [];
   let nextSince = since;
-  let downloadCount = 0;
-  let isDone = false;
   const requestPagesUntil = (lastRevision: number): void => {
     while (
-      !isDone &&
-      downloadCount < MAX_CONCURRENT_PAGE_COUNT &&
+      requests.length < MAX_CONCURRENT_PAGE_COUNT &&
       nextSince < lastRevision
     ) {
       const request = fetchPage(session, nextSince);
+      // The loop may end before awaiting it, which would leave a rejection unhandled.
+      request.catch(() => {});
       requests.push(request);
       nextSince += PULL_PAGE_REVISION_COUNT;
-      downloadCount++;
-      request.then(
-        page => {
-          downloadCount--;
-          requestPagesUntil(page.cursor + page.remainingCount);
-        },
-        // The loop below rethrows the error, unless it has ended before this page.
-        () => {},
-      );
     }
   };
 
   requestPagesUntil(expectsManyPages ? Infinity : since + 1);
-  try {
-    for (let request = requests.shift(); request; request = requests.shift()) {
-      const page = await request;
-      if (!onPage(page) || !page.hasMore) {
-        return;
-      }
+  for (let request = requests.shift(); request; request = requests.shift()) {
+    const page = await request;
+    if (!onPage(page) || !page.hasMore) {
+      return;
     }
-  } finally {
-    isDone = true;
+    requestPagesUntil(page.cursor + page.remainingCount);
   }
 }
