@@ -1,4 +1,3 @@
-import {groupBy} from 'lodash-es';
 import type {Category, Entry} from '../types/records';
 import {
   countDaysBetween,
@@ -16,7 +15,9 @@ import {
   getPercent,
   subtractAmounts,
   sumAmounts,
+  ZERO_AMOUNT,
 } from './money';
+import {sumByKey} from './statistics/subtotals';
 
 const BUDGET_WARNING_PERCENT = 80;
 
@@ -58,21 +59,21 @@ export function listCategoryBudgets(
   allCategories: readonly Category[],
   monthEntries: readonly Entry[],
 ): CategoryBudget[] {
-  const expensesByCategory = groupBy(
+  const subtotals = sumByKey(
     monthEntries.filter(entry => entry.type === 'expense'),
-    entry => entry.categoryId,
+    entry => entry.categoryId ?? '',
   );
   return visibleCategories
     .flatMap(category => {
       if (category.budgetMonthly === null) {
         return [];
       }
-      const expenses = allCategories
+      const amounts = allCategories
         .filter(
           ({id, parentId}) => id === category.id || parentId === category.id,
         )
-        .flatMap(({id}) => expensesByCategory[id] ?? []);
-      const spent = sumAmounts(expenses.map(entry => entry.amount));
+        .map(({id}) => subtotals.get(id)?.amount ?? ZERO_AMOUNT);
+      const spent = sumAmounts(amounts);
       return [
         {category, ...calculateBudgetUsage(category.budgetMonthly, spent)},
       ];
