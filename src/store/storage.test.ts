@@ -187,6 +187,17 @@ describe('writes', () => {
     ]);
   });
 
+  it('leave the manifest alone when a preference changes', async () => {
+    const {store, services} = await openWithOneEntry();
+
+    store.dispatch(preferencesChanged({theme: 'light'}));
+    await store.dispatch(waitUntilSaved());
+
+    expect(Object.keys(services.storage.writes.at(-1))).toEqual([
+      'persist:preferences',
+    ]);
+  });
+
   it('keep every value under 1 MB with 20,000 entries of the longest notes', async () => {
     const id = 'x'.repeat(80);
     const entries = Array.from({length: 20_000}, () =>

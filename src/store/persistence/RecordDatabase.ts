@@ -180,9 +180,12 @@ export class RecordDatabase {
   /** Ignored while closed, because redux-persist writes from a timer. */
   putPreferences(preferences: string): void {
     if (this.isOpen && preferences !== this.preferences) {
+      // Storage without a manifest counts as corrupt, and this may be the first write.
+      if (this.preferences === null) {
+        this.enqueueManifest();
+      }
       this.preferences = preferences;
       this.writeQueue.enqueue(PREFERENCES_KEY, () => preferences);
-      this.enqueueManifest();
     }
   }
 
