@@ -15,6 +15,7 @@ import {STATISTICS_SCREENS} from '../screens/statistics/routes';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
 import {useAppSelector} from '../store/hooks';
 import {TabNavigator} from './TabNavigator';
+import {useCanFreezeScreens} from './useCanFreezeScreens';
 
 const Stack = createNativeStackNavigator();
 
@@ -35,11 +36,12 @@ const SCREENS = {
 
 export function RootNavigator(): ReactElement {
   const isOnboarded = useAppSelector(state => state.preferences.isOnboarded);
+  const freezeOnBlur = useCanFreezeScreens();
   return (
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
+        freezeOnBlur,
         // From iOS 26 a swipe anywhere goes back, which competes with closing a swiped row.
         fullScreenGestureEnabled: false,
       }}>

@@ -13,6 +13,7 @@ import {selectSettings} from '../store/syncedSettings';
 import type {TabOrder} from '../types/records';
 import {TabBar} from './TabBar';
 import type {TabParamList} from './types';
+import {useCanFreezeScreens} from './useCanFreezeScreens';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -35,10 +36,11 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function TabNavigator(): ReactElement {
   const tabOrder = useAppSelector(state => selectSettings(state).tabOrder);
+  const freezeOnBlur = useCanFreezeScreens();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
-      screenOptions={{headerShown: false, freezeOnBlur: true}}>
+      screenOptions={{headerShown: false, freezeOnBlur}}>
       {TAB_NAMES[tabOrder].map(name => (
         <Tab.Screen key={name} name={name} getComponent={TAB_SCREENS[name]} />
       ))}
