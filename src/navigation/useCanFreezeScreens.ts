@@ -5,7 +5,8 @@ import {useTheme} from '../theme/useTheme';
 
 /**
  * False for the render in which a shared context changes. A frozen screen is
- * suspended, and React 19.2 loses a context change below its memoised components.
+ * suspended, and React 19.2 then loses the change below memoised components, or,
+ * for a theme change, renders without end.
  */
 export function useCanFreezeScreens(): boolean {
   const formatter = useFormat();
